@@ -1,0 +1,14 @@
+const ESM_ONLY_PACKAGES = ['arktype', 'fast-check', 'pure-rand'];
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,dev,bench,scripts,test}/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
+      setupFiles: ['<rootDir>/test/seed-property-tests.ts'],
+    },
+  ],
+};
