@@ -1,0 +1,73 @@
+import { countDaysBetween, type IsoDate } from './dates';
+import { getExcess, type MinorUnits, sumAmounts, ZERO_AMOUNT } from './money';
+import type { Charge, Settings } from './records';
+
+export type ChargeStatus = 'due' | 'paid' | 'part-paid' | 'overdue';
+
+/** The fields of a charge that its status depends on. */
+export interface ChargeFigures extends Pick<Charge, 'dueDate' | 'amountDueMinor' | 'waived'> {
+  /** Payments less refunds; bounced payments are excluded. */
+  paidMinor: MinorUnits;
+}
+
+export interface ChargeAssessment {
+  status: ChargeStatus;
+  /** What is left to pay; zero for a waived charge. */
+  balanceMinor: MinorUnits;
+}
+
+export type AssessedCharge = Charge & ChargeFigures & ChargeAssessment;
+
+export interface StatusContext {
+  today: IsoDate;
+  settings: Pick<Settings, 'graceDays'>;
+}
+
+export function assessCharge<Figures extends ChargeFigures>(
+  charge: Figures,
+  context: StatusContext,
+): Figures & ChargeAssessment {
+  return {
+    ...charge,
+    status: getChargeStatus(charge, context),
+    balanceMinor: getBalance(charge),
+  };
+}
+
+function getChargeStatus(charge: ChargeFigures, { today, settings }: StatusContext): ChargeStatus {
+  if (getBalance(charge) === 0) return 'paid';
+  if (countDaysBetween(charge.dueDate, today) > settings.graceDays) return 'overdue';
+  return charge.paidMinor > 0 ? 'part-paid' : 'due';
+}
+
+function getBalance(charge: ChargeFigures): MinorUnits {
+  return charge.waived ? ZERO_AMOUNT : getExcess(charge.amountDueMinor, charge.paidMinor);
+}
+
+/** The unpaid part of a waived charge. */
+export function getWaivedAmount(charge: ChargeFigures): MinorUnits {
+  return charge.waived ? getExcess(charge.amountDueMinor, charge.paidMinor) : ZERO_AMOUNT;
+}
+
+/** What was paid beyond the amount due. It never offsets another charge. */
+export function getCredit(charge: ChargeFigures): MinorUnits {
+  return getExcess(charge.paidMinor, charge.amountDueMinor);
+}
+
+export function isOverdue(charge: ChargeAssessment): boolean {
+  return charge.status === 'overdue';
+}
+
+export function isUnpaid(charge: ChargeAssessment): boolean {
+  return charge.status !== 'paid';
+}
+
+export function sumArrears(charges: readonly ChargeAssessment[]): MinorUnits {
+  return sumAmounts(charges.filter(isOverdue), (charge) => charge.balanceMinor);
+}
+
+export function formatChargeStatus(charge: ChargeFigures & ChargeAssessment): string {
+  if (charge.waived) return 'paid (waived)';
+  if (isOverdue(charge) && charge.paidMinor > 0) return 'overdue (part-paid)';
+  return charge.status;
+}

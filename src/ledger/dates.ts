@@ -1,0 +1,111 @@
+import { DateTime } from 'luxon';
+
+/** A calendar day as `YYYY-MM-DD`, with no time or zone. Values order correctly as strings. */
+export type IsoDate = string & { readonly brand: 'IsoDate' };
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  start: IsoDate;
+  end: IsoDate;
+}
+
+export interface DateParts {
+  year: number;
+  month: number;
+  day: number;
+}
+
+/** The supported dates. The bounds reject a mistyped year and cap the length of a schedule. */
+export const ALL_DATES: DateRange = {
+  start: '1900-01-01' as IsoDate,
+  end: '2199-12-31' as IsoDate,
+};
+
+export const MONTHS_PER_YEAR = 12;
+
+const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+export function isIsoDate(text: string): text is IsoDate {
+  if (!ISO_DATE_PATTERN.test(text) || !isInRange(text as IsoDate, ALL_DATES)) return false;
+  const { year, month, day } = getDateParts(text as IsoDate);
+  return month >= 1 && month <= MONTHS_PER_YEAR && day >= 1 && day <= countDaysInMonth(year, month);
+}
+
+export function createDate({ year, month, day }: DateParts): IsoDate {
+  const text = `${String(year).padStart(4, '0')}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+  return text as IsoDate;
+}
+
+export function getDateParts(date: IsoDate): DateParts {
+  return {
+    year: Number(date.slice(0, 4)),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+/** The calendar day of `instant` in the device's time zone. */
+export function getLocalDate(instant: Date): IsoDate {
+  return createDate({
+    year: instant.getFullYear(),
+    month: instant.getMonth() + 1,
+    day: instant.getDate(),
+  });
+}
+
+export function addDays(date: IsoDate, days: number): IsoDate {
+  return createDate(toDateTime(date).plus({ days }));
+}
+
+/** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */
+export function addMonths(date: IsoDate, months: number): IsoDate {
+  return createDate(toDateTime(date).plus({ months }));
+}
+
+/** Negative when `to` precedes `from`. Runs per row, so it avoids luxon. */
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
+}
+
+/** The distance between the two dates' calendar months; days are ignored. */
+export function countMonthsBetween(from: IsoDate, to: IsoDate): number {
+  const fromParts = getDateParts(from);
+  const toParts = getDateParts(to);
+  return (toParts.year - fromParts.year) * MONTHS_PER_YEAR + toParts.month - fromParts.month;
+}
+
+export function countDaysInMonth(year: number, month: number): number {
+  return (Date.UTC(year, month, 1) - Date.UTC(year, month - 1, 1)) / MILLISECONDS_PER_DAY;
+}
+
+export function getMonthRange(date: IsoDate): DateRange {
+  const { year, month } = getDateParts(date);
+  return {
+    start: createDate({ year, month, day: 1 }),
+    end: createDate({ year, month, day: countDaysInMonth(year, month) }),
+  };
+}
+
+export function isInRange(date: IsoDate, range: DateRange): boolean {
+  return range.start <= date && date <= range.end;
+}
+
+export function compareDates(first: IsoDate, second: IsoDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first > second ? first : second;
+}
+
+function toDateTime(date: IsoDate): DateTime {
+  const { year, month, day } = getDateParts(date);
+  // An explicit locale stops luxon from building an Intl formatter to detect one.
+  return DateTime.utc(year, month, day, { locale: 'en' });
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

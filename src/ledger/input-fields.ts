@@ -1,0 +1,82 @@
+import { type, type Out, type Type } from 'arktype';
+
+import { type IsoDate, isIsoDate } from './dates';
+import { MAX_NOTE_LENGTH } from './limits';
+import { type Currency, MAX_AMOUNT, type MinorUnits, toMinorUnits } from './money';
+import { formatAmount } from './money-format';
+import { type AmountError, parseAmount } from './parse-amount';
+import type { Region } from './region';
+
+/** Validates the text of one form field and converts it to a ledger value. */
+export type InputField<Value> = Type<(In: string) => Out<Value>>;
+
+/** Returns the parsed value, or a message for the user. */
+export type FieldParser<Value> = (text: string) => { value: Value } | { message: string };
+
+const EXAMPLE_AMOUNT = toMinorUnits(120_050);
+
+export function createField<Value>(parse: FieldParser<Value>): InputField<Value> {
+  return type('string').pipe((text, context) => {
+    const result = parse(text.trim());
+    return 'value' in result ? result.value : context.error({ message: result.message });
+  }) as InputField<Value>;
+}
+
+/** An empty field becomes null. */
+export function createOptionalField<Value>(parse: FieldParser<Value>): InputField<Value | null> {
+  return createField<Value | null>((text) => (text === '' ? { value: null } : parse(text)));
+}
+
+export function createTextParser(
+  maxLength: number,
+  emptyMessage = 'Fill this in.',
+): FieldParser<string> {
+  return (text) => {
+    if (text === '') return { message: emptyMessage };
+    if (text.length > maxLength) return { message: `Use at most ${maxLength} characters.` };
+    return { value: text };
+  };
+}
+
+export function createIntegerParser(min: number, max: number): FieldParser<number> {
+  return (text) => {
+    const value = Number(text);
+    const isValid = /^\d+$/.test(text) && value >= min && value <= max;
+    return isValid ? { value } : { message: `Enter a number from ${min} to ${max}.` };
+  };
+}
+
+export function createAmountParser(
+  currency: Currency,
+  region: Region,
+  { allowZero = false } = {},
+): FieldParser<MinorUnits> {
+  return (text) => {
+    const parsed = parseAmount(text, currency, region);
+    if (!parsed.ok) return { message: describeAmountError(parsed.error, currency, region) };
+    if (parsed.amountMinor === 0 && !allowZero) return { message: 'Enter an amount above zero.' };
+    return { value: parsed.amountMinor };
+  };
+}
+
+export const parseDate: FieldParser<IsoDate> = (text) => {
+  if (isIsoDate(text)) return { value: text };
+  return { message: text === '' ? 'Choose a date.' : 'Choose a date between 1900 and 2199.' };
+};
+
+export const parseNote = createTextParser(MAX_NOTE_LENGTH);
+
+function describeAmountError(error: AmountError, currency: Currency, region: Region): string {
+  switch (error) {
+    case 'empty':
+      return 'Enter an amount.';
+    case 'negative':
+      return 'Enter the amount without a minus sign.';
+    case 'malformed':
+      return `Enter an amount in ${currency}, such as ${formatAmount(EXAMPLE_AMOUNT, region)}.`;
+    case 'too_many_decimals':
+      return 'At most two decimals are allowed.';
+    case 'too_large':
+      return `Enter at most ${formatAmount(MAX_AMOUNT, region)}.`;
+  }
+}

@@ -1,0 +1,26 @@
+import type { Region } from '../ledger/region';
+import type { AdSlot } from './ad-slot';
+import type { Databases } from './database';
+import type { DatePicker } from './date-picker';
+import type { FilePicker, FileStorage } from './files';
+import type { FlagSource } from './flag-source';
+import type { Printer } from './printer';
+import type { ShareSheet } from './share-sheet';
+
+/** Everything that the app needs from its platform. An entry point passes it to `createApp`. */
+export interface Services {
+  getCurrentTime: () => Date;
+  /** Returns a new UUID. */
+  createId: () => string;
+  region: Region;
+  databases: Databases;
+  files: FileStorage;
+  filePicker: FilePicker;
+  shareSheet: ShareSheet;
+  printer: Printer;
+  /** Plays a light haptic. It never throws. */
+  playHaptic: () => void;
+  DatePicker: DatePicker;
+  flagSource?: FlagSource;
+  AdSlot?: AdSlot;
+}
