@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+
+import type { Query } from '../store/run-query';
+import { useRuntime } from './runtime';
+import { useFocusedState } from './use-focused-state';
+
+/** Arguments are compared by identity, so they are limited to primitives. */
+type QueryArgument = string | number | boolean | null | undefined;
+
+/** Wraps `query` in a hook that reads again when the ledger, the day or an argument changes. */
+export function createQueryHook<Args extends QueryArgument[], Result>(
+  query: Query<Args, Result>,
+): (...args: Args) => Result {
+  return function useQuery(...args) {
+    const { store } = useRuntime();
+    const revision = useFocusedState('revision');
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `args` has a fixed length per call site.
+    return useMemo(() => query({ store, ...revision }, ...args), [store, revision, ...args]);
+  };
+}

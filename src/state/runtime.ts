@@ -1,0 +1,67 @@
+import { createContext, use } from 'react';
+import { proxy, ref } from 'valtio';
+
+import type { IsoDate } from '../ledger/dates';
+import type { Settings } from '../ledger/records';
+import type { Services } from '../ports/services';
+import { createQueryContext } from '../store/run-query';
+import type { Store } from '../store/store';
+import type { TaskContext } from '../tasks/task-context';
+
+/** What every query depends on. A new object replaces it whenever screens must read again. */
+export interface LedgerRevision {
+  today: IsoDate;
+  settings: Settings;
+}
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'error';
+  actions: readonly ToastAction[];
+}
+
+export interface AppState {
+  revision: LedgerRevision;
+  /** Null selects the tax year that contains today. */
+  selectedStartYear: number | null;
+  toast: Toast | null;
+  isCreatingPdf: boolean;
+}
+
+export interface Runtime extends TaskContext {
+  /** A valtio proxy. */
+  state: AppState;
+}
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function createRuntime(services: Services, store: Store): Runtime {
+  const state = proxy<AppState>({
+    revision: readRevision(store),
+    selectedStartYear: null,
+    toast: null,
+    isCreatingPdf: false,
+  });
+  return { services, store, state };
+}
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (runtime === null) throw new Error('useRuntime requires a RuntimeContext provider');
+  return runtime;
+}
+
+/** Makes the focused screen read the ledger again. */
+export function invalidateQueries({ state, store }: Runtime): void {
+  state.revision = readRevision(store);
+}
+
+function readRevision(store: Store): LedgerRevision {
+  const { today, settings } = createQueryContext(store);
+  return ref({ today, settings });
+}

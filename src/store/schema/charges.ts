@@ -1,0 +1,44 @@
+import { sql } from 'drizzle-orm';
+import { check, foreignKey, index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { MAX_CHARGE_LABEL_LENGTH } from '../../ledger/limits';
+import { MAX_AMOUNT } from '../../ledger/money';
+import { CHARGE_KINDS } from '../../ledger/records';
+import { checkBoolean, checkDate, checkEnum, checkInteger, checkLength } from './checks';
+import { amountColumn, booleanColumn, dateColumn, idColumn } from './columns';
+import { tenancies } from './tenancies';
+
+export const charges = sqliteTable(
+  'charges',
+  {
+    id: idColumn(),
+    tenancyId: text('tenancy_id').notNull(),
+    unitId: text('unit_id').notNull(),
+    periodStart: dateColumn('period_start').notNull(),
+    dueDate: dateColumn('due_date').notNull(),
+    amountDueMinor: amountColumn('amount_due_minor'),
+    waived: booleanColumn('waived'),
+    kind: text('kind', { enum: CHARGE_KINDS }).notNull(),
+    label: text('label'),
+  },
+  (table) => [
+    // A composite key, so that a charge cannot name a unit other than its tenancy's.
+    foreignKey({
+      columns: [table.unitId, table.tenancyId],
+      foreignColumns: [tenancies.unitId, tenancies.id],
+    }).onDelete('cascade'),
+    index('charges_by_tenancy').on(table.tenancyId, table.dueDate),
+    index('charges_by_unit').on(table.unitId, table.dueDate),
+    index('charges_by_due_date').on(table.dueDate, table.amountDueMinor, table.id),
+    uniqueIndex('rent_charges_by_period')
+      .on(table.tenancyId, table.periodStart)
+      .where(sql`kind = 'rent'`),
+    checkDate(table.periodStart),
+    checkDate(table.dueDate),
+    checkInteger(table.amountDueMinor, 0, MAX_AMOUNT),
+    checkBoolean(table.waived),
+    checkEnum(table.kind),
+    checkLength(table.label, MAX_CHARGE_LABEL_LENGTH),
+    check('label_matches_kind', sql`(${table.kind} = 'one_off') = (${table.label} is not null)`),
+  ],
+);

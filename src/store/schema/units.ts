@@ -1,0 +1,28 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { MAX_DUE_DAY, MAX_UNIT_NAME_LENGTH } from '../../ledger/limits';
+import { CURRENCIES } from '../../ledger/money';
+import { checkBoolean, checkEnum, checkInteger, checkLength, checkPositiveAmount } from './checks';
+import { amountColumn, booleanColumn, idColumn } from './columns';
+
+export const units = sqliteTable(
+  'units',
+  {
+    id: idColumn(),
+    name: text('name').notNull(),
+    addressLabel: text('address_label'),
+    currency: text('currency', { enum: CURRENCIES }).notNull(),
+    monthlyRentMinor: amountColumn('monthly_rent_minor'),
+    dueDay: integer('due_day').notNull(),
+    archived: booleanColumn('archived'),
+    createdAt: text('created_at').notNull(),
+  },
+  (table) => [
+    checkLength(table.name, MAX_UNIT_NAME_LENGTH),
+    checkLength(table.addressLabel),
+    checkEnum(table.currency),
+    checkPositiveAmount(table.monthlyRentMinor),
+    checkInteger(table.dueDay, 1, MAX_DUE_DAY),
+    checkBoolean(table.archived),
+  ],
+);

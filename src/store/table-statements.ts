@@ -1,0 +1,84 @@
+import { eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
+import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { prepareOnce, type Store } from './store';
+
+export type TableWithId = SQLiteTable & { id: AnySQLiteColumn };
+export type RowOf<Table extends TableWithId> = Table['$inferSelect'] & { id: string };
+
+const selectStatements = prepareOncePerTable(({ db }, table) =>
+  db
+    .select()
+    .from(table)
+    .where(eq(table.id, sql.placeholder('id')))
+    .prepare(),
+);
+const insertStatements = prepareOncePerTable(({ db }, table) =>
+  db.insert(table).values(createPlaceholders(table)).prepare(),
+);
+const updateStatements = prepareOncePerTable(({ db }, table) => {
+  const { id, ...placeholders } = createPlaceholders(table);
+  return db.update(table).set(placeholders).where(eq(table.id, id)).prepare();
+});
+const deleteStatements = prepareOncePerTable(({ db }, table) =>
+  db
+    .delete(table)
+    .where(eq(table.id, sql.placeholder('id')))
+    .prepare(),
+);
+
+export function findRow<Table extends TableWithId>(
+  store: Store,
+  table: Table,
+  id: string,
+): RowOf<Table> | undefined {
+  return selectStatements(store, table).get({ id }) as RowOf<Table> | undefined;
+}
+
+export function getRow<Table extends TableWithId>(
+  store: Store,
+  table: Table,
+  id: string,
+): RowOf<Table> {
+  const row = findRow(store, table, id);
+  if (row === undefined)
+    throw new Error(`No row with id "${id}" in table "${getTableName(table)}"`);
+  return row;
+}
+
+export function insertRow<Table extends TableWithId>(
+  store: Store,
+  table: Table,
+  row: RowOf<Table>,
+): void {
+  insertStatements(store, table).run(row);
+}
+
+export function updateRow<Table extends TableWithId>(
+  store: Store,
+  table: Table,
+  row: RowOf<Table>,
+): void {
+  updateStatements(store, table).run(row);
+}
+
+export function deleteRow(store: Store, table: TableWithId, id: string): void {
+  deleteStatements(store, table).run({ id });
+}
+
+function createPlaceholders(table: TableWithId): Record<string, unknown> {
+  const keys = Object.keys(getTableColumns(table));
+  return Object.fromEntries(keys.map((key) => [key, sql.placeholder(key)]));
+}
+
+function prepareOncePerTable<Statement>(
+  prepare: (store: Store, table: TableWithId) => Statement,
+): (store: Store, table: TableWithId) => Statement {
+  const getStatementsByTable = prepareOnce(() => new Map<TableWithId, Statement>());
+  return (store, table) => {
+    const statementsByTable = getStatementsByTable(store);
+    const statement = statementsByTable.get(table) ?? prepare(store, table);
+    statementsByTable.set(table, statement);
+    return statement;
+  };
+}
