@@ -1,0 +1,30 @@
+const IRREGULAR_WHITESPACE = /\s\s+|[^\S ]/g;
+const NON_ASCII = /[^ -~]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(IRREGULAR_WHITESPACE, ' ').trim();
+}
+
+/** Lower case without accents: the form in which every vocabulary of the readers is written. */
+export function foldText(text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (!NON_ASCII.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText.normalize('NFD').replace(COMBINING_MARKS, '');
+}
+
+/** Joins `parts` on one line. Banks often repeat a truncated name at the start of the memo. */
+export function joinDescription(parts: readonly string[]): string {
+  let description = '';
+  for (const part of parts) {
+    if (part.startsWith(description)) description = part;
+    else if (!description.startsWith(part)) description += ` ${part}`;
+  }
+  return collapseWhitespace(description);
+}
+
+export function countLineBreaks(text: string): number {
+  let count = 0;
+  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) count++;
+  return count;
+}
