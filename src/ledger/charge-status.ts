@@ -40,7 +40,7 @@ function getChargeStatus(charge: ChargeFigures, { today, settings }: StatusConte
   return charge.paidMinor > 0 ? 'part-paid' : 'due';
 }
 
-function getBalance(charge: ChargeFigures): MinorUnits {
+export function getBalance(charge: ChargeFigures): MinorUnits {
   return charge.waived ? ZERO_AMOUNT : getExcess(charge.amountDueMinor, charge.paidMinor);
 }
 

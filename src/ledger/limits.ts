@@ -1,4 +1,6 @@
 export const MAX_ACTIVE_UNITS = 20;
+export const UNIT_LIMIT_MESSAGE = `Limit of ${MAX_ACTIVE_UNITS} units reached.`;
+
 export const MAX_DUE_DAY = 28;
 export const MAX_GRACE_DAYS = 15;
 

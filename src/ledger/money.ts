@@ -29,6 +29,10 @@ export function subtractAmounts(minuend: MinorUnits, subtrahend: MinorUnits): Mi
   return (minuend - subtrahend) as MinorUnits;
 }
 
+export function negateAmount(amount: MinorUnits): MinorUnits {
+  return subtractAmounts(ZERO_AMOUNT, amount);
+}
+
 /** How far `amount` exceeds `limit`, or zero. */
 export function getExcess(amount: MinorUnits, limit: MinorUnits): MinorUnits {
   return amount > limit ? subtractAmounts(amount, limit) : ZERO_AMOUNT;

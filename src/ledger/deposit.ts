@@ -1,0 +1,22 @@
+import { type MinorUnits, subtractAmounts, ZERO_AMOUNT } from './money';
+import { groupIntoReceipts, type Receipt } from './receipt';
+import type { Deposit, Payment } from './records';
+
+export interface DepositSplit {
+  appliedMinor: MinorUnits;
+  returnedMinor: MinorUnits;
+}
+
+/** The payments that settling the deposit made, among those of its tenancy. */
+export function findDepositReceipt(tenancyPayments: readonly Payment[]): Receipt | undefined {
+  return groupIntoReceipts(tenancyPayments.filter((payment) => payment.kind === 'deposit'))[0];
+}
+
+/** How a settled deposit was divided. */
+export function getDepositSplit(
+  deposit: Deposit,
+  tenancyPayments: readonly Payment[],
+): DepositSplit {
+  const appliedMinor = findDepositReceipt(tenancyPayments)?.amountMinor ?? ZERO_AMOUNT;
+  return { appliedMinor, returnedMinor: subtractAmounts(deposit.amountMinor, appliedMinor) };
+}

@@ -1,0 +1,96 @@
+import type { AssessedCharge } from './charge-status';
+import { type DateRange, getMonthRange, type IsoDate } from './dates';
+import {
+  getFirstPeriodIndex,
+  getNextPeriodIndex,
+  hasPayments,
+  isAfterLeaseEnd,
+  isScheduledRent,
+  type Lease,
+  planCharges,
+  type PlannedCharge,
+} from './lease';
+import {
+  getPeriod,
+  getPeriodIndex,
+  listPeriodsThroughLeaseYear,
+  listPeriodsWhile,
+  type RentPeriod,
+} from './schedule';
+
+export interface LeaseEndPlan {
+  /** Periods within the lease that have no charge yet. */
+  added: PlannedCharge[];
+  removed: AssessedCharge[];
+  /** Charges after the end date that stay because they have payments. */
+  flagged: AssessedCharge[];
+}
+
+/** What setting, moving or (with null) removing the end date does to the charges. */
+export function planLeaseEnd(lease: Lease, leaseEnd: IsoDate | null): LeaseEndPlan {
+  const isAfterEnd = (charge: AssessedCharge): boolean => isAfterLeaseEnd(charge, { leaseEnd });
+  // A closing charge was worked out for one end date and is wrong for any other.
+  const isStaleClosingRent = (charge: AssessedCharge): boolean =>
+    charge.kind === 'closing_rent' && leaseEnd !== lease.tenancy.leaseEnd;
+
+  return {
+    added: planCharges(listMissingPeriods(lease, leaseEnd), lease.tenancy.rentMinor),
+    removed: lease.charges.filter(
+      (charge) => (isAfterEnd(charge) || isStaleClosingRent(charge)) && !hasPayments(lease, charge),
+    ),
+    flagged: lease.charges.filter((charge) => isAfterEnd(charge) && hasPayments(lease, charge)),
+  };
+}
+
+/**
+ * The last days of a lease that no charge pays for. After a reduced first charge, each monthly
+ * charge pays for a month that begins before its period does, so the charge for the final days
+ * can fall after the end date and be removed.
+ */
+export function findUncoveredDays(lease: Lease, leaseEnd: IsoDate): DateRange | null {
+  if (!hasReducedFirstMonth(lease)) return null;
+
+  const periodInEndMonth = getPeriod(lease.terms, getPeriodIndex(lease.terms, leaseEnd));
+  if (periodInEndMonth.periodStart <= leaseEnd) return null;
+
+  const { removed } = planLeaseEnd(lease, leaseEnd);
+  const isAlreadyCharged = lease.charges
+    .filter((charge) => !removed.includes(charge))
+    .some(
+      (charge) =>
+        charge.kind === 'closing_rent' ||
+        (isScheduledRent(charge) && charge.periodStart === periodInEndMonth.periodStart),
+    );
+  const start = getCoverageStart(periodInEndMonth);
+  return isAlreadyCharged || start > leaseEnd ? null : { start, end: leaseEnd };
+}
+
+function listMissingPeriods(lease: Lease, leaseEnd: IsoDate | null): RentPeriod[] {
+  const terms = { ...lease.terms, leaseEnd };
+  const firstIndex = getFirstPeriodIndex(lease);
+  const lastIndex = Math.max(firstIndex, getNextPeriodIndex(lease) - 1);
+  const periods =
+    leaseEnd === null
+      ? listPeriodsThroughLeaseYear(terms, firstIndex, lastIndex)
+      : listPeriodsWhile(terms, firstIndex, () => true);
+
+  const chargedIndexes = new Set(
+    lease.charges
+      .filter(isScheduledRent)
+      .map((charge) => getPeriodIndex(terms, charge.periodStart)),
+  );
+  return periods.filter((period) => !chargedIndexes.has(period.index));
+}
+
+function hasReducedFirstMonth({ tenancy, charges }: Lease): boolean {
+  const [first, second] = charges.filter(isScheduledRent);
+  return (
+    tenancy.frequency === 'monthly' &&
+    first?.periodStart === tenancy.leaseStart &&
+    first.amountDueMinor < (second?.amountDueMinor ?? tenancy.rentMinor)
+  );
+}
+
+function getCoverageStart({ periodStart, dueDate }: RentPeriod): IsoDate {
+  return dueDate <= periodStart ? dueDate : getMonthRange(periodStart).start;
+}

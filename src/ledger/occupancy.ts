@@ -1,0 +1,25 @@
+import { ALL_DATES, type IsoDate } from './dates';
+import { formatDate } from './date-format';
+import type { Tenancy } from './records';
+
+type LeaseDates = Pick<Tenancy, 'leaseStart' | 'leaseEnd'>;
+
+export function isCurrentTenancy({ leaseStart, leaseEnd }: LeaseDates, today: IsoDate): boolean {
+  return leaseStart <= today && (leaseEnd === null || today <= leaseEnd);
+}
+
+export function doLeasesOverlap(first: LeaseDates, second: LeaseDates): boolean {
+  return (
+    first.leaseStart <= (second.leaseEnd ?? ALL_DATES.end) &&
+    second.leaseStart <= (first.leaseEnd ?? ALL_DATES.end)
+  );
+}
+
+/** The current tenants, else the next one, else "Vacant". `tenancies` are ordered by lease start. */
+export function describeOccupancy(tenancies: readonly Tenancy[], today: IsoDate): string {
+  const current = tenancies.filter((tenancy) => isCurrentTenancy(tenancy, today));
+  if (current.length > 0) return current.map((tenancy) => tenancy.tenantName).join(', ');
+
+  const next = tenancies.find((tenancy) => tenancy.leaseStart > today);
+  return next === undefined ? 'Vacant' : `${next.tenantName} from ${formatDate(next.leaseStart)}`;
+}

@@ -1,0 +1,72 @@
+import type { IsoDate } from './dates';
+import { isScheduledRent, type Lease, planCharges, type PlannedCharge } from './lease';
+import type { MinorUnits } from './money';
+import type { Charge } from './records';
+import { listExtensionsWhile } from './renewal';
+
+export interface RentChangeCandidate extends Pick<
+  Charge,
+  'periodStart' | 'dueDate' | 'amountDueMinor' | 'waived'
+> {
+  /** False for a charge that was waived or differs from the rest. */
+  isPreselected: boolean;
+}
+
+export interface RentChangePlan {
+  /** Added first, at the rent charged so far, when the schedule stops short of the date. */
+  extension: PlannedCharge[];
+  /** Every rent charge due from the date, those of the extension included. */
+  candidates: RentChangeCandidate[];
+}
+
+export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan {
+  const rentCharges = lease.charges.filter(isScheduledRent);
+  const lastCharge = rentCharges.at(-1);
+  if (lastCharge === undefined) return { extension: [], candidates: [] };
+
+  const chargedRent = getChargedRent(lease);
+  const extension = planCharges(
+    listExtensionsWhile(lease.terms, lastCharge, ({ dueDate }) => dueDate < fromDate),
+    chargedRent,
+  );
+  const affected = [
+    ...rentCharges,
+    ...extension.map((charge) => ({ ...charge, waived: false })),
+  ].filter((charge) => charge.dueDate >= fromDate);
+  const usualAmount = findMostFrequent(
+    chargedRent,
+    affected.map((charge) => charge.amountDueMinor),
+  );
+
+  const candidates = affected.map(({ periodStart, dueDate, amountDueMinor, waived }) => ({
+    periodStart,
+    dueDate,
+    amountDueMinor,
+    waived,
+    isPreselected: !waived && amountDueMinor === usualAmount,
+  }));
+  return { extension, candidates };
+}
+
+/**
+ * The regular rent of the latest charges. The tenancy's own rent may be ahead of it, after an edit
+ * to the unit's rent, and the last charge may have been edited by hand.
+ */
+export function getChargedRent({ tenancy, charges }: Lease): MinorUnits {
+  const amounts = charges
+    .filter(isScheduledRent)
+    .map((charge) => charge.amountDueMinor)
+    .filter((amount) => amount > 0);
+  const regularAmount = amounts.findLast(
+    (amount, index) => amount === tenancy.rentMinor || amount === amounts[index - 1],
+  );
+  return regularAmount ?? amounts.at(-1) ?? tenancy.rentMinor;
+}
+
+/** `preferred` counts once and wins a tie. */
+function findMostFrequent(preferred: MinorUnits, amounts: readonly MinorUnits[]): MinorUnits {
+  const counts = new Map([[preferred, 1]]);
+  for (const amount of amounts) counts.set(amount, (counts.get(amount) ?? 0) + 1);
+  const [mostFrequent] = [...counts].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
+  return mostFrequent;
+}

@@ -1,0 +1,84 @@
+import type { PlannedCharge } from '../../ledger/lease';
+import type { MinorUnits } from '../../ledger/money';
+import type { Charge, Tenancy } from '../../ledger/records';
+import { UserError } from '../../ledger/user-error';
+import { listChargePayments } from '../queries/payments';
+import type { CommandContext } from '../run-command';
+import { charges, tenancies } from '../schema';
+import { getRow } from '../table-statements';
+
+export interface OneOffChargeFields extends Pick<Charge, 'amountDueMinor' | 'dueDate'> {
+  label: string;
+}
+
+type NewCharge = Pick<Charge, 'kind' | 'dueDate' | 'amountDueMinor'> &
+  Partial<Pick<Charge, 'periodStart' | 'label'>>;
+
+export function insertCharge(
+  { rows, createId }: CommandContext,
+  tenancy: Pick<Tenancy, 'id' | 'unitId'>,
+  { kind, dueDate, amountDueMinor, periodStart = dueDate, label = null }: NewCharge,
+): Charge {
+  const charge: Charge = {
+    id: createId(),
+    tenancyId: tenancy.id,
+    unitId: tenancy.unitId,
+    periodStart,
+    dueDate,
+    amountDueMinor,
+    waived: false,
+    kind,
+    label,
+  };
+  rows.insert(charges, charge);
+  return charge;
+}
+
+export function insertRentCharges(
+  context: CommandContext,
+  tenancy: Tenancy,
+  planned: readonly PlannedCharge[],
+): Charge[] {
+  return planned.map((charge) => insertCharge(context, tenancy, { ...charge, kind: 'rent' }));
+}
+
+/** Returns the new charge's id. */
+export function createOneOffCharge(
+  context: CommandContext,
+  tenancyId: string,
+  fields: OneOffChargeFields,
+): string {
+  const tenancy = getRow(context.store, tenancies, tenancyId);
+  return insertCharge(context, tenancy, { ...fields, kind: 'one_off' }).id;
+}
+
+export function updateOneOffCharge(
+  { rows }: CommandContext,
+  chargeId: string,
+  fields: OneOffChargeFields,
+): void {
+  rows.update(charges, chargeId, { ...fields, periodStart: fields.dueDate });
+}
+
+export function setAmountDue(
+  { rows }: CommandContext,
+  chargeId: string,
+  amountDueMinor: MinorUnits,
+): void {
+  rows.update(charges, chargeId, { amountDueMinor });
+}
+
+export function setChargeWaived({ rows }: CommandContext, chargeId: string, waived: boolean): void {
+  rows.update(charges, chargeId, { waived });
+}
+
+/** Only a charge that is outside the schedule and has no payments can be deleted. */
+export function deleteCharge(context: CommandContext, chargeId: string): void {
+  if (getRow(context.store, charges, chargeId).kind === 'rent') {
+    throw new UserError("Scheduled rent can't be deleted. Waive it, or end the tenancy.");
+  }
+  if (listChargePayments(context, chargeId).length > 0) {
+    throw new UserError('Delete the payments on this charge first.');
+  }
+  context.rows.delete(charges, chargeId);
+}

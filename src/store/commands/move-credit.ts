@@ -1,0 +1,63 @@
+import { type Allocation, spreadPayment } from '../../ledger/allocation';
+import { getCredit, isUnpaid } from '../../ledger/charge-status';
+import { addAmounts, getSmallerAmount, subtractAmounts } from '../../ledger/money';
+import { getSignedAmount } from '../../ledger/receipt';
+import type { Payment } from '../../ledger/records';
+import { UserError } from '../../ledger/user-error';
+import { getCharge, listTenancyCharges } from '../queries/charges';
+import { listChargePayments } from '../queries/payments';
+import type { CommandContext } from '../run-command';
+import { payments } from '../schema';
+
+/** Spreads a charge's credit over the tenancy's unpaid charges. The money keeps its receipt and date. */
+export function moveCredit(context: CommandContext, chargeId: string): void {
+  const charge = getCharge(context, chargeId);
+  const creditMinor = getCredit(charge);
+  if (creditMinor === 0) throw new UserError('This charge has no credit to move.');
+
+  const unpaidCharges = listTenancyCharges(context, charge.tenancyId).filter(isUnpaid);
+  const [oldestUnpaid] = unpaidCharges;
+  if (oldestUnpaid === undefined)
+    throw new UserError('This tenant has no unpaid charge to move the credit to.');
+
+  for (const allocation of spreadPayment(creditMinor, oldestUnpaid, unpaidCharges)) {
+    moveFromLatestPayments(context, chargeId, allocation);
+  }
+}
+
+/** The latest payments are the ones that overpaid the charge. */
+function moveFromLatestPayments(
+  context: CommandContext,
+  sourceChargeId: string,
+  target: Allocation,
+): void {
+  const latestFirst = listChargePayments(context, sourceChargeId)
+    .filter((payment) => getSignedAmount(payment) > 0)
+    .reverse();
+
+  let remaining = target.amountMinor;
+  for (const source of latestFirst) {
+    if (remaining === 0) return;
+    const amountMinor = getSmallerAmount(remaining, source.amountMinor);
+    movePaymentPart(context, source, { chargeId: target.chargeId, amountMinor });
+    remaining = subtractAmounts(remaining, amountMinor);
+  }
+}
+
+function movePaymentPart(context: CommandContext, source: Payment, target: Allocation): void {
+  const { rows } = context;
+  const leftMinor = subtractAmounts(source.amountMinor, target.amountMinor);
+  if (leftMinor === 0) rows.delete(payments, source.id);
+  else rows.update(payments, source.id, { amountMinor: leftMinor });
+
+  const existingPart = listChargePayments(context, target.chargeId).find(
+    (payment) => payment.receiptId === source.receiptId,
+  );
+  if (existingPart === undefined) {
+    rows.insert(payments, { ...source, ...target, id: context.createId() });
+  } else {
+    rows.update(payments, existingPart.id, {
+      amountMinor: addAmounts(existingPart.amountMinor, target.amountMinor),
+    });
+  }
+}

@@ -1,0 +1,39 @@
+import { getNextPeriodIndex, planCharges } from '../../ledger/lease';
+import { isRenewalDue, listExtensionsWhile } from '../../ledger/renewal';
+import { listTwelveMonths } from '../../ledger/schedule';
+import { listOpenSchedules } from '../queries/renewals';
+import { getLease } from '../queries/tenancies';
+import type { CommandContext } from '../run-command';
+import { tenancies } from '../schema';
+import { insertRentCharges } from './charges';
+
+/** "Extend 12 months". Returns the number of charges added. */
+export function extendTenancy(context: CommandContext, tenancyId: string): number {
+  const lease = getLease(context, tenancyId);
+  const periods = listTwelveMonths(lease.terms, getNextPeriodIndex(lease));
+  return insertRentCharges(context, lease.tenancy, planCharges(periods, lease.tenancy.rentMinor))
+    .length;
+}
+
+/** "Keep extending". */
+export function setTenancyRolling(
+  context: CommandContext,
+  tenancyId: string,
+  rolling: boolean,
+): void {
+  context.rows.update(tenancies, tenancyId, { rolling });
+  extendRollingTenancies(context);
+}
+
+/** Extends every rolling tenancy until it would no longer prompt for renewal. */
+export function extendRollingTenancies(context: CommandContext): void {
+  const { today } = context;
+  const dueSchedules = listOpenSchedules(context).filter(
+    ({ rolling, lastCharge }) => rolling && isRenewalDue(lastCharge, today),
+  );
+  for (const { tenancyId, lastCharge } of dueSchedules) {
+    const { tenancy, terms } = getLease(context, tenancyId);
+    const periods = listExtensionsWhile(terms, lastCharge, (last) => isRenewalDue(last, today));
+    insertRentCharges(context, tenancy, planCharges(periods, tenancy.rentMinor));
+  }
+}

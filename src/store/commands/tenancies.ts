@@ -1,0 +1,128 @@
+import { addDays, type IsoDate } from '../../ledger/dates';
+import { hasRentPayments, isScheduledRent, type Lease } from '../../ledger/lease';
+import type { MinorUnits } from '../../ledger/money';
+import type { Charge, PaymentMethod, Tenancy } from '../../ledger/records';
+import { findFirstIndexDueFrom, getScheduleTerms } from '../../ledger/schedule';
+import { planNewSchedule, planRebuiltSchedule, type RentTerms } from '../../ledger/schedule-plan';
+import { UserError } from '../../ledger/user-error';
+import { getLease } from '../queries/tenancies';
+import type { CommandContext } from '../run-command';
+import { charges, tenancies, units } from '../schema';
+import { getRow } from '../table-statements';
+import { insertCharge, insertRentCharges } from './charges';
+import { recordPayment } from './payments';
+import { extendRollingTenancies } from './renewals';
+
+export type TenancyFields = RentTerms & Pick<Tenancy, 'tenantName' | 'contactNote' | 'rolling'>;
+
+/** "Rent has been paid so far": the history of a tenant who is already there. */
+export interface PaymentHistory {
+  recordsFrom: IsoDate;
+  paidUpTo: IsoDate;
+  method: PaymentMethod;
+  owedFromBeforeMinor: MinorUnits | null;
+}
+
+export interface NewTenancy extends TenancyFields {
+  /** Replaces the first charge's amount, for a part period. */
+  firstChargeMinor: MinorUnits | null;
+  history: PaymentHistory | null;
+}
+
+/** Returns the new tenancy's id. */
+export function createTenancy(
+  context: CommandContext,
+  unitId: string,
+  { firstChargeMinor, history, ...fields }: NewTenancy,
+): string {
+  const unit = getRow(context.store, units, unitId);
+  if (unit.archived) throw new UserError('Bring this unit back from the archive to add a tenant.');
+
+  const recordsFrom = history?.recordsFrom ?? null;
+  const terms = getScheduleTerms({ ...fields, leaseEnd: null }, unit);
+  const skipsEarlierRent = recordsFrom !== null && findFirstIndexDueFrom(terms, recordsFrom) > 0;
+  const tenancy: Tenancy = {
+    ...fields,
+    id: context.createId(),
+    unitId,
+    leaseEnd: null,
+    status: 'active',
+    recordsFrom: skipsEarlierRent ? recordsFrom : null,
+  };
+  context.rows.insert(tenancies, tenancy);
+
+  const planned = planNewSchedule(
+    { ...fields, recordsFrom, firstChargeMinor },
+    unit,
+    context.today,
+  );
+  const rentCharges = insertRentCharges(context, tenancy, planned);
+  if (history !== null) recordHistory(context, tenancy, rentCharges, history);
+  extendRollingTenancies(context);
+  return tenancy.id;
+}
+
+/**
+ * While no rent has been paid, changed terms rebuild the schedule. After that, the lease start and
+ * frequency are fixed, and a new rent or due day reaches only the charges generated later.
+ */
+export function updateTenancy(
+  context: CommandContext,
+  tenancyId: string,
+  fields: TenancyFields,
+): void {
+  const lease = getLease(context, tenancyId);
+  assertTermsCanChange(lease, fields);
+  context.rows.update(tenancies, tenancyId, fields);
+
+  const rebuilt = planRebuiltSchedule(lease, fields, context.today);
+  if (rebuilt !== null) {
+    for (const charge of lease.charges.filter(isScheduledRent))
+      context.rows.delete(charges, charge.id);
+    insertRentCharges(context, lease.tenancy, rebuilt);
+  }
+  extendRollingTenancies(context);
+}
+
+/** Cascades to the tenancy's charges, payments and deposit. It cannot be undone. */
+export function deleteTenancy({ rows }: CommandContext, tenancyId: string): void {
+  rows.delete(tenancies, tenancyId);
+}
+
+function recordHistory(
+  context: CommandContext,
+  tenancy: Tenancy,
+  rentCharges: readonly Charge[],
+  { recordsFrom, paidUpTo, method, owedFromBeforeMinor }: PaymentHistory,
+): void {
+  const paidCharges = rentCharges.filter(
+    (charge) => charge.dueDate <= paidUpTo && charge.amountDueMinor > 0,
+  );
+  for (const { id, amountDueMinor, dueDate } of paidCharges) {
+    recordPayment(context, id, {
+      amountMinor: amountDueMinor,
+      paidOn: dueDate,
+      method,
+      note: null,
+      excess: 'credit',
+    });
+  }
+  if (owedFromBeforeMinor !== null) {
+    insertCharge(context, tenancy, {
+      kind: 'opening_arrears',
+      dueDate: addDays(recordsFrom, -1),
+      amountDueMinor: owedFromBeforeMinor,
+    });
+  }
+}
+
+function assertTermsCanChange(lease: Lease, { leaseStart, frequency }: RentTerms): void {
+  const { tenancy } = lease;
+  if (tenancy.leaseEnd !== null && leaseStart > tenancy.leaseEnd) {
+    throw new UserError("The lease can't start after its end date.");
+  }
+  const movesPeriods = leaseStart !== tenancy.leaseStart || frequency !== tenancy.frequency;
+  if (movesPeriods && hasRentPayments(lease)) {
+    throw new UserError("The lease start and frequency can't change once rent has been recorded.");
+  }
+}

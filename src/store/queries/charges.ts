@@ -1,0 +1,67 @@
+import { and, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
+
+import { assessCharge, type AssessedCharge } from '../../ledger/charge-status';
+import type { DateRange } from '../../ledger/dates';
+import type { QueryContext } from '../run-query';
+import { charges } from '../schema';
+import { prepareOnce } from '../store';
+import { chargePaidSum, isWithinRange } from './sql-fragments';
+
+type ChargeQuery = (context: QueryContext, parameters: Record<string, string>) => AssessedCharge[];
+
+const selectById = createChargeQuery(eq(charges.id, sql.placeholder('chargeId')));
+const selectByTenancy = createChargeQuery(eq(charges.tenancyId, sql.placeholder('tenancyId')));
+const selectByUnit = createChargeQuery(eq(charges.unitId, sql.placeholder('unitId')));
+const selectByDueDate = createChargeQuery(isWithinRange(charges.dueDate));
+const selectUnderpaid = createChargeQuery(
+  and(isWithinRange(charges.dueDate), lt(chargePaidSum, charges.amountDueMinor)),
+);
+
+export function findCharge(context: QueryContext, chargeId: string): AssessedCharge | undefined {
+  return selectById(context, { chargeId })[0];
+}
+
+export function getCharge(context: QueryContext, chargeId: string): AssessedCharge {
+  const charge = findCharge(context, chargeId);
+  if (charge === undefined) throw new Error(`No charge with id "${chargeId}"`);
+  return charge;
+}
+
+export function listTenancyCharges(context: QueryContext, tenancyId: string): AssessedCharge[] {
+  return selectByTenancy(context, { tenancyId });
+}
+
+export function listUnitCharges(context: QueryContext, unitId: string): AssessedCharge[] {
+  return selectByUnit(context, { unitId });
+}
+
+export function listChargesDueIn(
+  context: QueryContext,
+  { start, end }: DateRange,
+): AssessedCharge[] {
+  return selectByDueDate(context, { start, end });
+}
+
+/** Charges whose payments fall short, waived ones included: the only ones that can be in arrears. */
+export function listUnderpaidCharges(
+  context: QueryContext,
+  { start, end }: DateRange,
+): AssessedCharge[] {
+  return selectUnderpaid(context, { start, end });
+}
+
+/** The charges that match `condition`, oldest first, each with its status. */
+function createChargeQuery(condition: SQL | undefined): ChargeQuery {
+  const getStatement = prepareOnce(({ db }) =>
+    db
+      .select({ ...getTableColumns(charges), paidMinor: chargePaidSum })
+      .from(charges)
+      .where(condition)
+      .orderBy(charges.dueDate, charges.periodStart, charges.id)
+      .prepare(),
+  );
+  return (context, parameters) =>
+    getStatement(context.store)
+      .all(parameters)
+      .map((charge) => assessCharge(charge, context));
+}

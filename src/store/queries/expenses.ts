@@ -1,0 +1,100 @@
+import { and, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
+
+import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
+import { type MinorUnits, sumAmounts } from '../../ledger/money';
+import type { Expense, ExpensePhoto, RepeatingExpense } from '../../ledger/records';
+import { getTaxYear } from '../../ledger/tax-year';
+import type { QueryContext } from '../run-query';
+import { expensePhotos, expenses, repeatingExpenses, units } from '../schema';
+import { prepareOnce } from '../store';
+import { isWithinRange, UNIT_ORDER } from './sql-fragments';
+
+/** An expense as it was paid: one part, or one for each unit that shares it. */
+export interface Bill {
+  /** In the order the units were added. */
+  parts: NonEmptyArray<Expense>;
+  amountMinor: MinorUnits;
+  photoFileNames: string[];
+}
+
+/** The running parts of a repeating bill, one for each unit that shares it. */
+export type RepeatingSeries = NonEmptyArray<RepeatingExpense>;
+
+const selectByUnit = prepareOnce(({ db }) =>
+  db
+    .select()
+    .from(expenses)
+    .where(and(eq(expenses.unitId, sql.placeholder('unitId')), isWithinRange(expenses.date)))
+    .orderBy(desc(expenses.date), expenses.id)
+    .prepare(),
+);
+
+const selectByBill = prepareOnce(({ db }) =>
+  db
+    .select(getTableColumns(expenses))
+    .from(expenses)
+    .innerJoin(units, eq(units.id, expenses.unitId))
+    .where(eq(expenses.billId, sql.placeholder('billId')))
+    .orderBy(...UNIT_ORDER)
+    .prepare(),
+);
+
+const selectPhotos = prepareOnce(({ db }) =>
+  db
+    .select()
+    .from(expensePhotos)
+    .where(eq(expensePhotos.expenseId, sql.placeholder('expenseId')))
+    .orderBy(expensePhotos.createdAt, expensePhotos.fileName)
+    .prepare(),
+);
+
+const selectRunningRepeats = prepareOnce(({ db }) =>
+  db
+    .select(getTableColumns(repeatingExpenses))
+    .from(repeatingExpenses)
+    .innerJoin(units, eq(units.id, repeatingExpenses.unitId))
+    .where(and(not(repeatingExpenses.stopped), not(units.archived)))
+    .orderBy(repeatingExpenses.firstDate, ...UNIT_ORDER, repeatingExpenses.id)
+    .prepare(),
+);
+
+/** One tax year's expenses, newest first. */
+export function listUnitExpenses(
+  { store, settings }: QueryContext,
+  unitId: string,
+  startYear: number,
+): Expense[] {
+  const { start, end } = getTaxYear(startYear, settings);
+  return selectByUnit(store).all({ unitId, start, end });
+}
+
+export function listExpensePhotos({ store }: QueryContext, expenseId: string): ExpensePhoto[] {
+  return selectPhotos(store).all({ expenseId });
+}
+
+export function listBillParts({ store }: QueryContext, billId: string): Expense[] {
+  return selectByBill(store).all({ billId });
+}
+
+export function findBill(context: QueryContext, billId: string): Bill | undefined {
+  const [firstPart, ...otherParts] = listBillParts(context, billId);
+  if (firstPart === undefined) return undefined;
+
+  const parts: Bill['parts'] = [firstPart, ...otherParts];
+  return {
+    parts,
+    amountMinor: sumAmounts(parts, (part) => part.amountMinor),
+    photoFileNames: listExpensePhotos(context, firstPart.id).map((photo) => photo.fileName),
+  };
+}
+
+export function listRepeatingSeries({ store }: QueryContext): RepeatingSeries[] {
+  return [...groupBy(selectRunningRepeats(store).all(), (repeat) => repeat.seriesId).values()];
+}
+
+export function getRepeatingSeries(context: QueryContext, seriesId: string): RepeatingSeries {
+  const series = listRepeatingSeries(context).find(([first]) => first.seriesId === seriesId);
+  if (series === undefined)
+    throw new Error(`No running repeating expense with seriesId "${seriesId}"`);
+  return series;
+}

@@ -1,0 +1,71 @@
+import { eq, gte, isNull, or, sql } from 'drizzle-orm';
+
+import type { Lease } from '../../ledger/lease';
+import type { Deposit, Tenancy } from '../../ledger/records';
+import { getScheduleTerms } from '../../ledger/schedule';
+import type { QueryContext } from '../run-query';
+import { deposits, tenancies, units } from '../schema';
+import { prepareOnce } from '../store';
+import { findRow, getRow } from '../table-statements';
+import { listTenancyCharges } from './charges';
+import { listTenancyPayments } from './payments';
+
+const selectByUnit = prepareOnce(({ db }) =>
+  db
+    .select()
+    .from(tenancies)
+    .where(eq(tenancies.unitId, sql.placeholder('unitId')))
+    .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id)
+    .prepare(),
+);
+
+const selectUnexpired = prepareOnce(({ db }) =>
+  db
+    .select()
+    .from(tenancies)
+    .where(or(isNull(tenancies.leaseEnd), gte(tenancies.leaseEnd, sql.placeholder('today'))))
+    .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id)
+    .prepare(),
+);
+
+const selectDeposit = prepareOnce(({ db }) =>
+  db
+    .select()
+    .from(deposits)
+    .where(eq(deposits.tenancyId, sql.placeholder('tenancyId')))
+    .prepare(),
+);
+
+/** Ordered by lease start. */
+export function listUnitTenancies({ store }: QueryContext, unitId: string): Tenancy[] {
+  return selectByUnit(store).all({ unitId });
+}
+
+/** Every unit's current and future tenancies, ordered by lease start. */
+export function listUnexpiredTenancies({ store, today }: QueryContext): Tenancy[] {
+  return selectUnexpired(store).all({ today });
+}
+
+export function findDeposit({ store }: QueryContext, tenancyId: string): Deposit | undefined {
+  return selectDeposit(store).get({ tenancyId });
+}
+
+export function findLease(context: QueryContext, tenancyId: string): Lease | undefined {
+  const tenancy = findRow(context.store, tenancies, tenancyId);
+  return tenancy && loadLease(context, tenancy);
+}
+
+export function getLease(context: QueryContext, tenancyId: string): Lease {
+  return loadLease(context, getRow(context.store, tenancies, tenancyId));
+}
+
+function loadLease(context: QueryContext, tenancy: Tenancy): Lease {
+  const unit = getRow(context.store, units, tenancy.unitId);
+  return {
+    unit,
+    tenancy,
+    terms: getScheduleTerms(tenancy, unit),
+    charges: listTenancyCharges(context, tenancy.id),
+    payments: listTenancyPayments(context, tenancy.id),
+  };
+}

@@ -1,0 +1,85 @@
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { getWaivedAmount, sumArrears } from '../../ledger/charge-status';
+import type { DateRange } from '../../ledger/dates';
+import { groupBy } from '../../ledger/group-by';
+import { type MinorUnits, subtractAmounts, sumAmounts } from '../../ledger/money';
+import { type Totals, ZERO_TOTALS } from '../../ledger/totals';
+import type { QueryContext } from '../run-query';
+import { charges, expenses, payments } from '../schema';
+import { prepareOnce } from '../store';
+import { listUnderpaidCharges } from './charges';
+import { isWithinRange, signedPaymentAmount, sumOrZero } from './sql-fragments';
+
+const selectDueByUnit = prepareOnce(({ db }) =>
+  db
+    .select({
+      unitId: charges.unitId,
+      dueMinor: sumOrZero(charges.amountDueMinor),
+      dueNotRentMinor: sumNotRent(charges.amountDueMinor),
+    })
+    .from(charges)
+    .where(isWithinRange(charges.dueDate))
+    .groupBy(charges.unitId)
+    .prepare(),
+);
+
+const selectCollectedByUnit = prepareOnce(({ db }) =>
+  db
+    .select({
+      unitId: charges.unitId,
+      collectedMinor: sumOrZero(signedPaymentAmount),
+      collectedNotRentMinor: sumNotRent(signedPaymentAmount),
+    })
+    .from(payments)
+    .innerJoin(charges, eq(charges.id, payments.chargeId))
+    .where(isWithinRange(payments.paidOn))
+    .groupBy(charges.unitId)
+    .prepare(),
+);
+
+const selectExpensesByUnit = prepareOnce(({ db }) =>
+  db
+    .select({ unitId: expenses.unitId, expensesMinor: sumOrZero(expenses.amountMinor) })
+    .from(expenses)
+    .where(isWithinRange(expenses.date))
+    .groupBy(expenses.unitId)
+    .prepare(),
+);
+
+/**
+ * The source of every total on screens and in documents, keyed by unit id. A unit is present
+ * exactly when it has a due date, a payment or an expense in the range.
+ */
+export function getTotalsByUnit(
+  context: QueryContext,
+  { start, end }: DateRange,
+): Map<string, Totals> {
+  const { store } = context;
+  const underpaidByUnit = groupBy(
+    listUnderpaidCharges(context, { start, end }),
+    (charge) => charge.unitId,
+  );
+  const partialTotals = [
+    ...selectDueByUnit(store).all({ start, end }),
+    ...selectCollectedByUnit(store).all({ start, end }),
+    ...selectExpensesByUnit(store).all({ start, end }),
+    ...[...underpaidByUnit].map(([unitId, underpaid]) => ({
+      unitId,
+      waivedMinor: sumAmounts(underpaid, getWaivedAmount),
+      arrearsMinor: sumArrears(underpaid),
+    })),
+  ];
+
+  const totalsByUnit = new Map<string, Totals>();
+  for (const { unitId, ...fields } of partialTotals) {
+    const totals = { ...(totalsByUnit.get(unitId) ?? ZERO_TOTALS), ...fields };
+    totals.netMinor = subtractAmounts(totals.collectedMinor, totals.expensesMinor);
+    totalsByUnit.set(unitId, totals);
+  }
+  return totalsByUnit;
+}
+
+function sumNotRent(amount: SQLWrapper): SQL<MinorUnits> {
+  return sumOrZero(sql`case when ${charges.kind} = 'one_off' then ${amount} end`);
+}

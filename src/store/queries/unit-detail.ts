@@ -1,0 +1,85 @@
+import { formatChargeName } from '../../ledger/charge-name';
+import { type AssessedCharge, sumArrears } from '../../ledger/charge-status';
+import { groupBy } from '../../ledger/group-by';
+import { isAfterLeaseEnd } from '../../ledger/lease';
+import { type FoldedLedger, foldLaterCharges } from '../../ledger/ledger-order';
+import { type MinorUnits, subtractAmounts } from '../../ledger/money';
+import { describeOccupancy } from '../../ledger/occupancy';
+import { getSignedAmount } from '../../ledger/receipt';
+import type { Payment, Tenancy, Unit } from '../../ledger/records';
+import { getTaxYear } from '../../ledger/tax-year';
+import { type Totals, ZERO_TOTALS } from '../../ledger/totals';
+import type { QueryContext } from '../run-query';
+import { listUnitCharges } from './charges';
+import { listUnitPayments } from './payments';
+import { listUnitTenancies } from './tenancies';
+import { getTotalsByUnit } from './totals';
+import { findUnit } from './units';
+
+export interface LedgerRow extends AssessedCharge {
+  name: string;
+  tenantName: string;
+  /** Kept after the tenancy's end date because it has payments. */
+  isFlagged: boolean;
+  /** The latest payment that counts towards the paid sum. */
+  lastPayment: Pick<Payment, 'paidOn' | 'method' | 'kind'> | null;
+}
+
+export interface UnitDetail {
+  unit: Unit;
+  occupancy: string;
+  /** Ordered by lease start. */
+  tenancies: Tenancy[];
+  totals: Totals;
+  /** Arrears on charges due outside the selected tax year. */
+  otherYearsArrearsMinor: MinorUnits;
+  /** The charges of every year. */
+  ledger: FoldedLedger<LedgerRow>;
+}
+
+export function findUnitDetail(
+  context: QueryContext,
+  unitId: string,
+  startYear: number,
+): UnitDetail | undefined {
+  const unit = findUnit(context, unitId);
+  if (unit === undefined) return undefined;
+
+  const tenancies = listUnitTenancies(context, unitId);
+  const rows = listLedgerRows(context, unitId, tenancies);
+  const totals =
+    getTotalsByUnit(context, getTaxYear(startYear, context.settings)).get(unitId) ?? ZERO_TOTALS;
+  return {
+    unit,
+    occupancy: describeOccupancy(tenancies, context.today),
+    tenancies,
+    totals,
+    otherYearsArrearsMinor: subtractAmounts(sumArrears(rows), totals.arrearsMinor),
+    ledger: foldLaterCharges(rows, context.today),
+  };
+}
+
+function listLedgerRows(
+  context: QueryContext,
+  unitId: string,
+  tenancies: readonly Tenancy[],
+): LedgerRow[] {
+  const tenanciesById = new Map(tenancies.map((tenancy) => [tenancy.id, tenancy]));
+  const paymentsByCharge = groupBy(
+    listUnitPayments(context, unitId).filter((payment) => getSignedAmount(payment) > 0),
+    (payment) => payment.chargeId,
+  );
+
+  return listUnitCharges(context, unitId).map((charge) => {
+    const tenancy = tenanciesById.get(charge.tenancyId);
+    if (tenancy === undefined)
+      throw new Error(`Tenancy "${charge.tenancyId}" is not in unit "${unitId}"`);
+    return {
+      ...charge,
+      name: formatChargeName(charge, tenancy.frequency),
+      tenantName: tenancy.tenantName,
+      isFlagged: isAfterLeaseEnd(charge, tenancy),
+      lastPayment: paymentsByCharge.get(charge.id)?.at(-1) ?? null,
+    };
+  });
+}
