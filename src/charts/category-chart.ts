@@ -1,0 +1,36 @@
+import { scaleLinear } from 'd3-scale';
+
+import { EXPENSE_CATEGORY_LABELS } from '../ledger/labels';
+import type { MinorUnits } from '../ledger/money';
+import type { ExpenseCategory } from '../ledger/records';
+
+/** Keeps the bar of a very small amount visible. */
+const MIN_BAR_RATIO = 0.01;
+
+export interface CategoryAmount {
+  category: ExpenseCategory;
+  amountMinor: MinorUnits;
+}
+
+interface CategoryBar extends CategoryAmount {
+  label: string;
+  width: number;
+}
+
+/** One horizontal bar for each category with expenses, largest first and `maxWidth` wide. */
+export function layOutCategoryChart(
+  categories: readonly CategoryAmount[],
+  maxWidth: number,
+): CategoryBar[] {
+  const sorted = categories
+    .filter(({ amountMinor }) => amountMinor > 0)
+    .sort((first, second) => second.amountMinor - first.amountMinor);
+  const scaleWidth = scaleLinear([0, sorted[0]?.amountMinor ?? 0], [0, maxWidth]);
+
+  return sorted.map(({ category, amountMinor }) => ({
+    category,
+    amountMinor,
+    label: EXPENSE_CATEGORY_LABELS[category],
+    width: Math.max(scaleWidth(amountMinor), maxWidth * MIN_BAR_RATIO),
+  }));
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SelectionProps } from './options';
+import { Text } from './text';
+import { RADIUS, SPACE, useTheme } from './theme';
+import { Touchable } from './touchable';
+
+export function Tabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SelectionProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View role="tablist" style={[styles.tabList, { backgroundColor: colors.line }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && { backgroundColor: colors.card }]}
+          >
+            <Text variant={isSelected ? 'smallStrong' : 'small'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabList: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.xxs, borderRadius: RADIUS.md },
+  tab: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.sm },
+});
