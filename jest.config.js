@@ -1,6 +1,7 @@
 const ESM_ONLY_PACKAGES = ['arktype', 'fast-check', 'pure-rand'];
 
 module.exports = {
+  globalSetup: '<rootDir>/test/global-setup.js',
   projects: [
     {
       displayName: 'node',

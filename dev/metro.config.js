@@ -1,0 +1,17 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { getMigrationsDigest } = require('../config/migrations-digest');
+const { handleDevRequest } = require('./server/middleware.ts');
+
+const config = getDefaultConfig(__dirname);
+
+config.cacheVersion = getMigrationsDigest();
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) => {
+  handleDevRequest(request, response, () => metroMiddleware(request, response, next));
+};
+
+module.exports = config;

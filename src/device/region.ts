@@ -1,0 +1,12 @@
+import { getLocales } from 'expo-localization';
+
+import type { Region } from '../ledger/region';
+
+export function getDeviceRegion(): Region {
+  const [locale] = getLocales();
+  return {
+    countryCode: locale.regionCode,
+    currencyCode: locale.currencyCode,
+    decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
+  };
+}
