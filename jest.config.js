@@ -1,4 +1,4 @@
-const ESM_ONLY_PACKAGES = ['arktype', 'fast-check', 'pure-rand'];
+const ESM_ONLY_PACKAGES = ['arktype', 'fast-check', 'pure-rand', 'd3-[^/]+', 'internmap'];
 
 module.exports = {
   globalSetup: '<rootDir>/test/global-setup.js',

@@ -3,9 +3,9 @@ import type { MinorUnits } from '../../ledger/money';
 import type { Expense } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { listBillParts, listExpensePhotos } from '../queries/expenses';
-import { listUnits } from '../queries/units';
 import type { CommandContext } from '../run-command';
-import { expensePhotos, expenses } from '../schema';
+import { expensePhotos, expenses, units } from '../schema';
+import { getRow } from '../table-statements';
 
 export interface BillFields extends Pick<Expense, 'date' | 'category' | 'amountMinor' | 'note'> {
   /** With several units, `amountMinor` is split equally over them. */
@@ -54,13 +54,13 @@ export function deleteBill(context: CommandContext, billId: string): void {
   for (const part of listBillParts(context, billId)) deleteExpense(context, part.id);
 }
 
-/** The first unit, in the order they were added, takes the odd minor units. */
+/** The first of `unitIds` takes the odd minor units. */
 export function splitOverUnits(
   context: CommandContext,
   amountMinor: MinorUnits,
   unitIds: readonly string[],
 ): UnitShare[] {
-  const sharingUnits = listUnits(context).filter((unit) => unitIds.includes(unit.id));
+  const sharingUnits = unitIds.map((unitId) => getRow(context.store, units, unitId));
   if (sharingUnits.length === 0) throw new UserError('Choose a unit.');
   if (new Set(sharingUnits.map((unit) => unit.currency)).size > 1) {
     throw new UserError('Only units with the same currency can share an expense.');

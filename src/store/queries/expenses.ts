@@ -11,7 +11,7 @@ import { isWithinRange, UNIT_ORDER } from './sql-fragments';
 
 /** An expense as it was paid: one part, or one for each unit that shares it. */
 export interface Bill {
-  /** In the order the units were added. */
+  /** The part that took the odd minor units comes first. */
   parts: NonEmptyArray<Expense>;
   amountMinor: MinorUnits;
   photoFileNames: string[];
@@ -35,7 +35,7 @@ const selectByBill = prepareOnce(({ db }) =>
     .from(expenses)
     .innerJoin(units, eq(units.id, expenses.unitId))
     .where(eq(expenses.billId, sql.placeholder('billId')))
-    .orderBy(...UNIT_ORDER)
+    .orderBy(desc(expenses.amountMinor), ...UNIT_ORDER)
     .prepare(),
 );
 
@@ -54,7 +54,12 @@ const selectRunningRepeats = prepareOnce(({ db }) =>
     .from(repeatingExpenses)
     .innerJoin(units, eq(units.id, repeatingExpenses.unitId))
     .where(and(not(repeatingExpenses.stopped), not(units.archived)))
-    .orderBy(repeatingExpenses.firstDate, ...UNIT_ORDER, repeatingExpenses.id)
+    .orderBy(
+      repeatingExpenses.firstDate,
+      desc(repeatingExpenses.amountMinor),
+      ...UNIT_ORDER,
+      repeatingExpenses.id,
+    )
     .prepare(),
 );
 
