@@ -2,8 +2,10 @@ import { createContext, use } from 'react';
 import { proxy, ref } from 'valtio';
 
 import type { IsoDate } from '../ledger/dates';
+import type { Flags } from '../ledger/flags';
 import type { Settings } from '../ledger/records';
 import type { Services } from '../ports/services';
+import { readCachedFlags } from '../store/flag-cache';
 import { createQueryContext } from '../store/run-query';
 import type { Store } from '../store/store';
 import type { TaskContext } from '../tasks/task-context';
@@ -30,6 +32,7 @@ export interface AppState {
   /** Null selects the tax year that contains today. */
   selectedStartYear: number | null;
   toast: Toast | null;
+  flags: Flags;
   isCreatingPdf: boolean;
 }
 
@@ -45,6 +48,7 @@ export function createRuntime(services: Services, store: Store): Runtime {
     revision: readRevision(store),
     selectedStartYear: null,
     toast: null,
+    flags: ref(readCachedFlags(store)),
     isCreatingPdf: false,
   });
   return { services, store, state };

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- React Navigation needs a type alias.
+export type RouteParams = {
+  Dashboard: undefined;
+  Arrears: undefined;
+  UnitDetail: { unitId: string };
+  /** Without `unitId`, adds a unit. */
+  UnitForm: { unitId?: string };
+
+  TenancyDetail: { tenancyId: string };
+  /** Without `tenancyId`, adds a tenant. */
+  TenantForm: { unitId: string; tenancyId?: string };
+  LeaseEndForm: { tenancyId: string };
+
+  ChargeDetail: { chargeId: string };
+  /** With `receiptId`, edits that payment. */
+  PaymentEntry: { chargeId: string; receiptId?: string };
+  /** With `chargeId`, edits that charge. */
+  OneOffChargeForm: { tenancyId: string; chargeId?: string };
+
+  /** With `billId`, edits that expense. */
+  ExpenseForm: { unitId: string; billId?: string };
+
+  TaxPacket: undefined;
+  TenantStatementForm: { tenancyId: string };
+
+  StatementImport: undefined;
+
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation();
+}
