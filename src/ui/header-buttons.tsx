@@ -18,11 +18,15 @@ interface HeaderButtonsProps {
 /** Renders `children` in the native header of the enclosing screen. */
 export function HeaderButtons({ side = 'right', children }: HeaderButtonsProps): null {
   const navigation = useNavigation();
+  const optionName = side === 'left' ? 'headerLeft' : 'headerRight';
 
   useLayoutEffect(() => {
-    const optionName = side === 'left' ? 'headerLeft' : 'headerRight';
     navigation.setOptions({ [optionName]: () => <View style={styles.buttons}>{children}</View> });
-  }, [navigation, side, children]);
+  }, [navigation, optionName, children]);
+
+  useLayoutEffect(() => {
+    return () => navigation.setOptions({ [optionName]: undefined });
+  }, [navigation, optionName]);
 
   return null;
 }

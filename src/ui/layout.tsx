@@ -11,6 +11,9 @@ const FLEX_VALUES = {
   between: 'space-between',
 } as const;
 
+const GROW_STYLE = { flex: 1 } as const;
+const FIT_STYLE = { flexShrink: 1, maxWidth: '100%' } as const;
+
 interface StackProps {
   gap?: Space;
   align?: 'start' | 'center' | 'end' | 'stretch';
@@ -28,8 +31,7 @@ export function Stack({ gap = 'md', align = 'stretch', grow, children }: StackPr
   return (
     <View
       style={{
-        flex: grow ? 1 : undefined,
-        maxWidth: '100%',
+        ...(grow ? GROW_STYLE : FIT_STYLE),
         gap: SPACE[gap],
         alignItems: FLEX_VALUES[align],
       }}
@@ -50,10 +52,9 @@ export function Inline({
   return (
     <View
       style={{
-        flex: grow ? 1 : undefined,
+        ...(grow ? GROW_STYLE : FIT_STYLE),
         flexDirection: 'row',
         flexWrap: wrap ? 'wrap' : 'nowrap',
-        maxWidth: '100%',
         columnGap: SPACE[gap],
         rowGap: Math.min(SPACE[gap], SPACE.sm),
         alignItems: FLEX_VALUES[align],

@@ -1,5 +1,5 @@
 import { type ReactNode, use } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   type ChargeAssessment,
@@ -89,7 +89,17 @@ export function ListRow({
         )}
         {control ? <View style={styles.control}>{control}</View> : null}
       </Inline>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        // Extends the touch target only, so that the footer's controls stay separately accessible.
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onPress?.()}
+          style={styles.footer}
+        >
+          {footer}
+        </Pressable>
+      ) : null}
     </View>
   );
 }
@@ -105,34 +115,64 @@ function RowSummary({
   icon,
   trailingIcon,
 }: RowSummaryProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const titleText = (
+    <Text variant="strong" tone={titleTone}>
+      {title}
+    </Text>
+  );
+  const subtitleText = subtitle ? (
+    <Text variant="small" tone="muted">
+      {subtitle}
+    </Text>
+  ) : null;
+  const valueText = value ? (
+    <Text variant="strong" tone={valueTone}>
+      {value}
+    </Text>
+  ) : null;
+  const badges =
+    charge || trailing ? (
+      <Stack gap="xxs" align="end">
+        {charge && <StatusChip charge={charge} />}
+        {trailing}
+      </Stack>
+    ) : null;
+
   return (
     <Inline gap="md">
       {icon && <Icon icon={icon} tone={titleTone} />}
-      <Inline grow wrap>
-        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <Text variant="strong" tone={titleTone}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        {value || charge || trailing ? (
-          <Stack gap="xxs" align="end">
-            {value ? (
-              <Text variant="strong" tone={valueTone}>
-                {value}
-              </Text>
-            ) : null}
-            {charge && <StatusChip charge={charge} />}
-            {trailing}
-          </Stack>
-        ) : null}
-      </Inline>
+      <Stack gap="xxs" grow>
+        {valueText ? (
+          <>
+            <SummaryLine trailing={valueText}>{titleText}</SummaryLine>
+            {(subtitleText ?? badges) && (
+              <SummaryLine trailing={badges}>{subtitleText}</SummaryLine>
+            )}
+          </>
+        ) : (
+          <SummaryLine trailing={badges}>
+            {titleText}
+            {subtitleText}
+          </SummaryLine>
+        )}
+      </Stack>
       {trailingIcon && <Icon icon={trailingIcon} tone={titleTone} />}
+    </Inline>
+  );
+}
+
+function SummaryLine({
+  trailing,
+  children,
+}: {
+  trailing: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Inline wrap>
+      <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>{children}</View>
+      {trailing}
     </Inline>
   );
 }

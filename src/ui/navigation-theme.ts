@@ -23,7 +23,7 @@ export function useNavigationStyle(): NavigationStyle {
 
   return useMemo(() => {
     const { strong, title } = TYPOGRAPHY;
-    const color = colors.text;
+    const titleStyle = { color: colors.text, fontFamily: 'System' };
     return {
       theme: {
         dark: isDark,
@@ -42,11 +42,15 @@ export function useNavigationStyle(): NavigationStyle {
         headerBackButtonDisplayMode: 'minimal',
         headerTintColor: colors.accent,
         headerTitleAlign: 'center',
-        headerTitleStyle: { color, fontSize: strong.fontSize, fontWeight: strong.fontWeight },
+        headerTitleStyle: {
+          ...titleStyle,
+          fontSize: strong.fontSize,
+          fontWeight: strong.fontWeight,
+        },
       },
       rootScreenOptions: {
         headerTitleAlign: 'left',
-        headerTitleStyle: { color, fontSize: title.fontSize, fontWeight: title.fontWeight },
+        headerTitleStyle: { ...titleStyle, fontSize: title.fontSize, fontWeight: title.fontWeight },
       },
     };
   }, [isDark, colors]);

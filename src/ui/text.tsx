@@ -3,6 +3,9 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import { type TextVariant, type Tone, TYPOGRAPHY, useTheme } from './theme';
 
+/** Large type scales less than body text, as the system's own does, so an amount fits on a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.6 };
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -19,6 +22,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[styles.text, TYPOGRAPHY[variant], { color: colors[tone], textAlign: align }, style]}
     />

@@ -40,7 +40,7 @@ export function FieldFrame({ label, hint, error, inputRef, children }: FieldFram
 export function FieldError({ error, align }: { error?: string; align?: 'center' }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={{ minHeight: TYPOGRAPHY.caption.lineHeight * fontScale }}>
+    <View style={{ marginTop: SPACE.xxs, minHeight: TYPOGRAPHY.caption.lineHeight * fontScale }}>
       {error ? (
         <Text role="alert" variant="caption" tone="danger" align={align}>
           {error}

@@ -14,7 +14,7 @@ import { useErrorFocus } from './use-error-focus';
 import type { LedgerForm } from './use-ledger-form';
 
 /** A failure is shown in the form. Null or no value means that the user cancelled. */
-export type SubmitOutcome = { ok: true } | { ok: false; message: string } | null | void;
+export type SubmitOutcome = { ok: true } | { ok: false; message: string } | null | undefined;
 type FormHandler = () => SubmitOutcome | Promise<SubmitOutcome>;
 
 export interface FormAction {
@@ -91,7 +91,9 @@ export function FormScreen<Values extends FieldValues, Output>({
     await form.handleSubmit((output) => {
       parsed = { output };
     })();
-    return parsed ? onSubmit(parsed.output) : focusFirstError();
+    if (parsed) return onSubmit(parsed.output);
+    focusFirstError();
+    return null;
   }
 
   return (

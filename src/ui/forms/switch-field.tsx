@@ -54,7 +54,6 @@ export function SwitchInput({
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.muted, true: colors.accent }}
-        thumbColor={colors.card}
       />
     </Inline>
   );

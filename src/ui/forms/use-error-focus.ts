@@ -21,7 +21,10 @@ export function useErrorFocus(onNoInvalidField: () => void): ErrorFocus {
 
   const focusTopmostField = useEffectEvent(async () => {
     const topmost = await findTopmostField(invalidFields);
-    if (topmost === undefined) return onNoInvalidField();
+    if (topmost === undefined) {
+      onNoInvalidField();
+      return;
+    }
 
     const contentTop = await measureTop(contentRef);
     scrollRef.current?.scrollTo({ y: topmost.top - contentTop, animated: false });

@@ -14,7 +14,10 @@ import { ModalFrame, type ModalProps } from './modal-frame';
 export interface SheetAction extends Action {
   icon?: IconComponent;
   isDestructive?: boolean;
-  /** When defined, the action is a radio button. */
+}
+
+interface SheetRowProps extends SheetAction {
+  /** When defined, the row is a radio button. */
   isSelected?: boolean;
 }
 
@@ -76,7 +79,7 @@ export function OptionSheet<Value>({
   );
 }
 
-function SheetRow({ label, icon, isDestructive, isSelected, onPress }: SheetAction): ReactNode {
+function SheetRow({ label, icon, isDestructive, isSelected, onPress }: SheetRowProps): ReactNode {
   const { colors } = useTheme();
   const tone = isDestructive ? 'danger' : undefined;
   return (

@@ -10,7 +10,7 @@ import { FLOATING_SHADOW, RADIUS, SPACE, useTheme } from '../theme';
 
 const CONFIRMATION_TIMEOUT_MS = 4000;
 /** With less width than this for the message, the actions wrap below it. */
-const MIN_MESSAGE_WIDTH = 130;
+const MIN_MESSAGE_WIDTH = 100;
 
 interface ToastContent {
   message: string;
