@@ -8,7 +8,7 @@ import { CalendarIcon, XIcon } from '../icons';
 import { Inline, Stack } from '../layout';
 import { useUiEnvironment } from '../ui-provider';
 import { FieldFrame, PickerBox } from './field-frame';
-import { type FieldBinding, type FieldText, useField } from './use-field';
+import { type FieldBinding, type FieldText, type InputState, useField } from './use-field';
 
 interface DateOptions extends FieldText {
   /** Offers a button that empties the field, which a date picker cannot do. */
@@ -19,12 +19,22 @@ interface DateOptions extends FieldText {
 export function DateField<Values extends FieldValues, Output>({
   control,
   name,
+  ...options
+}: FieldBinding<Values, Output> & DateOptions): ReactNode {
+  const field = useField<string, Values, Output>({ control, name });
+  return <DateInput {...options} {...field} />;
+}
+
+export function DateInput({
   label,
   hint,
   isClearable,
-}: FieldBinding<Values, Output> & DateOptions): ReactNode {
+  value,
+  error,
+  onChange,
+  onBlur,
+}: DateOptions & InputState<string>): ReactNode {
   const { today, DatePicker } = useUiEnvironment();
-  const { value, error, onChange, onBlur } = useField<string, Values, Output>({ control, name });
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Inline gap="xs">
@@ -34,7 +44,7 @@ export function DateField<Values extends FieldValues, Output>({
             value={value}
             initialDate={today}
             onChange={onChange}
-            onBlur={onBlur}
+            onBlur={() => onBlur?.()}
           >
             <PickerBox
               text={describeDate(value, today)}
