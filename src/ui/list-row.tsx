@@ -115,64 +115,34 @@ function RowSummary({
   icon,
   trailingIcon,
 }: RowSummaryProps): ReactNode {
-  const titleText = (
-    <Text variant="strong" tone={titleTone}>
-      {title}
-    </Text>
-  );
-  const subtitleText = subtitle ? (
-    <Text variant="small" tone="muted">
-      {subtitle}
-    </Text>
-  ) : null;
-  const valueText = value ? (
-    <Text variant="strong" tone={valueTone}>
-      {value}
-    </Text>
-  ) : null;
-  const badges =
-    charge || trailing ? (
-      <Stack gap="xxs" align="end">
-        {charge && <StatusChip charge={charge} />}
-        {trailing}
-      </Stack>
-    ) : null;
-
+  const { fontScale } = useWindowDimensions();
   return (
     <Inline gap="md">
       {icon && <Icon icon={icon} tone={titleTone} />}
-      <Stack gap="xxs" grow>
-        {valueText ? (
-          <>
-            <SummaryLine trailing={valueText}>{titleText}</SummaryLine>
-            {(subtitleText ?? badges) && (
-              <SummaryLine trailing={badges}>{subtitleText}</SummaryLine>
-            )}
-          </>
-        ) : (
-          <SummaryLine trailing={badges}>
-            {titleText}
-            {subtitleText}
-          </SummaryLine>
-        )}
-      </Stack>
+      <Inline grow wrap>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <Text variant="strong" tone={titleTone}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value || charge || trailing ? (
+          <Stack gap="xxs" align="end">
+            {value ? (
+              <Text variant="strong" tone={valueTone}>
+                {value}
+              </Text>
+            ) : null}
+            {charge && <StatusChip charge={charge} />}
+            {trailing}
+          </Stack>
+        ) : null}
+      </Inline>
       {trailingIcon && <Icon icon={trailingIcon} tone={titleTone} />}
-    </Inline>
-  );
-}
-
-function SummaryLine({
-  trailing,
-  children,
-}: {
-  trailing: ReactNode;
-  children: ReactNode;
-}): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  return (
-    <Inline wrap>
-      <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>{children}</View>
-      {trailing}
     </Inline>
   );
 }

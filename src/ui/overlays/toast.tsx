@@ -76,7 +76,7 @@ function ToastView({ toast, onDismiss }: ToastViewProps): ReactNode {
         >
           {toast.message}
         </Text>
-        <Inline gap="xs" wrap>
+        <Inline gap="md" wrap>
           {toast.actions.map((action) => (
             <Button key={action.label} variant="text" size="small" {...action} />
           ))}
