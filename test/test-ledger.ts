@@ -105,10 +105,10 @@ export function createBillFields(fields) {
   };
 }
 
-/** Every row of every table, in primary key order. */
+/** Every row in primary key order, without the change dates, which an Undo does not revert. */
 export function dumpTables({ connection }) {
   const tableNames = Object.values(schema)
-    .filter((value) => is(value, SQLiteTable))
+    .filter((value) => is(value, SQLiteTable) && value !== schema.changeDates)
     .map(getTableName);
   return Object.fromEntries(
     tableNames.map((name) => [name, connection.getAllSync(`SELECT * FROM ${name} ORDER BY 1`)]),

@@ -1,5 +1,7 @@
+import { recordChangeDate } from './change-dates';
 import { createRowWriter, type RowChange, type RowWriter } from './row-writer';
 import { createQueryContext, type QueryContext } from './run-query';
+import { LOCAL_TABLES } from './snapshot-tables';
 import type { Store } from './store';
 import { runTransaction, type Synchronous } from './transaction';
 
@@ -35,6 +37,10 @@ export function runCommand<Args extends unknown[], Result>(
     createId: store.createId,
     rows: createRowWriter(store, changes),
   };
-  const result = runTransaction<Result>(store, () => command(context, ...args));
+  const result = runTransaction<Result>(store, () => {
+    const commandResult = command(context, ...args);
+    if (changes.some(({ table }) => !LOCAL_TABLES.has(table))) recordChangeDate(store);
+    return commandResult;
+  });
   return { result, changes };
 }

@@ -71,7 +71,7 @@ function createPlaceholders(table: TableWithId): Record<string, unknown> {
   return Object.fromEntries(keys.map((key) => [key, sql.placeholder(key)]));
 }
 
-function prepareOncePerTable<Statement>(
+export function prepareOncePerTable<Statement>(
   prepare: (store: Store, table: TableWithId) => Statement,
 ): (store: Store, table: TableWithId) => Statement {
   const getStatementsByTable = prepareOnce(() => new Map<TableWithId, Statement>());

@@ -4,6 +4,15 @@ CREATE TABLE `cached_flags` (
 	`fetched_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `change_dates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`first_since_backup` text,
+	`latest` text NOT NULL,
+	CONSTRAINT "single_row" CHECK("change_dates"."id" = 'change_dates'),
+	CONSTRAINT "first_since_backup_is_date" CHECK(date("change_dates"."first_since_backup", '+0 days') is "change_dates"."first_since_backup" and "change_dates"."first_since_backup" between '1900-01-01' and '2199-12-31'),
+	CONSTRAINT "latest_is_date" CHECK(date("change_dates"."latest", '+0 days') is "change_dates"."latest" and "change_dates"."latest" between '1900-01-01' and '2199-12-31')
+);
+--> statement-breakpoint
 CREATE TABLE `charges` (
 	`id` text PRIMARY KEY NOT NULL,
 	`tenancy_id` text NOT NULL,

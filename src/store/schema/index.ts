@@ -1,4 +1,5 @@
 export * from './cached-flags';
+export * from './change-dates';
 export * from './charges';
 export * from './expenses';
 export * from './packet-exports';
