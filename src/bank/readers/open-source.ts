@@ -1,6 +1,9 @@
 import { ensureString } from 'ensure-string';
 
 import { UserError } from '../../ledger/user-error';
+import { openCamt } from './camt';
+import { openCsv } from './csv/open-csv';
+import { openOfx } from './ofx';
 import { openQif } from './qif';
 import { createWrongFormatError } from './refusals';
 import type { StatementSource } from './statement-source';
@@ -43,5 +46,15 @@ export function openSource(bytes: Uint8Array): StatementSource {
   for (const [signature, cause] of UNSUPPORTED_FORMATS) {
     if (signature.test(prefix)) throw createWrongFormatError(cause);
   }
-  return openQif(text.replace(/\r+\n?/g, '\n'));
+  return selectFormat(prefix)(text.replace(/\r\n?/g, '\n'));
+}
+
+function selectFormat(prefix: string): (text: string) => StatementSource {
+  if (/OFXHEADER|<OFX[\s>]/i.test(prefix)) return openOfx;
+  if (/[<:]BkToCstmr|xsd:camt\.05[234]/.test(prefix)) return openCamt;
+  if (/^!(?:type|account|option)/im.test(prefix) || /^D\d[^]*[\r\n]\^/.test(prefix)) return openQif;
+  if (/^<(?:\?xml|!|\w+[^<>]*>\s*<)/.test(prefix)) {
+    throw createWrongFormatError('This XML file is not a bank statement.');
+  }
+  return openCsv;
 }

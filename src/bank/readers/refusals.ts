@@ -24,7 +24,7 @@ export function createNoTransactionsError(firstUnreadableRow?: UnreadableRow): U
 }
 
 /** The `cause` of a row whose `field` holds the unparseable `text`. */
-export function describeInvalidField(field: 'date' | 'amount', text: string): string {
+export function describeInvalidField(field: 'date' | 'amount' | 'direction', text: string): string {
   if (text === '') return `The ${field} is missing.`;
   return `The ${field} “${text.slice(0, MAX_QUOTED_LENGTH)}” could not be read.`;
 }

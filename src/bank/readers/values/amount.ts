@@ -4,6 +4,9 @@ import { parseCurrency } from './currency';
 
 export type DecimalMark = '.' | ',';
 
+/** 1 is money in, -1 is money out. */
+export type Sign = 1 | -1;
+
 export interface BankAmount {
   amountMinor: MinorUnits;
   currency: string | null;
@@ -31,7 +34,10 @@ const DECIMAL_COMMA: Choice<DecimalMark> = { answer: 'comma', label: 'Like 1.234
 /** `decimalMark` only decides values such as `1,234`; every other value shows its own mark. */
 export function parseBankAmount(text: string, decimalMark: DecimalMark): BankAmount | null {
   if (PLAIN_AMOUNT.test(text)) {
-    return createAmount(Number(text.slice(0, -3) + text.slice(-2)), null);
+    return {
+      amountMinor: applySign(Number(text.slice(0, -3) + text.slice(-2)), 1),
+      currency: null,
+    };
   }
   const match = text.length <= MAX_TEXT_LENGTH && AFFIXED_NUMBER.exec(text);
   if (!match) return null;
@@ -43,7 +49,12 @@ export function parseBankAmount(text: string, decimalMark: DecimalMark): BankAmo
   const symbol = affixes.replace(SIGN_TOKENS, '');
   const currency = parseCurrency(symbol);
   if (currency === null && !ANONYMOUS_SYMBOL.test(symbol)) return null;
-  return createAmount(NEGATIVE_AFFIX.test(affixes) ? -magnitude : magnitude, currency);
+  return { amountMinor: applySign(magnitude, NEGATIVE_AFFIX.test(affixes) ? -1 : 1), currency };
+}
+
+/** Never returns negative zero. */
+export function applySign(amountMinor: number, sign: Sign): MinorUnits {
+  return toMinorUnits(amountMinor * sign || 0);
 }
 
 export function isAmountText(text: string): boolean {
@@ -80,9 +91,4 @@ function parseMagnitude(digits: string, decimalMark: DecimalMark): number | null
   if (integerPart >= MAX_INTEGER_PART || !NEGLIGIBLE_DIGITS.test(fraction.slice(2))) return null;
   const fractionMinor = Math.round(Number(`0.${fraction}`) * MINOR_UNITS_PER_MAJOR);
   return integerPart * MINOR_UNITS_PER_MAJOR + fractionMinor;
-}
-
-function createAmount(value: number, currency: string | null): BankAmount {
-  // `|| 0` normalises negative zero.
-  return { amountMinor: toMinorUnits(value || 0), currency };
 }

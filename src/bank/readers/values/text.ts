@@ -1,3 +1,4 @@
+const MAX_DESCRIPTION_LENGTH = 2000;
 const IRREGULAR_WHITESPACE = /\s\s+|[^\S ]/g;
 const NON_ASCII = /[^ -~]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
@@ -17,10 +18,11 @@ export function foldText(text: string): string {
 export function joinDescription(parts: readonly string[]): string {
   let description = '';
   for (const part of parts) {
+    if (description.length > MAX_DESCRIPTION_LENGTH) break;
     if (part.startsWith(description)) description = part;
     else if (!description.startsWith(part)) description += ` ${part}`;
   }
-  return collapseWhitespace(description);
+  return collapseWhitespace(description.slice(0, MAX_DESCRIPTION_LENGTH));
 }
 
 export function countLineBreaks(text: string): number {

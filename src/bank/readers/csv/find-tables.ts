@@ -1,0 +1,103 @@
+import { createWrongFormatError } from '../refusals';
+import { isAmountText } from '../values/amount';
+import { isDateText } from '../values/date';
+import { getHeaderRole, normalizeHeader, type HeaderRole } from './header-roles';
+import { hasDateAndAmount, type Row } from './parse-rows';
+import { SUMMARY_LABEL } from './vocabulary';
+
+export interface Table {
+  /** Empty where the file has no header row. */
+  headers: string[];
+  rows: Row[];
+}
+
+const MAX_TABLE_COUNT = 20;
+const MAX_PREAMBLE_ROW_COUNT = 200;
+/** A title block may hold a few dates beside amounts; more than this are transactions. */
+const MAX_DATED_PREAMBLE_ROW_COUNT = 3;
+const DATE_ROLES: readonly HeaderRole[] = ['bookingDate', 'date', 'secondaryDate'];
+const AMOUNT_ROLES: readonly HeaderRole[] = ['amount', 'debit', 'credit', 'direction'];
+const PENDING_TITLE = /^(?:pending|scheduled|uncleared) transactions|^vorgemerkte ums/i;
+const POSTED_TITLE = /^(?:posted|completed|cleared) transactions|^gebuchte ums/i;
+
+/** One table for each distinct header row: a file may list several accounts, or repeat its header. */
+export function findTables(rows: readonly Row[]): Table[] {
+  const preamble: Table = { headers: [], rows: [] };
+  const tables = new Map<string, Table>();
+  let table = preamble;
+  for (const row of removePendingSections(rows)) {
+    if (!isHeaderRow(row)) {
+      table.rows.push(row);
+      continue;
+    }
+    const key = describeHeaders(row.cells);
+    table = tables.get(key) ?? { headers: row.cells, rows: [] };
+    tables.set(key, table);
+    if (tables.size > MAX_TABLE_COUNT) {
+      throw createWrongFormatError(`This file holds over ${MAX_TABLE_COUNT} different tables.`);
+    }
+  }
+
+  if (tables.size === 0) return findUnlabelledTable(preamble.rows);
+  const datedRows = preamble.rows.filter((row) => isTransactionLike(row));
+  const hasLeadingTable = datedRows.length > MAX_DATED_PREAMBLE_ROW_COUNT;
+  return [...(hasLeadingTable ? findUnlabelledTable(preamble.rows) : []), ...tables.values()];
+}
+
+export function describeHeaders(headers: readonly string[]): string {
+  return headers.map(normalizeHeader).filter(Boolean).join('|');
+}
+
+/** A pending section runs from its title to the title or the header of the next section. */
+function removePendingSections(rows: readonly Row[]): Row[] {
+  let titleIndex: number | null = null;
+  return rows.filter((row, index) => {
+    const firstCell = row.cells[0] ?? '';
+    if (PENDING_TITLE.test(firstCell) && !row.cells.slice(1).some(Boolean)) titleIndex = index;
+    if (titleIndex === null) return true;
+    if (POSTED_TITLE.test(firstCell) || (index > titleIndex + 1 && isHeaderRow(row))) {
+      titleIndex = null;
+    }
+    return titleIndex === null;
+  });
+}
+
+function isHeaderRow({ cells }: Row): boolean {
+  if (cells.length < 2 || cells.some((cell) => /^[-+]?\d[^a-z]*$/i.test(cell))) return false;
+  const roles = cells.map(getHeaderRole);
+  return (
+    roles.some((role) => DATE_ROLES.includes(role)) &&
+    roles.some((role) => AMOUNT_ROLES.includes(role)) &&
+    hasOnlyText(cells)
+  );
+}
+
+/** For a file with no header, or with one in words that `getHeaderRole` does not know. */
+function findUnlabelledTable(rows: Row[]): Table[] {
+  const leadingRows = rows.slice(0, MAX_PREAMBLE_ROW_COUNT);
+  const firstRow =
+    leadingRows.find(isTransactionLike) ?? leadingRows.find((row) => hasDateAndAmount(row.cells));
+  if (!firstRow) return [];
+
+  // Earlier rows that fill as many cells are the header, or damaged rows that must be reported.
+  const minCellCount = Math.min(countFilledCells(firstRow), 3);
+  const rowsAbove = rows.slice(0, rows.indexOf(firstRow));
+  const boundaryIndex = rowsAbove.findLastIndex(
+    (row) => hasOnlyText(row.cells) || countFilledCells(row) < minCellCount,
+  );
+  const boundaryRow = rows[boundaryIndex];
+  const isHeader = boundaryRow !== undefined && countFilledCells(boundaryRow) >= minCellCount;
+  return [{ headers: isHeader ? boundaryRow.cells : [], rows: rows.slice(boundaryIndex + 1) }];
+}
+
+function isTransactionLike({ cells }: Row): boolean {
+  return hasDateAndAmount(cells) && !SUMMARY_LABEL.test(cells[0] ?? '');
+}
+
+function hasOnlyText(cells: readonly string[]): boolean {
+  return !cells.some((cell) => isAmountText(cell) || isDateText(cell));
+}
+
+function countFilledCells({ cells }: Row): number {
+  return cells.filter(Boolean).length;
+}
