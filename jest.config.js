@@ -1,4 +1,12 @@
-const ESM_ONLY_PACKAGES = ['arktype', 'fast-check', 'pure-rand', 'd3-[^/]+', 'internmap'];
+const ESM_ONLY_PACKAGES = [
+  'ensure-string',
+  'ofx-js',
+  'arktype',
+  'fast-check',
+  'pure-rand',
+  'd3-[^/]+',
+  'internmap',
+];
 
 module.exports = {
   globalSetup: '<rootDir>/test/global-setup.js',
