@@ -1,9 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./config/create-metro-config');
 
-const { getMigrationsDigest } = require('./config/migrations-digest');
-
-const config = getDefaultConfig(__dirname);
-
-config.cacheVersion = getMigrationsDigest();
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

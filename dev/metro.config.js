@@ -1,13 +1,10 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
-
-const { getMigrationsDigest } = require('../config/migrations-digest');
+const { createMetroConfig } = require('../config/create-metro-config');
 const { handleDevRequest } = require('./server/middleware.ts');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 
-config.cacheVersion = getMigrationsDigest();
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
 config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) => {

@@ -1,27 +1,33 @@
-import { Suspense, use, type ComponentType, type ReactNode } from 'react';
-import { Text } from 'react-native';
+import { type ComponentType, type ReactNode, Suspense, use } from 'react';
 
 import type { Services } from '../ports/services';
-import { createRuntime, RuntimeContext } from '../state/runtime';
+import { refreshLedger } from '../state/day-change';
+import { createRuntime, type Runtime } from '../state/runtime';
 import { openLedger } from '../tasks/open-ledger';
+import { AppFrame } from './app-frame';
+import { LedgerApp } from './ledger-app';
 
 /** Returns the root component. */
 export function createApp(services: Services): ComponentType {
-  const runtimePromise = openLedger(services).then((store) => createRuntime(services, store));
+  const runtimePromise = startRuntime(services);
 
   function Ledger(): ReactNode {
-    return (
-      <RuntimeContext value={use(runtimePromise)}>
-        <Text role="heading">Rent Ledger</Text>
-      </RuntimeContext>
-    );
+    return <LedgerApp runtime={use(runtimePromise)} />;
   }
 
   return function App() {
     return (
-      <Suspense>
-        <Ledger />
-      </Suspense>
+      <AppFrame>
+        <Suspense>
+          <Ledger />
+        </Suspense>
+      </AppFrame>
     );
   };
+}
+
+async function startRuntime(services: Services): Promise<Runtime> {
+  const runtime = createRuntime(services, await openLedger(services));
+  refreshLedger(runtime);
+  return runtime;
 }

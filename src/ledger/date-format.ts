@@ -1,6 +1,6 @@
 import { type DateRange, getDateParts, type IsoDate } from './dates';
 
-const MONTH_NAMES = [
+export const MONTH_NAMES = [
   'January',
   'February',
   'March',
@@ -15,21 +15,21 @@ const MONTH_NAMES = [
   'December',
 ];
 
-/** "March" */
-function formatMonthName(date: IsoDate): string {
-  const name = MONTH_NAMES[getDateParts(date).month - 1];
-  if (name === undefined) throw new RangeError(`Month out of range in date "${date}"`);
+/** "March" for 3. */
+export function formatMonthName(month: number): string {
+  const name = MONTH_NAMES[month - 1];
+  if (name === undefined) throw new RangeError(`month must be 1 to 12, received ${month}`);
   return name;
 }
 
 /** "Mar" */
 export function formatShortMonth(date: IsoDate): string {
-  return formatMonthName(date).slice(0, 3);
+  return formatMonthName(getDateParts(date).month).slice(0, 3);
 }
 
 /** "March 2025" */
 export function formatMonthAndYear(date: IsoDate): string {
-  return `${formatMonthName(date)} ${getDateParts(date).year}`;
+  return `${formatMonthName(getDateParts(date).month)} ${getDateParts(date).year}`;
 }
 
 /** "15 Mar" */

@@ -1,3 +1,4 @@
+import type { StandardSchemaV1 } from '@standard-schema/spec';
 import { type, type Out, type Type } from 'arktype';
 
 import { type IsoDate, isIsoDate } from './dates';
@@ -9,6 +10,9 @@ import type { Region } from './region';
 
 /** Validates the text of one form field and converts it to a ledger value. */
 export type InputField<Value> = Type<(In: string) => Out<Value>>;
+
+/** Validates a whole form and converts it to `Output`. */
+export type FormSchema<Output> = StandardSchemaV1<unknown, Output>;
 
 /** Returns the parsed value, or a message for the user. */
 export type FieldParser<Value> = (text: string) => { value: Value } | { message: string };

@@ -11,6 +11,7 @@ export type RouteParams = {
   UnitDetail: { unitId: string };
   /** Without `unitId`, adds a unit. */
   UnitForm: { unitId?: string };
+  ArchiveUnitForm: { unitId: string };
 
   TenancyDetail: { tenancyId: string };
   /** Without `tenancyId`, adds a tenant. */
@@ -32,6 +33,7 @@ export type RouteParams = {
   StatementImport: undefined;
 
   Settings: undefined;
+  TaxYearStartForm: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -20,6 +20,7 @@ export type ButtonVariant = 'primary' | 'outline' | 'text' | 'destructive';
 export interface Action {
   label: string;
   onPress: () => void;
+  disabled?: boolean;
 }
 
 interface ButtonProps extends Action {
@@ -28,7 +29,6 @@ interface ButtonProps extends Action {
   icon?: IconComponent;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
-  disabled?: boolean;
   accessibilityHint?: string;
 }
 

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../ledger/dates';
+import type { UnitFields } from '../../ledger/forms/unit-form';
 import { MAX_ACTIVE_UNITS, UNIT_LIMIT_MESSAGE } from '../../ledger/limits';
-import type { Unit } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { listRepeatingSeries } from '../queries/expenses';
 import { listUnitTenancies } from '../queries/tenancies';
@@ -9,11 +9,6 @@ import type { CommandContext } from '../run-command';
 import { repeatingExpenses, tenancies, units } from '../schema';
 import { getRow } from '../table-statements';
 import { setLeaseEnd } from './lease-end';
-
-export type UnitFields = Pick<
-  Unit,
-  'name' | 'addressLabel' | 'currency' | 'monthlyRentMinor' | 'dueDay'
->;
 
 /** Returns the new unit's id. */
 export function createUnit(context: CommandContext, fields: UnitFields): string {

@@ -27,7 +27,7 @@ import { listUnits } from './units';
 
 /** The charge that a row's "Mark … paid" button pays. */
 export interface PayableCharge {
-  chargeId: string;
+  id: string;
   name: string;
   shortName: string;
   balanceMinor: MinorUnits;
@@ -107,7 +107,7 @@ function findPayableCharge(
     )?.frequency;
     if (frequency !== undefined && isPayableNow(charge, frequency, today)) {
       return {
-        chargeId: charge.id,
+        id: charge.id,
         name: formatChargeName(charge, frequency),
         shortName: formatShortChargeName(charge, frequency),
         balanceMinor: charge.balanceMinor,

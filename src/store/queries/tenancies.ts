@@ -59,6 +59,13 @@ export function getLease(context: QueryContext, tenancyId: string): Lease {
   return loadLease(context, getRow(context.store, tenancies, tenancyId));
 }
 
+/** The unit's tenancies that have no end date. */
+export function listOpenLeases(context: QueryContext, unitId: string): Lease[] {
+  return listUnitTenancies(context, unitId)
+    .filter((tenancy) => tenancy.leaseEnd === null)
+    .map((tenancy) => loadLease(context, tenancy));
+}
+
 function loadLease(context: QueryContext, tenancy: Tenancy): Lease {
   const unit = getRow(context.store, units, tenancy.unitId);
   return {

@@ -1,12 +1,13 @@
 import { formatChargeName } from '../../ledger/charge-name';
-import { type AssessedCharge, sumArrears } from '../../ledger/charge-status';
+import { sumArrears } from '../../ledger/charge-status';
+import type { SummarizedCharge } from '../../ledger/charge-summary';
 import { groupBy } from '../../ledger/group-by';
 import { isAfterLeaseEnd } from '../../ledger/lease';
 import { type FoldedLedger, foldLaterCharges } from '../../ledger/ledger-order';
 import { type MinorUnits, subtractAmounts } from '../../ledger/money';
 import { describeOccupancy } from '../../ledger/occupancy';
 import { getSignedAmount } from '../../ledger/receipt';
-import type { Payment, Tenancy, Unit } from '../../ledger/records';
+import type { Tenancy, Unit } from '../../ledger/records';
 import { getTaxYear } from '../../ledger/tax-year';
 import { type Totals, ZERO_TOTALS } from '../../ledger/totals';
 import type { QueryContext } from '../run-query';
@@ -16,13 +17,9 @@ import { listUnitTenancies } from './tenancies';
 import { getTotalsByUnit } from './totals';
 import { findUnit } from './units';
 
-export interface LedgerRow extends AssessedCharge {
+export interface LedgerRow extends SummarizedCharge {
   name: string;
   tenantName: string;
-  /** Kept after the tenancy's end date because it has payments. */
-  isFlagged: boolean;
-  /** The latest payment that counts towards the paid sum. */
-  lastPayment: Pick<Payment, 'paidOn' | 'method' | 'kind'> | null;
 }
 
 export interface UnitDetail {
@@ -79,7 +76,7 @@ function listLedgerRows(
       name: formatChargeName(charge, tenancy.frequency),
       tenantName: tenancy.tenantName,
       isFlagged: isAfterLeaseEnd(charge, tenancy),
-      lastPayment: paymentsByCharge.get(charge.id)?.at(-1) ?? null,
+      lastPayment: paymentsByCharge.get(charge.id)?.at(-1),
     };
   });
 }

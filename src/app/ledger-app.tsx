@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { useDayChange } from '../state/day-change';
+import { useFlagRefresh } from '../state/flags';
+import { type Runtime, RuntimeContext, useRuntime } from '../state/runtime';
+import { useToday } from '../state/settings';
+import { useCurrentToast, useToast } from '../state/toast';
+import { ToastProvider } from '../ui/overlays/toast';
+import { UiProvider } from '../ui/ui-provider';
+import { Navigator } from './navigator';
+
+/** The app once its database is open. */
+export function LedgerApp({ runtime }: { runtime: Runtime }): ReactNode {
+  return (
+    <RuntimeContext value={runtime}>
+      <LedgerProviders>
+        <Navigator />
+      </LedgerProviders>
+    </RuntimeContext>
+  );
+}
+
+function LedgerProviders({ children }: { children: ReactNode }): ReactNode {
+  const { region, DatePicker } = useRuntime().services;
+  const today = useToday();
+  const toast = useCurrentToast();
+  const { dismissToast } = useToast();
+  useDayChange();
+  useFlagRefresh();
+
+  return (
+    <UiProvider region={region} today={today} DatePicker={DatePicker}>
+      <ToastProvider toast={toast} onDismiss={dismissToast}>
+        {children}
+      </ToastProvider>
+    </UiProvider>
+  );
+}

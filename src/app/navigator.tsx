@@ -1,0 +1,45 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { ArrearsScreen } from '../screens/arrears/arrears-screen';
+import { DashboardScreen } from '../screens/dashboard/dashboard-screen';
+import type { RouteParams } from '../screens/routes';
+import { SettingsScreen } from '../screens/settings/settings-screen';
+import { TaxYearStartScreen } from '../screens/settings/tax-year-start-screen';
+import { ArchiveUnitScreen } from '../screens/units/archive-unit-screen';
+import { UnitDetailScreen } from '../screens/units/unit-detail-screen';
+import { UnitFormScreen } from '../screens/units/unit-form-screen';
+import {
+  DETAIL_SCREEN_OPTIONS,
+  FORM_SCREEN_OPTIONS,
+  useNavigationStyle,
+} from '../ui/navigation-theme';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+/** With Metro's inline requires, `getComponent` loads a screen's code when it is first opened. */
+export function Navigator(): ReactNode {
+  const { theme, screenOptions, rootScreenOptions } = useNavigationStyle();
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen
+          name="Dashboard"
+          component={DashboardScreen}
+          options={{ ...rootScreenOptions, title: 'Rent Ledger' }}
+        />
+        <Stack.Group screenOptions={DETAIL_SCREEN_OPTIONS}>
+          <Stack.Screen name="Arrears" getComponent={() => ArrearsScreen} />
+          <Stack.Screen name="UnitDetail" getComponent={() => UnitDetailScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        </Stack.Group>
+        <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>
+          <Stack.Screen name="UnitForm" getComponent={() => UnitFormScreen} />
+          <Stack.Screen name="ArchiveUnitForm" getComponent={() => ArchiveUnitScreen} />
+          <Stack.Screen name="TaxYearStartForm" getComponent={() => TaxYearStartScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import { type } from 'arktype';
+
+import { MONTHS_PER_YEAR } from '../dates';
+import { createField, createIntegerParser, type FormSchema } from '../input-fields';
+import { getMaxStartDay, type TaxYearStart } from '../tax-year';
+
+export function createTaxYearStartSchema(month: number): FormSchema<TaxYearStart> {
+  const maxDay = getMaxStartDay(month);
+  return type({
+    taxYearStartMonth: createField(createIntegerParser(1, MONTHS_PER_YEAR)),
+    taxYearStartDay: createField((text) => {
+      const parsed = createIntegerParser(1, maxDay)(text);
+      return 'value' in parsed
+        ? parsed
+        : { message: `Enter a day that every year has: 1 to ${maxDay}.` };
+    }),
+  });
+}

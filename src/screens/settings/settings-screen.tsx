@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { DISCLAIMER } from '../../ledger/labels';
+import { Screen } from '../../ui/screen';
+import { ScreenTitle } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { LedgerSettings } from './ledger-settings';
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenTitle title="Settings" />
+      <LedgerSettings />
+      <Text variant="caption" tone="muted">
+        {DISCLAIMER}
+      </Text>
+    </Screen>
+  );
+}

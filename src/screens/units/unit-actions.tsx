@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from 'react';
+
+import { formatCount } from '../../ledger/labels';
+import type { Tenancy, Unit } from '../../ledger/records';
+import { useToast } from '../../state/toast';
+import {
+  useArchiveUnit,
+  useDeleteUnit,
+  useUnarchiveUnit,
+  useUnitRecordCounts,
+} from '../../state/units';
+import type { UnitRecordCounts } from '../../store/queries/units';
+import { IconButton } from '../../ui/button';
+import { HeaderButtons } from '../../ui/header-buttons';
+import { ArchiveIcon, EllipsisIcon, PencilIcon, TrashIcon } from '../../ui/icons';
+import { ActionSheet } from '../../ui/overlays/action-sheet';
+import { useAskQuestion } from '../../ui/overlays/question';
+import { useAppNavigation } from '../routes';
+
+const DELETE_CHOICE = { value: 'delete', label: 'Delete unit', variant: 'destructive' } as const;
+const ARCHIVE_CHOICE = { value: 'archive', label: 'Archive instead', variant: 'outline' } as const;
+
+/** The header buttons of Unit Detail: edit, and a menu to archive or delete. */
+export function UnitActions({
+  unit,
+  tenancies,
+}: {
+  unit: Unit;
+  tenancies: readonly Tenancy[];
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const recordCounts = useUnitRecordCounts(unit.id);
+  const archiveUnit = useArchiveUnit();
+  const unarchiveUnit = useUnarchiveUnit();
+  const deleteUnit = useDeleteUnit();
+  const askQuestion = useAskQuestion();
+  const { showError, showSuccess, showUndoable } = useToast();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function startArchiving(): void {
+    if (tenancies.some(({ leaseEnd }) => leaseEnd === null)) {
+      navigation.navigate('ArchiveUnitForm', { unitId: unit.id });
+    } else {
+      showUndoable(archiveUnit(unit.id, {}), `${unit.name} archived`);
+    }
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const choice = await askQuestion({
+      title: `Delete ${unit.name}?`,
+      message: recordCounts && describeDeletion(recordCounts),
+      choices: unit.archived ? [DELETE_CHOICE] : [ARCHIVE_CHOICE, DELETE_CHOICE],
+    });
+    if (choice === 'archive') startArchiving();
+    if (choice === 'delete') deleteAndLeave();
+  }
+
+  function deleteAndLeave(): void {
+    const outcome = deleteUnit(unit.id);
+    if (!outcome.ok) {
+      showError(outcome.message);
+      return;
+    }
+    navigation.popToTop();
+    showSuccess('Unit deleted');
+  }
+
+  const archiveAction = unit.archived
+    ? {
+        label: 'Bring back from archive',
+        onPress: () => showUndoable(unarchiveUnit(unit.id), `${unit.name} is active again`),
+      }
+    : { label: 'Archive', onPress: startArchiving };
+
+  return (
+    <>
+      <HeaderButtons>
+        <IconButton
+          label="Edit unit"
+          icon={PencilIcon}
+          onPress={() => navigation.navigate('UnitForm', { unitId: unit.id })}
+        />
+        <IconButton label="More actions" icon={EllipsisIcon} onPress={() => setIsMenuOpen(true)} />
+      </HeaderButtons>
+      <ActionSheet
+        title={unit.name}
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          { ...archiveAction, icon: ArchiveIcon },
+          {
+            label: 'Delete',
+            icon: TrashIcon,
+            isDestructive: true,
+            onPress: () => void confirmDeletion(),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+function describeDeletion({
+  tenancyCount,
+  chargeCount,
+  paymentCount,
+  expenseCount,
+}: UnitRecordCounts): string {
+  return (
+    `This also deletes ${formatCount(tenancyCount, 'tenant')}, ${formatCount(chargeCount, 'charge')}, ` +
+    `${formatCount(paymentCount, 'payment')} and ${formatCount(expenseCount, 'expense')}. ` +
+    'An archived unit keeps its records for your tax packets.'
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { createUnitSchema, type UnitFields } from '../../ledger/forms/unit-form';
+import { MAX_DUE_DAY } from '../../ledger/limits';
+import { formatPlainAmount } from '../../ledger/money-format';
+import { useSettings } from '../../state/settings';
+import { useToast } from '../../state/toast';
+import { useCreateUnit, useIsCurrencyLocked, useUnit, useUpdateUnit } from '../../state/units';
+import { AmountField } from '../../ui/forms/amount-field';
+import { ChoiceField } from '../../ui/forms/choice-field';
+import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
+import { TextField } from '../../ui/forms/text-field';
+import { useLedgerForm } from '../../ui/forms/use-ledger-form';
+import { useRegion } from '../../ui/ui-provider';
+import { CURRENCY_OPTIONS } from '../common/currency-options';
+import type { ScreenProps } from '../routes';
+
+export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): ReactNode {
+  const { unitId } = route.params;
+  const unit = useUnit(unitId);
+  const isCurrencyLocked = useIsCurrencyLocked(unitId);
+  const { defaultCurrency } = useSettings();
+  const region = useRegion();
+  const createUnit = useCreateUnit();
+  const updateUnit = useUpdateUnit();
+  const { showUndoable } = useToast();
+
+  const form = useLedgerForm({
+    defaultValues: {
+      name: unit?.name ?? '',
+      addressLabel: unit?.addressLabel ?? '',
+      currency: unit?.currency ?? defaultCurrency,
+      monthlyRentMinor: unit ? formatPlainAmount(unit.monthlyRentMinor, region) : '',
+      dueDay: String(unit?.dueDay ?? 1),
+    },
+    getSchema: (values) => createUnitSchema(values.currency, region),
+  });
+  const { control } = form;
+  const currency = useWatch({ control, name: 'currency' });
+
+  function saveUnit(fields: UnitFields): SubmitOutcome {
+    if (unitId === undefined) {
+      const outcome = createUnit(fields);
+      if (outcome.ok) navigation.replace('UnitDetail', { unitId: outcome.result });
+      return outcome;
+    }
+    const outcome = updateUnit(unitId, fields);
+    if (outcome.ok) {
+      showUndoable(outcome, 'Unit updated');
+      navigation.goBack();
+    }
+    return outcome;
+  }
+
+  return (
+    <FormScreen form={form} title={unit ? 'Edit unit' : 'New unit'} onSubmit={saveUnit}>
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoFocus={!unit}
+      />
+      <TextField
+        control={control}
+        name="addressLabel"
+        label="Address label (optional)"
+        autoCapitalize="words"
+      />
+      <ChoiceField
+        control={control}
+        name="currency"
+        label="Currency"
+        hint={isCurrencyLocked ? 'Fixed, because this unit has payments or expenses.' : undefined}
+        options={CURRENCY_OPTIONS.filter(({ value }) => !isCurrencyLocked || value === currency)}
+      />
+      <AmountField
+        control={control}
+        name="monthlyRentMinor"
+        label="Monthly rent"
+        currency={currency}
+        hint={
+          unit &&
+          'Applies to charges added from now on. For those already listed, open the tenant and use Change rent.'
+        }
+      />
+      <TextField
+        control={control}
+        name="dueDay"
+        label="Rent due day"
+        inputMode="numeric"
+        hint={`The day of the month, 1 to ${MAX_DUE_DAY}.`}
+      />
+    </FormScreen>
+  );
+}
