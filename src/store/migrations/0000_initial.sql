@@ -1,3 +1,48 @@
+CREATE TABLE `layout_answers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`layout_signature` text NOT NULL,
+	`topic` text NOT NULL,
+	`answer` text NOT NULL,
+	`label` text NOT NULL,
+	`file_name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `layout_answers_by_layout` ON `layout_answers` (`layout_signature`,`topic`);--> statement-breakpoint
+CREATE TABLE `learned_payees` (
+	`id` text PRIMARY KEY NOT NULL,
+	`group_id` text NOT NULL,
+	`unit_id` text NOT NULL,
+	`category` text NOT NULL,
+	`replaces_occurrence` integer NOT NULL,
+	`name_words` text NOT NULL,
+	`reference_words` text,
+	`amount_minor` integer NOT NULL,
+	`last_seen_on` text NOT NULL,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "category_is_known" CHECK("learned_payees"."category" in ('repairs', 'insurance', 'mortgage_interest', 'utilities', 'management_fees', 'legal_professional', 'property_tax', 'other')),
+	CONSTRAINT "replaces_occurrence_is_boolean" CHECK("learned_payees"."replaces_occurrence" in (0, 1)),
+	CONSTRAINT "name_words_length" CHECK(length("learned_payees"."name_words") between 1 and 500),
+	CONSTRAINT "reference_words_length" CHECK(length("learned_payees"."reference_words") between 1 and 500),
+	CONSTRAINT "amount_minor_in_range" CHECK(typeof("learned_payees"."amount_minor") in ('integer', 'null') and "learned_payees"."amount_minor" between 1 and 999999999),
+	CONSTRAINT "last_seen_on_is_date" CHECK(date("learned_payees"."last_seen_on", '+0 days') is "learned_payees"."last_seen_on" and "learned_payees"."last_seen_on" between '1900-01-01' and '2199-12-31')
+);
+--> statement-breakpoint
+CREATE INDEX `learned_payees_by_unit` ON `learned_payees` (`unit_id`);--> statement-breakpoint
+CREATE TABLE `learned_payers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`tenancy_id` text NOT NULL,
+	`name_words` text NOT NULL,
+	`reference_words` text,
+	`amount_minor` integer NOT NULL,
+	`last_seen_on` text NOT NULL,
+	FOREIGN KEY (`tenancy_id`) REFERENCES `tenancies`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "name_words_length" CHECK(length("learned_payers"."name_words") between 1 and 500),
+	CONSTRAINT "reference_words_length" CHECK(length("learned_payers"."reference_words") between 1 and 500),
+	CONSTRAINT "amount_minor_in_range" CHECK(typeof("learned_payers"."amount_minor") in ('integer', 'null') and "learned_payers"."amount_minor" between 1 and 999999999),
+	CONSTRAINT "last_seen_on_is_date" CHECK(date("learned_payers"."last_seen_on", '+0 days') is "learned_payers"."last_seen_on" and "learned_payers"."last_seen_on" between '1900-01-01' and '2199-12-31')
+);
+--> statement-breakpoint
+CREATE INDEX `learned_payers_by_tenancy` ON `learned_payers` (`tenancy_id`);--> statement-breakpoint
 CREATE TABLE `cached_flags` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL,

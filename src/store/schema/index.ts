@@ -1,3 +1,4 @@
+export * from './bank';
 export * from './cached-flags';
 export * from './change-dates';
 export * from './charges';
