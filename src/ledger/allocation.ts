@@ -9,7 +9,7 @@ export interface Allocation {
 /** What to do with the part of a payment that exceeds its charge's balance. */
 export type ExcessHandling = 'credit' | 'spread';
 
-type ChargeBalance = Pick<AssessedCharge, 'id' | 'balanceMinor'>;
+export type ChargeBalance = Pick<AssessedCharge, 'id' | 'balanceMinor'>;
 
 /** Pays `charges` in order, each up to its balance. Any excess stays unallocated. */
 export function allocateToBalances(

@@ -1,4 +1,4 @@
-import { addMonths, type IsoDate } from './dates';
+import { addMonths, countMonthsBetween, type IsoDate } from './dates';
 import { type MinorUnits, sumAmounts, toMinorUnits } from './money';
 import {
   type Expense,
@@ -35,6 +35,16 @@ export function getOccurrenceDate(
   occurrenceIndex: number,
 ): IsoDate {
   return addMonths(firstDate, occurrenceIndex * MONTHS_PER_INTERVAL[interval]);
+}
+
+/** How many occurrences are dated `today` or earlier. */
+export function countDueOccurrences(
+  schedule: Pick<RepeatingExpense, 'firstDate' | 'interval'>,
+  today: IsoDate,
+): number {
+  const elapsedMonths = countMonthsBetween(schedule.firstDate, today);
+  const index = Math.max(0, Math.floor(elapsedMonths / MONTHS_PER_INTERVAL[schedule.interval]));
+  return getOccurrenceDate(schedule, index) <= today ? index + 1 : index;
 }
 
 /** The categories that occur, in the order of `EXPENSE_CATEGORIES`. One currency only. */

@@ -1,4 +1,4 @@
-import type { ExpenseCategory, PaymentMethod, RentFrequency } from './records';
+import type { ExpenseCategory, PaymentMethod, RentFrequency, RepeatInterval } from './records';
 
 export const DISCLAIMER =
   'Rent Ledger keeps records only. It does not process payments, hold money or give financial ' +
@@ -21,6 +21,12 @@ export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
   legal_professional: 'Legal/professional',
   property_tax: 'Property tax',
   other: 'Other',
+};
+
+export const REPEAT_INTERVAL_LABELS: Record<RepeatInterval, string> = {
+  monthly: 'Monthly',
+  quarterly: 'Quarterly',
+  yearly: 'Yearly',
 };
 
 export const RENT_FREQUENCY_LABELS: Record<RentFrequency, string> = {

@@ -23,9 +23,12 @@ export type RouteParams = {
   PaymentEntry: { chargeId: string; receiptId?: string };
   /** With `chargeId`, edits that charge. */
   OneOffChargeForm: { tenancyId: string; chargeId?: string };
+  AmountDueForm: { chargeId: string };
+  RefundForm: { chargeId: string };
 
   /** With `billId`, edits that expense. */
   ExpenseForm: { unitId: string; billId?: string };
+  RepeatingExpenseForm: { seriesId: string };
 
   TaxPacket: undefined;
   TenantStatementForm: { tenancyId: string };

@@ -1,6 +1,7 @@
-import { type Allocation, spreadPayment } from '../../ledger/allocation';
-import { getCredit, isUnpaid } from '../../ledger/charge-status';
+import type { Allocation } from '../../ledger/allocation';
+import { getCredit } from '../../ledger/charge-status';
 import { addAmounts, getSmallerAmount, subtractAmounts } from '../../ledger/money';
+import { planCreditMove } from '../../ledger/payment-plan';
 import { getSignedAmount } from '../../ledger/receipt';
 import type { Payment } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
@@ -12,15 +13,13 @@ import { payments } from '../schema';
 /** Spreads a charge's credit over the tenancy's unpaid charges. The money keeps its receipt and date. */
 export function moveCredit(context: CommandContext, chargeId: string): void {
   const charge = getCharge(context, chargeId);
-  const creditMinor = getCredit(charge);
-  if (creditMinor === 0) throw new UserError('This charge has no credit to move.');
+  if (getCredit(charge) === 0) throw new UserError('This charge has no credit to move.');
 
-  const unpaidCharges = listTenancyCharges(context, charge.tenancyId).filter(isUnpaid);
-  const [oldestUnpaid] = unpaidCharges;
-  if (oldestUnpaid === undefined)
+  const spread = planCreditMove(charge, listTenancyCharges(context, charge.tenancyId));
+  if (spread === null) {
     throw new UserError('This tenant has no unpaid charge to move the credit to.');
-
-  for (const allocation of spreadPayment(creditMinor, oldestUnpaid, unpaidCharges)) {
+  }
+  for (const allocation of spread.allocations) {
     moveFromLatestPayments(context, chargeId, allocation);
   }
 }

@@ -1,4 +1,5 @@
-import { type Allocation, type ExcessHandling, spreadPayment } from '../../ledger/allocation';
+import type { Allocation, ExcessHandling } from '../../ledger/allocation';
+import { planPayment } from '../../ledger/payment-plan';
 import type { Receipt } from '../../ledger/receipt';
 import type { Payment } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
@@ -59,11 +60,15 @@ export function markChargePaid(context: CommandContext, chargeId: string): strin
   ]);
 }
 
-/** Edits all parts of a receipt. A changed amount is allocated again, from its oldest charge. */
+/**
+ * Edits all parts of a receipt. A changed amount is allocated again, starting at `firstChargeId`
+ * or, without it, at the oldest charge that the receipt paid.
+ */
 export function updatePayment(
   context: CommandContext,
   receiptId: string,
   fields: PaymentFields,
+  firstChargeId?: string,
 ): void {
   const receipt = getReceipt(context, receiptId);
   if (receipt.kind !== 'payment')
@@ -78,7 +83,7 @@ export function updatePayment(
 
   const [firstPart] = receipt.parts;
   for (const part of receipt.parts) context.rows.delete(payments, part.id);
-  for (const allocation of allocatePayment(context, firstPart.chargeId, fields)) {
+  for (const allocation of allocatePayment(context, firstChargeId ?? firstPart.chargeId, fields)) {
     context.rows.insert(payments, {
       ...firstPart,
       ...allocation,
@@ -122,7 +127,8 @@ function allocatePayment(
 ): Allocation[] {
   if (excess === 'credit') return [{ chargeId, amountMinor }];
   const charge = getCharge(context, chargeId);
-  return spreadPayment(amountMinor, charge, listTenancyCharges(context, charge.tenancyId));
+  const tenancyCharges = listTenancyCharges(context, charge.tenancyId);
+  return planPayment(amountMinor, { charge, tenancyCharges }).spread.allocations;
 }
 
 /** A charge's refunds may never exceed its payments. */

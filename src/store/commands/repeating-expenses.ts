@@ -1,4 +1,4 @@
-import { getOccurrenceDate } from '../../ledger/expense-rules';
+import { countDueOccurrences, getOccurrenceDate } from '../../ledger/expense-rules';
 import type { RepeatingExpense, RepeatInterval } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { getRepeatingSeries, listRepeatingSeries, type RepeatingSeries } from '../queries/expenses';
@@ -76,10 +76,9 @@ export function stopRepeatingBill(context: CommandContext, seriesId: string): vo
 /** Turns every occurrence whose date has arrived into an ordinary expense. */
 export function recordDueOccurrences(context: CommandContext): void {
   for (const series of listRepeatingSeries(context)) {
-    let { occurrenceCount } = series[0];
-    while (getOccurrenceDate(series[0], occurrenceCount) <= context.today) {
-      insertOccurrence(context, series, occurrenceCount);
-      occurrenceCount += 1;
+    const dueCount = countDueOccurrences(series[0], context.today);
+    for (let index = series[0].occurrenceCount; index < dueCount; index += 1) {
+      insertOccurrence(context, series, index);
     }
   }
 }
