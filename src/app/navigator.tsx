@@ -3,7 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { ArrearsScreen } from '../screens/arrears/arrears-screen';
+import { AmountDueFormScreen } from '../screens/charges/amount-due-form-screen';
+import { ChargeDetailScreen } from '../screens/charges/charge-detail-screen';
+import { OneOffChargeFormScreen } from '../screens/charges/one-off-charge-form-screen';
 import { DashboardScreen } from '../screens/dashboard/dashboard-screen';
+import { ExpenseFormScreen } from '../screens/expenses/expense-form-screen';
+import { RepeatingExpenseFormScreen } from '../screens/expenses/repeating-expense-form-screen';
+import { PaymentEntryScreen } from '../screens/payments/payment-entry-screen';
+import { RefundFormScreen } from '../screens/payments/refund-form-screen';
 import type { RouteParams } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/settings-screen';
 import { TaxYearStartScreen } from '../screens/settings/tax-year-start-screen';
@@ -31,10 +38,20 @@ export function Navigator(): ReactNode {
         />
         <Stack.Group screenOptions={DETAIL_SCREEN_OPTIONS}>
           <Stack.Screen name="Arrears" getComponent={() => ArrearsScreen} />
+          <Stack.Screen name="ChargeDetail" getComponent={() => ChargeDetailScreen} />
           <Stack.Screen name="UnitDetail" getComponent={() => UnitDetailScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>
+          <Stack.Screen name="PaymentEntry" getComponent={() => PaymentEntryScreen} />
+          <Stack.Screen name="RefundForm" getComponent={() => RefundFormScreen} />
+          <Stack.Screen name="AmountDueForm" getComponent={() => AmountDueFormScreen} />
+          <Stack.Screen name="OneOffChargeForm" getComponent={() => OneOffChargeFormScreen} />
+          <Stack.Screen name="ExpenseForm" getComponent={() => ExpenseFormScreen} />
+          <Stack.Screen
+            name="RepeatingExpenseForm"
+            getComponent={() => RepeatingExpenseFormScreen}
+          />
           <Stack.Screen name="UnitForm" getComponent={() => UnitFormScreen} />
           <Stack.Screen name="ArchiveUnitForm" getComponent={() => ArchiveUnitScreen} />
           <Stack.Screen name="TaxYearStartForm" getComponent={() => TaxYearStartScreen} />

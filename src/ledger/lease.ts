@@ -1,8 +1,10 @@
 import type { AssessedCharge } from './charge-status';
+import { addDays, type DateRange } from './dates';
 import type { MinorUnits } from './money';
 import type { Charge, Payment, Tenancy, Unit } from './records';
 import {
   findFirstIndexDueFrom,
+  getPeriod,
   getPeriodIndex,
   type RentPeriod,
   type ScheduleTerms,
@@ -42,6 +44,20 @@ export function isAfterLeaseEnd(
 ): boolean {
   const isRentForPeriod = isScheduledRent(charge) || charge.kind === 'closing_rent';
   return isRentForPeriod && leaseEnd !== null && charge.periodStart > leaseEnd;
+}
+
+/** The days that a charge is for. Null for a charge that has no period, such as a one-off. */
+export function getChargeRange(
+  { kind, periodStart }: Pick<Charge, 'kind' | 'periodStart'>,
+  { terms }: Lease,
+): DateRange | null {
+  if (kind === 'rent') {
+    const nextPeriod = getPeriod(terms, getPeriodIndex(terms, periodStart) + 1);
+    return { start: periodStart, end: addDays(nextPeriod.periodStart, -1) };
+  }
+  const { leaseEnd } = terms;
+  const endsWithLease = kind === 'closing_rent' && leaseEnd !== null && leaseEnd >= periodStart;
+  return endsWithLease ? { start: periodStart, end: leaseEnd } : null;
 }
 
 /** A bounced or refunded payment counts too: its history must not be deleted with the charge. */

@@ -7,7 +7,7 @@ import {
 } from '../store/commands/units';
 import { findUnitDetail } from '../store/queries/unit-detail';
 import { listOpenLeases } from '../store/queries/tenancies';
-import { countUnitRecords, findUnit, isCurrencyLocked } from '../store/queries/units';
+import { countUnitRecords, findUnit, isCurrencyLocked, listUnits } from '../store/queries/units';
 import { createCommandHook } from './command-hook';
 import { createQueryHook } from './query-hook';
 
@@ -18,6 +18,7 @@ export const useIsCurrencyLocked = createQueryHook(
   (context, unitId: string | undefined) =>
     unitId !== undefined && isCurrencyLocked(context, unitId),
 );
+export const useUnits = createQueryHook(listUnits);
 export const useUnitDetail = createQueryHook(findUnitDetail);
 export const useUnitRecordCounts = createQueryHook(countUnitRecords);
 export const useOpenLeases = createQueryHook(listOpenLeases);

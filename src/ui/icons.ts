@@ -1,6 +1,7 @@
 // Each icon is imported from its own module: the package's index would bundle the whole set.
 export type { LucideIcon as IconComponent } from 'lucide-react-native';
 export { default as ArchiveIcon } from 'lucide-react-native/icons/archive';
+export { default as BanIcon } from 'lucide-react-native/icons/ban';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
 export { default as CalendarIcon } from 'lucide-react-native/icons/calendar';
 export { default as CameraIcon } from 'lucide-react-native/icons/camera';
@@ -21,11 +22,13 @@ export { default as LandmarkIcon } from 'lucide-react-native/icons/landmark';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
 export { default as ReceiptIcon } from 'lucide-react-native/icons/receipt';
+export { default as RefundIcon } from 'lucide-react-native/icons/banknote-arrow-up';
 export { default as RepeatIcon } from 'lucide-react-native/icons/repeat';
 export { default as SettingsIcon } from 'lucide-react-native/icons/settings';
 export { default as ShareIcon } from 'lucide-react-native/icons/share';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
+export { default as UndoIcon } from 'lucide-react-native/icons/undo-2';
 export { default as UploadIcon } from 'lucide-react-native/icons/upload';
 export { default as UsersIcon } from 'lucide-react-native/icons/users';
 export { default as XIcon } from 'lucide-react-native/icons/x';

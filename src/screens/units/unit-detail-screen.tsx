@@ -5,6 +5,7 @@ import { useUnitDetail } from '../../state/units';
 import { listOptions } from '../../ui/options';
 import { Tabs } from '../../ui/tabs';
 import { RenewalNotices } from '../common/renewal-notices';
+import { ExpensesTab } from '../expenses/expenses-tab';
 import type { ScreenProps } from '../routes';
 import { LedgerTab } from './ledger-tab';
 import { TenantsTab } from './tenants-tab';
@@ -32,6 +33,7 @@ export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNod
     <>
       <UnitActions unit={detail.unit} tenancies={detail.tenancies} />
       {tab === 'ledger' && <LedgerTab detail={detail} header={header} />}
+      {tab === 'expenses' && <ExpensesTab detail={detail} header={header} />}
       {tab === 'tenants' && <TenantsTab detail={detail} header={header} />}
     </>
   );

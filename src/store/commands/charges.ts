@@ -1,3 +1,4 @@
+import type { OneOffChargeInput } from '../../ledger/forms/charge-form';
 import type { PlannedCharge } from '../../ledger/lease';
 import type { MinorUnits } from '../../ledger/money';
 import type { Charge, Tenancy } from '../../ledger/records';
@@ -6,10 +7,6 @@ import { listChargePayments } from '../queries/payments';
 import type { CommandContext } from '../run-command';
 import { charges, tenancies } from '../schema';
 import { getRow } from '../table-statements';
-
-export interface OneOffChargeFields extends Pick<Charge, 'amountDueMinor' | 'dueDate'> {
-  label: string;
-}
 
 type NewCharge = Pick<Charge, 'kind' | 'dueDate' | 'amountDueMinor'> &
   Partial<Pick<Charge, 'periodStart' | 'label'>>;
@@ -46,7 +43,7 @@ export function insertRentCharges(
 export function createOneOffCharge(
   context: CommandContext,
   tenancyId: string,
-  fields: OneOffChargeFields,
+  fields: OneOffChargeInput,
 ): string {
   const tenancy = getRow(context.store, tenancies, tenancyId);
   return insertCharge(context, tenancy, { ...fields, kind: 'one_off' }).id;
@@ -55,7 +52,7 @@ export function createOneOffCharge(
 export function updateOneOffCharge(
   { rows }: CommandContext,
   chargeId: string,
-  fields: OneOffChargeFields,
+  fields: OneOffChargeInput,
 ): void {
   rows.update(charges, chargeId, { ...fields, periodStart: fields.dueDate });
 }

@@ -1,4 +1,5 @@
 import type { Allocation, ExcessHandling } from '../../ledger/allocation';
+import type { PaymentInput } from '../../ledger/forms/payment-form';
 import { planPayment } from '../../ledger/payment-plan';
 import type { Receipt } from '../../ledger/receipt';
 import type { Payment } from '../../ledger/records';
@@ -8,7 +9,7 @@ import { getLastPaymentMethod, getReceipt } from '../queries/payments';
 import type { CommandContext } from '../run-command';
 import { payments } from '../schema';
 
-export interface PaymentFields extends Pick<Payment, 'amountMinor' | 'paidOn' | 'method' | 'note'> {
+export interface PaymentFields extends PaymentInput {
   excess: ExcessHandling;
 }
 

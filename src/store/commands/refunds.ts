@@ -1,22 +1,17 @@
+import type { PaymentInput, RefundOptions } from '../../ledger/forms/payment-form';
 import { subtractAmounts } from '../../ledger/money';
 import { getReopenedAmount } from '../../ledger/receipt';
-import type { Payment } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { getCharge } from '../queries/charges';
 import type { CommandContext } from '../run-command';
 import { setAmountDue } from './charges';
 import { insertReceipt } from './payments';
 
-export interface RefundFields extends Pick<Payment, 'amountMinor' | 'paidOn' | 'method' | 'note'> {
-  /** Lowers the amount due by what the refund would reopen, so that the balance stays the same. */
-  lowerAmountDue: boolean;
-}
-
 /** Returns the `receiptId`. */
 export function recordRefund(
   context: CommandContext,
   chargeId: string,
-  fields: RefundFields,
+  fields: PaymentInput & RefundOptions,
 ): string {
   const { amountMinor, lowerAmountDue } = fields;
   const charge = getCharge(context, chargeId);

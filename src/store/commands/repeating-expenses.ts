@@ -1,13 +1,12 @@
 import { countDueOccurrences, getOccurrenceDate } from '../../ledger/expense-rules';
-import type { RepeatingExpense, RepeatInterval } from '../../ledger/records';
+import type { RepeatingExpenseInput } from '../../ledger/forms/expense-form';
+import type { RepeatInterval } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { getRepeatingSeries, listRepeatingSeries, type RepeatingSeries } from '../queries/expenses';
 import { findUnit } from '../queries/units';
 import type { CommandContext } from '../run-command';
 import { expenses, repeatingExpenses } from '../schema';
 import { type BillFields, saveBill, splitOverUnits } from './expenses';
-
-export type RepeatingBillChanges = Pick<RepeatingExpense, 'category' | 'amountMinor' | 'note'>;
 
 /** `fields.date` is the first occurrence, which takes the photos. Returns the `seriesId`. */
 export function createRepeatingBill(
@@ -49,7 +48,7 @@ export function createRepeatingBill(
 export function updateRepeatingBill(
   context: CommandContext,
   seriesId: string,
-  changes: RepeatingBillChanges,
+  changes: RepeatingExpenseInput,
 ): void {
   const series = getRepeatingSeries(context, seriesId);
   const shares = splitOverUnits(

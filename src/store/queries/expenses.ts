@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
 import { type MinorUnits, sumAmounts } from '../../ledger/money';
@@ -17,12 +18,24 @@ export interface Bill {
   photoFileNames: string[];
 }
 
+export interface ListedExpense extends Expense {
+  /** The number of units that share the expense's bill, its own included. */
+  shareCount: number;
+  photoCount: number;
+}
+
 /** The running parts of a repeating bill, one for each unit that shares it. */
 export type RepeatingSeries = NonEmptyArray<RepeatingExpense>;
 
+const billParts = alias(expenses, 'bill_parts');
+
 const selectByUnit = prepareOnce(({ db }) =>
   db
-    .select()
+    .select({
+      ...getTableColumns(expenses),
+      shareCount: sql<number>`(select count(*) from ${expenses} ${billParts} where ${eq(billParts.billId, expenses.billId)})`,
+      photoCount: sql<number>`(select count(*) from ${expensePhotos} where ${eq(expensePhotos.expenseId, expenses.id)})`,
+    })
     .from(expenses)
     .where(and(eq(expenses.unitId, sql.placeholder('unitId')), isWithinRange(expenses.date)))
     .orderBy(desc(expenses.date), expenses.id)
@@ -68,7 +81,7 @@ export function listUnitExpenses(
   { store, settings }: QueryContext,
   unitId: string,
   startYear: number,
-): Expense[] {
+): ListedExpense[] {
   const { start, end } = getTaxYear(startYear, settings);
   return selectByUnit(store).all({ unitId, start, end });
 }
@@ -97,8 +110,21 @@ export function listRepeatingSeries({ store }: QueryContext): RepeatingSeries[] 
   return [...groupBy(selectRunningRepeats(store).all(), (repeat) => repeat.seriesId).values()];
 }
 
+export function listUnitRepeats(context: QueryContext, unitId: string): RepeatingExpense[] {
+  return selectRunningRepeats(context.store)
+    .all()
+    .filter((repeat) => repeat.unitId === unitId);
+}
+
+export function findRepeatingSeries(
+  context: QueryContext,
+  seriesId: string,
+): RepeatingSeries | undefined {
+  return listRepeatingSeries(context).find(([first]) => first.seriesId === seriesId);
+}
+
 export function getRepeatingSeries(context: QueryContext, seriesId: string): RepeatingSeries {
-  const series = listRepeatingSeries(context).find(([first]) => first.seriesId === seriesId);
+  const series = findRepeatingSeries(context, seriesId);
   if (series === undefined)
     throw new Error(`No running repeating expense with seriesId "${seriesId}"`);
   return series;

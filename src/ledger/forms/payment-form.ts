@@ -1,0 +1,54 @@
+import { type } from 'arktype';
+
+import {
+  createAmountParser,
+  createField,
+  createOptionalField,
+  type FormSchema,
+  parseDate,
+  parseNote,
+} from '../input-fields';
+import type { Currency, MinorUnits } from '../money';
+import { formatMoney } from '../money-format';
+import { type Payment, PAYMENT_METHODS, type PaymentMethod } from '../records';
+import type { Region } from '../region';
+
+export interface PaymentFormValues {
+  amountMinor: string;
+  paidOn: string;
+  method: PaymentMethod;
+  note: string;
+}
+
+export type PaymentInput = Pick<Payment, keyof PaymentFormValues>;
+
+export interface RefundOptions {
+  /** Lowers the amount due by what the refund would reopen, so that the balance stays the same. */
+  lowerAmountDue: boolean;
+}
+
+const SHARED_FIELDS = {
+  paidOn: createField(parseDate),
+  method: type.enumerated(...PAYMENT_METHODS),
+  note: createOptionalField(parseNote),
+};
+
+export function createPaymentSchema(currency: Currency, region: Region): FormSchema<PaymentInput> {
+  return type({ ...SHARED_FIELDS, amountMinor: createField(createAmountParser(currency, region)) });
+}
+
+/** `paidMinor` is the paid sum of the charge, which a refund may not exceed. */
+export function createRefundSchema(
+  paidMinor: MinorUnits,
+  currency: Currency,
+  region: Region,
+): FormSchema<PaymentInput & RefundOptions> {
+  const parseAmount = createAmountParser(currency, region);
+  const amountMinor = createField<MinorUnits>((text) => {
+    const parsed = parseAmount(text);
+    return 'value' in parsed && parsed.value > paidMinor
+      ? { message: `Enter at most the ${formatMoney(paidMinor, currency, region)} that was paid.` }
+      : parsed;
+  });
+  return type({ ...SHARED_FIELDS, amountMinor, lowerAmountDue: 'boolean' });
+}

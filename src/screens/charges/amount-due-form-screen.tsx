@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+
+import { formatChargeName } from '../../ledger/charge-name';
+import { createAmountDueSchema } from '../../ledger/forms/charge-form';
+import { getChargeRange } from '../../ledger/lease';
+import { formatPlainAmount } from '../../ledger/money-format';
+import { useChargeDetail, useSetAmountDue } from '../../state/charges';
+import type { ChargeDetail } from '../../store/queries/charge-detail';
+import { LargeAmountField } from '../../ui/forms/amount-field';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { useLedgerForm } from '../../ui/forms/use-ledger-form';
+import { useRegion } from '../../ui/ui-provider';
+import { PartPeriodHelper } from '../common/part-period-helper';
+import { useFinishForm } from '../common/use-finish-form';
+import { useInitialValue } from '../common/use-initial-value';
+import type { ScreenProps } from '../routes';
+
+export function AmountDueFormScreen({ route }: ScreenProps<'AmountDueForm'>): ReactNode {
+  const detail = useInitialValue(useChargeDetail(route.params.chargeId));
+  return detail && <AmountDueForm {...detail} />;
+}
+
+function AmountDueForm({ charge, lease }: ChargeDetail): ReactNode {
+  const { currency } = lease.unit;
+  const { tenantName, frequency, rentMinor } = lease.tenancy;
+  const region = useRegion();
+  const setAmountDue = useSetAmountDue();
+  const finishForm = useFinishForm();
+  const range = getChargeRange(charge, lease);
+
+  const form = useLedgerForm({
+    defaultValues: { amountDueMinor: formatPlainAmount(charge.amountDueMinor, region) },
+    getSchema: () => createAmountDueSchema(currency, region),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title="Edit amount due"
+      onSubmit={({ amountDueMinor }) =>
+        finishForm(setAmountDue(charge.id, amountDueMinor), 'Amount due changed')
+      }
+    >
+      <LargeAmountField
+        control={form.control}
+        name="amountDueMinor"
+        label="Amount due"
+        caption={`${tenantName} · ${formatChargeName(charge, frequency)}`}
+        hint="Only this charge changes"
+        currency={currency}
+        autoFocus
+      />
+      {range && (
+        <PartPeriodHelper
+          rentMinor={rentMinor}
+          frequency={frequency}
+          currency={currency}
+          defaultRange={range}
+          onApply={(amountText) =>
+            form.setValue('amountDueMinor', amountText, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { IsoDate } from '../../ledger/dates';
+import {
+  createExpenseSchema,
+  type ExpenseFormValues,
+  getChosenUnit,
+} from '../../ledger/forms/expense-form';
+import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
+import { formatPlainAmount } from '../../ledger/money-format';
+import type { Region } from '../../ledger/region';
+import { useBill, useDeleteBill } from '../../state/expenses';
+import { useToday } from '../../state/settings';
+import { useUnits } from '../../state/units';
+import type { Bill } from '../../store/queries/expenses';
+import { AmountField } from '../../ui/forms/amount-field';
+import { ChoiceField } from '../../ui/forms/choice-field';
+import { DateField } from '../../ui/forms/date-field';
+import { type FormAction, FormScreen } from '../../ui/forms/form-screen';
+import { SelectField } from '../../ui/forms/select-field';
+import { TextField } from '../../ui/forms/text-field';
+import { useLedgerForm } from '../../ui/forms/use-ledger-form';
+import { listOptions } from '../../ui/options';
+import { useRegion } from '../../ui/ui-provider';
+import { useFinishForm } from '../common/use-finish-form';
+import { useInitialValue } from '../common/use-initial-value';
+import type { ScreenProps } from '../routes';
+import { ExpenseOptions } from './expense-options';
+import { useSaveExpense } from './use-save-expense';
+
+const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORY_LABELS);
+
+export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactNode {
+  const { unitId, billId } = route.params;
+  const region = useRegion();
+  const today = useToday();
+  const bill = useInitialValue(useBill(billId));
+  const defaultValues = bill ? getBillValues(bill, region) : getBlankValues(unitId, today);
+  const initialUnitIds = [defaultValues.unitId, ...defaultValues.sharedUnitIds];
+  const units = useUnits().filter((unit) => !unit.archived || initialUnitIds.includes(unit.id));
+  const saveExpense = useSaveExpense(route.params, units);
+  const deleteBill = useDeleteBill();
+  const finishForm = useFinishForm();
+
+  const form = useLedgerForm({
+    defaultValues,
+    getSchema: (values) => createExpenseSchema(values.unitId, units, region),
+  });
+  const { control } = form;
+  const unit = getChosenUnit(useWatch({ control, name: 'unitId' }), units);
+
+  const actions: FormAction[] = [];
+  if (billId !== undefined) {
+    const onPress: FormAction['onPress'] = () => finishForm(deleteBill(billId), 'Expense deleted');
+    actions.push({ label: 'Delete expense', variant: 'destructive', onPress });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={bill ? 'Edit expense' : 'Add expense'}
+      onSubmit={saveExpense}
+      actions={actions}
+    >
+      <SelectField
+        control={control}
+        name="unitId"
+        label="Unit"
+        options={units.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <DateField control={control} name="date" label="Date" />
+      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <AmountField
+        control={control}
+        name="amountMinor"
+        label="Amount"
+        hint={
+          initialUnitIds.length > 1 ? 'The whole bill, for all units that share it.' : undefined
+        }
+        currency={unit.currency}
+      />
+      <TextField control={control} name="note" label="Note (optional)" multiline />
+      <ExpenseOptions form={form} unit={unit} units={units} canRepeat={bill === undefined} />
+    </FormScreen>
+  );
+}
+
+function getBlankValues(unitId: string, today: IsoDate): ExpenseFormValues {
+  return {
+    unitId,
+    date: today,
+    category: 'repairs',
+    amountMinor: '',
+    note: '',
+    photoFileNames: [],
+    repeat: 'never',
+    sharedUnitIds: [],
+  };
+}
+
+function getBillValues(bill: Bill, region: Region): ExpenseFormValues {
+  const [{ unitId, date, category, note }, ...otherParts] = bill.parts;
+  return {
+    unitId,
+    date,
+    category,
+    amountMinor: formatPlainAmount(bill.amountMinor, region),
+    note: note ?? '',
+    photoFileNames: bill.photoFileNames,
+    repeat: 'never',
+    sharedUnitIds: otherParts.map((part) => part.unitId),
+  };
+}

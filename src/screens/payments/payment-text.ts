@@ -1,0 +1,53 @@
+import type { Allocation } from '../../ledger/allocation';
+import { formatChargeName } from '../../ledger/charge-name';
+import { formatCount } from '../../ledger/labels';
+import type { Lease } from '../../ledger/lease';
+import { type MinorUnits, sumAmounts } from '../../ledger/money';
+import { formatMoney } from '../../ledger/money-format';
+import type { PaymentPlan, Spread } from '../../ledger/payment-plan';
+import type { Region } from '../../ledger/region';
+
+const MAX_SPREAD_LINES = 6;
+
+/** "£400.00 leaves £600.00 to pay" */
+export function describePayment(
+  amountMinor: MinorUnits,
+  { remainingMinor, excessMinor }: PaymentPlan,
+  formatAmount: (amountMinor: MinorUnits) => string,
+): string {
+  if (excessMinor > 0) return `${formatAmount(excessMinor)} more than the balance`;
+  const effect =
+    remainingMinor > 0 ? `leaves ${formatAmount(remainingMinor)} to pay` : 'settles this charge';
+  return `${formatAmount(amountMinor)} ${effect}`;
+}
+
+/** One line for each charge that `spread` pays. A long list ends in one line for the rest. */
+export function describeSpread(
+  { allocations, creditMinor }: Spread,
+  lease: Lease,
+  region: Region,
+): string {
+  const formatAmount = (amountMinor: MinorUnits): string =>
+    formatMoney(amountMinor, lease.unit.currency, region);
+  const listedCount =
+    allocations.length > MAX_SPREAD_LINES ? MAX_SPREAD_LINES - 1 : allocations.length;
+
+  const lines = allocations
+    .slice(0, listedCount)
+    .map((part) => `${getAllocationName(part, lease)}: ${formatAmount(part.amountMinor)}`);
+  const unlisted = allocations.slice(listedCount);
+  if (unlisted.length > 0) {
+    const unlistedMinor = sumAmounts(unlisted, (part) => part.amountMinor);
+    lines.push(`${formatCount(unlisted.length, 'more charge')}: ${formatAmount(unlistedMinor)}`);
+  }
+  if (creditMinor > 0) lines.push(`The last one keeps ${formatAmount(creditMinor)} as credit.`);
+  return lines.join('\n');
+}
+
+export function getAllocationName({ chargeId }: Allocation, { charges, tenancy }: Lease): string {
+  const charge = charges.find(({ id }) => id === chargeId);
+  if (charge === undefined) {
+    throw new Error(`Charge "${chargeId}" does not belong to tenancy "${tenancy.id}"`);
+  }
+  return formatChargeName(charge, tenancy.frequency);
+}

@@ -1,0 +1,52 @@
+import type { Receipt } from '../../ledger/receipt';
+import type { Charge } from '../../ledger/records';
+import { useDeleteReceipt, useSetPaymentBounced } from '../../state/payments';
+import { useToast } from '../../state/toast';
+import { CircleAlertIcon, PencilIcon, TrashIcon, UndoIcon, UsersIcon } from '../../ui/icons';
+import type { SheetAction } from '../../ui/overlays/action-sheet';
+import { useAppNavigation } from '../routes';
+
+/** What can be done with a receipt on `charge`. Each action applies to all of the receipt's parts. */
+export function useListReceiptActions(charge: Charge): (receipt: Receipt) => SheetAction[] {
+  const navigation = useAppNavigation();
+  const { showUndoable } = useToast();
+  const deleteReceipt = useDeleteReceipt();
+  const setPaymentBounced = useSetPaymentBounced();
+
+  return ({ receiptId, kind, bounced }) => {
+    const edit: SheetAction = {
+      label: 'Edit payment',
+      icon: PencilIcon,
+      onPress: () => navigation.navigate('PaymentEntry', { chargeId: charge.id, receiptId }),
+    };
+    const markBounced: SheetAction = {
+      label: 'Mark as bounced',
+      icon: CircleAlertIcon,
+      onPress: () => showUndoable(setPaymentBounced(receiptId, true), 'Payment marked as bounced'),
+    };
+    const markNotBounced: SheetAction = {
+      label: 'Mark as not bounced',
+      icon: UndoIcon,
+      onPress: () => showUndoable(setPaymentBounced(receiptId, false), 'The payment counts again'),
+    };
+    const openTenancy: SheetAction = {
+      label: 'Change it in the deposit',
+      icon: UsersIcon,
+      onPress: () => navigation.navigate('TenancyDetail', { tenancyId: charge.tenancyId }),
+    };
+    const remove: SheetAction = {
+      label: `Delete ${kind}`,
+      icon: TrashIcon,
+      isDestructive: true,
+      onPress: () =>
+        showUndoable(
+          deleteReceipt(receiptId),
+          kind === 'refund' ? 'Refund deleted' : 'Payment deleted',
+        ),
+    };
+
+    if (kind === 'deposit') return [openTenancy];
+    if (kind === 'refund') return [remove];
+    return bounced ? [markNotBounced, remove] : [edit, markBounced, remove];
+  };
+}
