@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../icon';
 import { CheckIcon } from '../icons';
 import { Inline, Stack } from '../layout';
-import { Text } from '../text';
 import { useTheme } from '../theme';
 import { Touchable } from '../touchable';
+import { ToggleLabel } from './toggle-label';
 import type { FieldText } from './use-field';
 
 interface CheckboxProps extends FieldText {
@@ -41,12 +41,7 @@ export function Checkbox({
         </View>
         {!isLabelHidden && (
           <Stack gap="none" grow>
-            <Text>{label}</Text>
-            {hint ? (
-              <Text variant="caption" tone="muted">
-                {hint}
-              </Text>
-            ) : null}
+            <ToggleLabel label={label} hint={hint} />
           </Stack>
         )}
       </Inline>

@@ -3,11 +3,11 @@ import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { Inline } from '../layout';
-import { Text } from '../text';
 import { useTheme } from '../theme';
 import { Touchable } from '../touchable';
 import { FieldError } from './field-frame';
 import { useInvalidFieldRef } from './invalid-fields';
+import { ToggleLabel } from './toggle-label';
 import { type FieldBinding, type FieldText, type InputState, useField } from './use-field';
 
 export function SwitchField<Values extends FieldValues, Output>({
@@ -42,12 +42,7 @@ export function SwitchInput({
         onPress={() => onChange(!value)}
         style={styles.label}
       >
-        <Text>{label}</Text>
-        {hint ? (
-          <Text variant="caption" tone="muted">
-            {hint}
-          </Text>
-        ) : null}
+        <ToggleLabel label={label} hint={hint} />
       </Touchable>
       <Switch
         aria-label={label}
