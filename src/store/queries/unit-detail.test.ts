@@ -1,0 +1,29 @@
+import { createTestLedger } from '../../../test/test-ledger';
+import { findUnitDetail } from './unit-detail';
+
+async function getDetail({ today, leaseStart }) {
+  const ledger = await createTestLedger({ today });
+  const unitId = ledger.addUnit();
+  ledger.addTenancy({ unitId, leaseStart });
+  return ledger.query(findUnitDetail, unitId, 2025);
+}
+
+test('the ledger is newest first, with the charges after the next one folded', async () => {
+  const { ledger } = await getDetail({ today: '2025-02-10', leaseStart: '2025-01-01' });
+
+  expect(ledger.visible.map((row) => row.name)).toEqual([
+    'March 2025',
+    'February 2025',
+    'January 2025',
+  ]);
+  expect(ledger.later).toHaveLength(9);
+});
+
+test("other years' arrears are stated apart from the selected year's", async () => {
+  const detail = await getDetail({ today: '2025-01-10', leaseStart: '2024-11-01' });
+
+  expect(detail).toMatchObject({
+    totals: { arrearsMinor: 1000_00 },
+    otherYearsArrearsMinor: 2000_00,
+  });
+});
