@@ -7,6 +7,7 @@ export function toReadableFile(file: File): ReadableFile {
     name: file.name,
     sizeBytes: file.size,
     readBytes: () => readBlob(file),
+    readRange: (offset, byteCount) => readBlob(file.slice(offset, offset + byteCount)),
     async *readChunks() {
       for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
         yield await readBlob(file.slice(offset, offset + CHUNK_BYTES));

@@ -1,5 +1,5 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -24,8 +24,19 @@ async function openNodeFile(path: string): Promise<ReadableFile> {
     name: basename(path),
     sizeBytes: size,
     readBytes: async () => new Uint8Array(await readFile(path)),
+    readRange: (offset, byteCount) => readRange(path, offset, byteCount),
     readChunks: () => createReadStream(path),
   };
+}
+
+async function readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array> {
+  const handle = await open(path);
+  try {
+    const { buffer } = await handle.read(new Uint8Array(byteCount), { position: offset });
+    return buffer;
+  } finally {
+    await handle.close();
+  }
 }
 
 async function writeAtomically(

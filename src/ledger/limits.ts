@@ -9,3 +9,6 @@ export const MAX_TENANT_NAME_LENGTH = 80;
 export const MAX_CHARGE_LABEL_LENGTH = 60;
 /** Applies to all free text: notes, addresses and where a deposit is held. */
 export const MAX_NOTE_LENGTH = 500;
+
+/** How long a change may go without a backup before the Dashboard asks for one. */
+export const BACKUP_REMINDER_DAYS = 30;

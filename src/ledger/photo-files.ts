@@ -9,3 +9,8 @@ export function createPhotoFileName(uuid: string): string {
 export function getPhotoPath(fileName: string): string {
   return `${PHOTO_DIRECTORY}/${fileName}`;
 }
+
+/** Accepts no separator and no leading dot, so the name cannot leave the photo directory. */
+export function isPhotoFileName(text: string): boolean {
+  return /^[\w-]{1,64}\.jpg$/.test(text);
+}

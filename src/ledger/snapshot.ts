@@ -1,3 +1,4 @@
+import type { LayoutAnswer, LearnedPayee, LearnedPayer } from './bank-records';
 import type {
   Charge,
   Deposit,
@@ -20,6 +21,9 @@ export interface RecordTypes {
   repeatingExpenses: RepeatingExpense;
   expenses: Expense;
   expensePhotos: ExpensePhoto;
+  layoutAnswers: LayoutAnswer;
+  learnedPayers: LearnedPayer;
+  learnedPayees: LearnedPayee;
 }
 
 export type ListName = keyof RecordTypes;
@@ -34,6 +38,9 @@ export const LIST_NAMES: readonly ListName[] = [
   'repeatingExpenses',
   'expenses',
   'expensePhotos',
+  'layoutAnswers',
+  'learnedPayers',
+  'learnedPayees',
 ];
 
 export type RecordLists = { [Name in ListName]: readonly RecordTypes[Name][] };

@@ -2,6 +2,8 @@ export interface ReadableFile {
   name: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Reads `byteCount` bytes from `offset`. The range must lie within the file. */
+  readRange(offset: number, byteCount: number): Promise<Uint8Array>;
   /** Streams the content in bounded chunks. Each call starts at the first byte. */
   readChunks(): AsyncIterable<Uint8Array>;
 }

@@ -8,7 +8,7 @@ import { invalidateQueries, type Runtime, useRuntime } from './runtime';
 export type CommandOutcome<Result> =
   { ok: true; result: Result; undo: () => CommandOutcome<unknown> } | Failure;
 
-const SAVE_FAILED_MESSAGE = "Couldn't save. Try again.";
+export const SAVE_FAILED_MESSAGE = "Couldn't save. Try again.";
 
 /** Runs `command` and refreshes the focused screen. It never throws. */
 export function executeCommand<Args extends unknown[], Result>(

@@ -5,3 +5,6 @@ export interface TaskContext {
   services: Services;
   store: Store;
 }
+
+/** Receives the completed share of a long task, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;

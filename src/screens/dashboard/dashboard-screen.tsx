@@ -15,6 +15,7 @@ import { ListScreen } from '../../ui/list-screen';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { BackupNotice } from '../backup/backup-notice';
 import { AdBanner } from '../common/ad-banner';
 import { RenewalNotices } from '../common/renewal-notices';
 import { TaxYearPicker } from '../common/tax-year-picker';
@@ -114,6 +115,7 @@ function UnitList({
         <>
           <ArrearsSummary arrears={arrears} overdueCount={overdueCount} />
           <RenewalNotices />
+          <BackupNotice />
           <Section title="Units" trailing={<TaxYearPicker />} />
         </>
       }

@@ -4,6 +4,7 @@ import { DISCLAIMER } from '../../ledger/labels';
 import { Screen } from '../../ui/screen';
 import { ScreenTitle } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { BackupSection } from '../backup/backup-section';
 import { LedgerSettings } from './ledger-settings';
 
 export function SettingsScreen(): ReactNode {
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenTitle title="Settings" />
       <LedgerSettings />
+      <BackupSection />
       <Text variant="caption" tone="muted">
         {DISCLAIMER}
       </Text>

@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+
+import { formatDate } from '../../ledger/date-format';
+import { getLocalDate } from '../../ledger/dates';
+import { formatCount } from '../../ledger/labels';
+import { type ImportPreview, useReplaceLedger } from '../../state/backup';
+import { useToast } from '../../state/toast';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Dialog } from '../../ui/overlays/dialog';
+import { ProgressBar } from '../../ui/progress-bar';
+import { SummaryTable } from './summary-table';
+
+interface ImportDialogProps {
+  preview: ImportPreview;
+  onDismissed: () => void;
+}
+
+export function ImportDialog({ preview, onDismissed }: ImportDialogProps): ReactNode {
+  const { backup, fileSummary, phoneSummary } = preview;
+  const replaceTask = useReplaceLedger();
+  const { showSuccess } = useToast();
+  const [isVisible, setIsVisible] = useState(true);
+  const [progress, setProgress] = useState<number | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function replaceLedger(): Promise<void> {
+    setErrorMessage(null);
+    const outcome = await replaceTask.run(backup, setProgress);
+    if (outcome === null) return;
+    setProgress(null);
+    if (outcome.ok) {
+      setIsVisible(false);
+      showSuccess('Backup imported');
+    } else {
+      setErrorMessage(outcome.message);
+    }
+  }
+
+  return (
+    <Dialog
+      title="Import this backup?"
+      message={`${describeBackup(backup.createdAt)} replaces all the records and settings on this phone.`}
+      visible={isVisible}
+      onClose={() => {
+        if (!replaceTask.isRunning) setIsVisible(false);
+      }}
+      onDismissed={() => {
+        void backup.release();
+        onDismissed();
+      }}
+    >
+      <SummaryTable fileSummary={fileSummary} phoneSummary={phoneSummary} />
+      {backup.missingPhotoCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`This file is missing ${formatCount(backup.missingPhotoCount, 'receipt photo')}. If you have the original zip, import that instead.`}
+        />
+      )}
+      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      {progress !== null && <ProgressBar label="Restoring photos" progress={progress} />}
+      <Button
+        label="Replace my data"
+        variant="destructive"
+        busy={replaceTask.isRunning}
+        disabled={!isVisible}
+        onPress={() => void replaceLedger()}
+      />
+    </Dialog>
+  );
+}
+
+function describeBackup(createdAt: string | null): string {
+  if (createdAt === null) return 'The backup';
+  return `The backup from ${formatDate(getLocalDate(new Date(createdAt)))}`;
+}

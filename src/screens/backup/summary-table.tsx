@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate } from '../../ledger/date-format';
+import type { LedgerSummary } from '../../ledger/ledger-summary';
+import { Text } from '../../ui/text';
+import { SPACE, useTheme } from '../../ui/theme';
+
+const ROWS: readonly [label: string, getValue: (summary: LedgerSummary) => number | string][] = [
+  ['Units', (summary) => summary.unitCount],
+  ['Tenancies', (summary) => summary.tenancyCount],
+  ['Charges', (summary) => summary.chargeCount],
+  ['Payments', (summary) => summary.paymentCount],
+  ['Expenses', (summary) => summary.expenseCount],
+  ['Photos', (summary) => summary.photoCount],
+  ['Last payment', ({ latestPaymentDate: date }) => (date === null ? 'None' : formatDate(date))],
+];
+
+interface SummaryTableProps {
+  fileSummary: LedgerSummary;
+  phoneSummary: LedgerSummary;
+}
+
+/** What a backup file holds, beside what the phone holds. */
+export function SummaryTable({ fileSummary, phoneSummary }: SummaryTableProps): ReactNode {
+  const { colors } = useTheme();
+  const rowStyle = [styles.row, { borderColor: colors.line }];
+  return (
+    <View style={styles.table}>
+      <View aria-hidden style={rowStyle}>
+        <View style={styles.cell} />
+        {['In the file', 'On this phone'].map((heading) => (
+          <Text key={heading} variant="label" tone="muted" align="right" style={styles.cell}>
+            {heading}
+          </Text>
+        ))}
+      </View>
+      {ROWS.map(([label, getValue]) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${getValue(fileSummary)} in the file, ${getValue(phoneSummary)} on this phone`}
+          style={rowStyle}
+        >
+          <Text variant="small" tone="muted" style={styles.cell}>
+            {label}
+          </Text>
+          <Text variant="smallStrong" align="right" style={styles.cell}>
+            {getValue(fileSummary)}
+          </Text>
+          <Text variant="small" align="right" style={styles.cell}>
+            {getValue(phoneSummary)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { marginBottom: SPACE.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  cell: { flex: 1 },
+});

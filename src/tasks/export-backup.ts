@@ -1,0 +1,80 @@
+import { JSON_ENTRY_NAME } from '../backup/format';
+import { writeBackupJson } from '../backup/write-json';
+import { writeZip, type ZipInput } from '../backup/zip-writer';
+import { getLocalDate } from '../ledger/dates';
+import { listPhotoFileNames } from '../ledger/ledger-summary';
+import { getPhotoPath } from '../ledger/photo-files';
+import type { FileStorage } from '../ports/files';
+import { recordBackup } from '../store/change-dates';
+import { readSnapshot } from '../store/snapshot';
+import { prepareTemporaryPath } from './share-temporary-file';
+import type { ProgressListener, TaskContext } from './task-context';
+
+interface BackupFile {
+  path: string;
+  createdAt: string;
+}
+
+/**
+ * Opens the share sheet on a new backup. A cancelled share resolves like a finished one, so the
+ * caller asks the user before it passes `createdAt` to `recordBackup`.
+ */
+export async function shareBackup(
+  context: TaskContext,
+  onProgress?: ProgressListener,
+): Promise<BackupFile> {
+  const backupFile = await writeBackupFile(context, onProgress);
+  await context.services.shareSheet.shareFile(backupFile.path);
+  return backupFile;
+}
+
+/** Saves a new backup in a directory that the user picks, and records it once it is verified. */
+export async function saveBackupToDirectory(
+  context: TaskContext,
+  onProgress?: ProgressListener,
+): Promise<'saved' | 'cancelled'> {
+  const { filePicker, files } = context.services;
+  const { path, createdAt } = await writeBackupFile(context, onProgress);
+  try {
+    const outcome = await filePicker.saveToDirectory(path);
+    if (outcome === 'saved') recordBackup(context.store, createdAt);
+    return outcome;
+  } finally {
+    await files.deleteFile(path);
+  }
+}
+
+async function writeBackupFile(
+  { services: { files }, store }: TaskContext,
+  onProgress?: ProgressListener,
+): Promise<BackupFile> {
+  const now = store.getCurrentTime();
+  const createdAt = now.toISOString();
+  const snapshot = readSnapshot(store);
+  const jsonChunks = writeBackupJson(snapshot, createdAt);
+  const photoFileNames = listPhotoFileNames(snapshot);
+  const isZip = photoFileNames.length > 0;
+
+  const stem = `rent-ledger-backup-${getLocalDate(now).replaceAll('-', '')}`;
+  const path = await prepareTemporaryPath(files, `${stem}.${isZip ? 'zip' : 'json'}`);
+  const chunks = isZip
+    ? writeZip(openZipInputs(files, jsonChunks, photoFileNames, onProgress), now)
+    : jsonChunks;
+  await files.writeFile(path, chunks);
+  return { path, createdAt };
+}
+
+async function* openZipInputs(
+  files: FileStorage,
+  jsonChunks: Iterable<Uint8Array>,
+  photoFileNames: readonly string[],
+  onProgress?: ProgressListener,
+): AsyncGenerator<ZipInput> {
+  yield { name: JSON_ENTRY_NAME, chunks: jsonChunks };
+  for (const [index, path] of photoFileNames.map(getPhotoPath).entries()) {
+    const photo = await files.openFile(path);
+    // A lost photo must not prevent a backup of everything else. The import reports it.
+    if (photo !== null) yield { name: path, chunks: photo.readChunks() };
+    onProgress?.((index + 1) / photoFileNames.length);
+  }
+}
