@@ -87,6 +87,19 @@ module.exports = defineConfig(
     },
   },
   {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'fc.assert returns a promise. Await it, or the test cannot fail.',
+        },
+      ],
+    },
+  },
+  {
     // drizzle infers row types from the column builders' own inferred types.
     files: ['src/store/schema/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
