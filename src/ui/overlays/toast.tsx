@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useEffect, useMemo } from 'react';
+import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Action, Button, IconButton } from '../button';
@@ -7,6 +7,7 @@ import { CheckIcon, CircleAlertIcon, XIcon } from '../icons';
 import { Inline } from '../layout';
 import { Text } from '../text';
 import { FLOATING_SHADOW, RADIUS, SPACE, useTheme } from '../theme';
+import { DOUBLE_TAP_WINDOW_MS } from '../use-tap-guard';
 
 const CONFIRMATION_TIMEOUT_MS = 4000;
 /** With less width than this for the message, the actions wrap below it. */
@@ -59,6 +60,7 @@ function ToastView({ toast, onDismiss }: ToastViewProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isError = toast.tone === 'error';
   const tone = isError ? 'danger' : 'success';
+  const isNew = useIsNew(toast);
 
   return (
     <View
@@ -83,8 +85,19 @@ function ToastView({ toast, onDismiss }: ToastViewProps): ReactNode {
         </Inline>
       </View>
       <IconButton label="Dismiss" icon={XIcon} tone="muted" onPress={onDismiss} />
+      {/* A toast can appear under the finger; this keeps a double tap from pressing "Undo". */}
+      {isNew && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
+}
+
+function useIsNew(toast: ToastContent): boolean {
+  const [settledToast, setSettledToast] = useState<ToastContent>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledToast(toast), DOUBLE_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return settledToast !== toast;
 }
 
 const styles = StyleSheet.create({
