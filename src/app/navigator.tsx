@@ -14,6 +14,7 @@ import { RefundFormScreen } from '../screens/payments/refund-form-screen';
 import type { RouteParams } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/settings-screen';
 import { TaxYearStartScreen } from '../screens/settings/tax-year-start-screen';
+import { TenantFormScreen } from '../screens/tenancies/tenant-form-screen';
 import { ArchiveUnitScreen } from '../screens/units/archive-unit-screen';
 import { UnitDetailScreen } from '../screens/units/unit-detail-screen';
 import { UnitFormScreen } from '../screens/units/unit-form-screen';
@@ -53,6 +54,7 @@ export function Navigator(): ReactNode {
             getComponent={() => RepeatingExpenseFormScreen}
           />
           <Stack.Screen name="UnitForm" getComponent={() => UnitFormScreen} />
+          <Stack.Screen name="TenantForm" getComponent={() => TenantFormScreen} />
           <Stack.Screen name="ArchiveUnitForm" getComponent={() => ArchiveUnitScreen} />
           <Stack.Screen name="TaxYearStartForm" getComponent={() => TaxYearStartScreen} />
         </Stack.Group>

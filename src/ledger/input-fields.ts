@@ -1,6 +1,7 @@
 import type { StandardSchemaV1 } from '@standard-schema/spec';
 import { type, type Out, type Type } from 'arktype';
 
+import { formatDate } from './date-format';
 import { type IsoDate, isIsoDate } from './dates';
 import { MAX_NOTE_LENGTH } from './limits';
 import { type Currency, MAX_AMOUNT, type MinorUnits, toMinorUnits } from './money';
@@ -30,6 +31,9 @@ export function createField<Value>(parse: FieldParser<Value>): InputField<Value>
 export function createOptionalField<Value>(parse: FieldParser<Value>): InputField<Value | null> {
   return createField<Value | null>((text) => (text === '' ? { value: null } : parse(text)));
 }
+
+/** For a field that is hidden: whatever it holds becomes null. */
+export const IGNORED_FIELD = type('unknown').pipe(() => null);
 
 export function createTextParser(
   maxLength: number,
@@ -67,6 +71,19 @@ export const parseDate: FieldParser<IsoDate> = (text) => {
   if (isIsoDate(text)) return { value: text };
   return { message: text === '' ? 'Choose a date.' : 'Choose a date between 1900 and 2199.' };
 };
+
+/** Both bounds are inclusive; a null bound does not apply. */
+export function createBoundedDateParser({
+  min = null,
+  max = null,
+}: Partial<Record<'min' | 'max', IsoDate | null>>): FieldParser<IsoDate> {
+  return (text) => {
+    if (!isIsoDate(text)) return parseDate(text);
+    if (min !== null && text < min) return { message: `Choose ${formatDate(min)} or later.` };
+    if (max !== null && text > max) return { message: `Choose ${formatDate(max)} or earlier.` };
+    return { value: text };
+  };
+}
 
 export const parseNote = createTextParser(MAX_NOTE_LENGTH);
 

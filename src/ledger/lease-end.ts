@@ -1,5 +1,5 @@
 import type { AssessedCharge } from './charge-status';
-import { type DateRange, getMonthRange, type IsoDate } from './dates';
+import { type DateRange, type IsoDate } from './dates';
 import {
   getFirstPeriodIndex,
   getNextPeriodIndex,
@@ -10,6 +10,7 @@ import {
   planCharges,
   type PlannedCharge,
 } from './lease';
+import { getCoverageStart } from './part-period';
 import {
   getPeriod,
   getPeriodIndex,
@@ -89,8 +90,4 @@ function hasReducedFirstMonth({ tenancy, charges }: Lease): boolean {
     first?.periodStart === tenancy.leaseStart &&
     first.amountDueMinor < (second?.amountDueMinor ?? tenancy.rentMinor)
   );
-}
-
-function getCoverageStart({ periodStart, dueDate }: RentPeriod): IsoDate {
-  return dueDate <= periodStart ? dueDate : getMonthRange(periodStart).start;
 }

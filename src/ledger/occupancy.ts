@@ -1,5 +1,5 @@
 import { ALL_DATES, type IsoDate } from './dates';
-import { formatDate } from './date-format';
+import { formatDate, formatDateRange } from './date-format';
 import type { Tenancy } from './records';
 
 type LeaseDates = Pick<Tenancy, 'leaseStart' | 'leaseEnd'>;
@@ -13,6 +13,13 @@ export function doLeasesOverlap(first: LeaseDates, second: LeaseDates): boolean 
     first.leaseStart <= (second.leaseEnd ?? ALL_DATES.end) &&
     second.leaseStart <= (first.leaseEnd ?? ALL_DATES.end)
   );
+}
+
+/** "From 15 Mar 2025", or "15 Mar 2025 to 30 Jun 2026" with an end date. */
+export function describeLeaseDates({ leaseStart, leaseEnd }: LeaseDates): string {
+  return leaseEnd === null
+    ? `From ${formatDate(leaseStart)}`
+    : formatDateRange({ start: leaseStart, end: leaseEnd });
 }
 
 /** The current tenants, else the next one, else "Vacant". `tenancies` are ordered by lease start. */

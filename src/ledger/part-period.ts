@@ -1,13 +1,16 @@
 import {
+  addDays,
   countDaysBetween,
   countDaysInMonth,
   type DateRange,
   getDateParts,
+  getMonthRange,
+  type IsoDate,
   isIsoDate,
 } from './dates';
 import { type MinorUnits, toMinorUnits } from './money';
 import type { RentFrequency } from './records';
-import { DAYS_PER_PERIOD } from './schedule';
+import { DAYS_PER_PERIOD, type RentPeriod } from './schedule';
 
 /** The rent for `range`, both ends counted, rounded half up. */
 export function prorateRent(
@@ -30,6 +33,19 @@ export function countPartPeriodDays(
     periodDays:
       frequency === 'monthly' ? countDaysInMonth(year, month) : DAYS_PER_PERIOD[frequency],
   };
+}
+
+/** The days that a reduced first charge pays for. */
+export function getFirstPartPeriod(first: RentPeriod, second: RentPeriod): DateRange {
+  return { start: first.periodStart, end: addDays(getCoverageStart(second), -1) };
+}
+
+/** The first day that a period's charge pays for, once the first charge has been reduced. */
+export function getCoverageStart({
+  periodStart,
+  dueDate,
+}: Pick<RentPeriod, 'periodStart' | 'dueDate'>): IsoDate {
+  return dueDate <= periodStart ? dueDate : getMonthRange(periodStart).start;
 }
 
 /** Null unless `start` and `end` are valid dates in ascending order. */

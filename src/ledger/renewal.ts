@@ -28,6 +28,15 @@ export function countUnchargedPeriods(
   return listPeriodsWhile(terms, nextIndex, (period) => period.dueDate < today).length;
 }
 
+/** The periods that "Keep extending" adds by `today`. */
+export function listRollingExtensions(
+  terms: ScheduleTerms,
+  lastCharge: LastRentCharge,
+  today: IsoDate,
+): RentPeriod[] {
+  return listExtensionsWhile(terms, lastCharge, (last) => isRenewalDue(last, today));
+}
+
 /** Extends by twelve months at a time for as long as `isTooShort` holds for the last period. */
 export function listExtensionsWhile(
   terms: ScheduleTerms,

@@ -1,13 +1,16 @@
-import { addMonths, type IsoDate, MONTHS_PER_YEAR } from './dates';
+import type { AssessedCharge } from './charge-status';
+import { addDays, addMonths, type IsoDate, MONTHS_PER_YEAR } from './dates';
 import {
   getNextPeriodIndex,
+  hasPayments,
   hasRentPayments,
+  isScheduledRent,
   type Lease,
   planCharges,
   type PlannedCharge,
 } from './lease';
 import type { MinorUnits } from './money';
-import type { Tenancy, Unit } from './records';
+import type { Charge, PaymentMethod, Tenancy, Unit } from './records';
 import {
   countLeaseYears,
   findFirstIndexDueFrom,
@@ -23,23 +26,68 @@ const RENT_TERM_FIELDS = ['leaseStart', 'rentMinor', 'frequency', 'dueDay'] as c
 /** The fields of a tenancy that its schedule is generated from. */
 export type RentTerms = Pick<Tenancy, (typeof RENT_TERM_FIELDS)[number]>;
 
-export interface NewScheduleTerms extends RentTerms {
-  /** Set for a tenant who is already there. */
-  recordsFrom: IsoDate | null;
-  firstChargeMinor: MinorUnits | null;
+/** "Rent has been paid so far": the history of a tenant who is already there. */
+export interface PaymentHistory {
+  recordsFrom: IsoDate;
+  paidUpTo: IsoDate;
+  method: PaymentMethod;
+  owedFromBeforeMinor: MinorUnits | null;
 }
 
+export interface NewSchedule extends RentTerms, Pick<Tenancy, 'rolling'> {
+  /** Replaces the first charge's amount, for a part period. */
+  firstChargeMinor: MinorUnits | null;
+  history: PaymentHistory | null;
+}
+
+export type NewTenancy = NewSchedule & Pick<Tenancy, 'tenantName' | 'contactNote'>;
+
+/** The fields that can be edited after a tenancy is created. */
+export type TenancyFields = Omit<NewTenancy, 'firstChargeMinor' | 'history'>;
+
 export function planNewSchedule(
-  { recordsFrom, firstChargeMinor, ...rentTerms }: NewScheduleTerms,
+  { history, firstChargeMinor, ...rentTerms }: NewSchedule,
   unit: Pick<Unit, 'dueDay'>,
   today: IsoDate,
 ): PlannedCharge[] {
   const terms = getScheduleTerms({ ...rentTerms, leaseEnd: null }, unit);
-  const periods = listInitialPeriods(terms, recordsFrom, today);
+  const periods = listInitialPeriods(terms, history?.recordsFrom ?? null, today);
   return [
     ...planCharges(periods.slice(0, 1), firstChargeMinor ?? rentTerms.rentMinor),
     ...planCharges(periods.slice(1), rentTerms.rentMinor),
   ];
+}
+
+/** Whether `charge` gets a full payment when its tenancy is created. */
+export function isPaidByHistory(
+  charge: Pick<Charge, 'dueDate' | 'amountDueMinor'>,
+  history: PaymentHistory | null,
+): boolean {
+  return history !== null && charge.dueDate <= history.paidUpTo && charge.amountDueMinor > 0;
+}
+
+/** "Still owed from before" is due on the day before the records begin. */
+export function planOpeningArrears(
+  history: PaymentHistory | null,
+): Pick<Charge, 'dueDate' | 'amountDueMinor'> | null {
+  if (history === null || history.owedFromBeforeMinor === null) return null;
+  return { dueDate: addDays(history.recordsFrom, -1), amountDueMinor: history.owedFromBeforeMinor };
+}
+
+/** The value for `Tenancy.recordsFrom`: null unless some rent fell due before `recordsFrom`. */
+export function normalizeRecordsFrom(
+  terms: ScheduleTerms,
+  recordsFrom: IsoDate | null,
+): IsoDate | null {
+  return recordsFrom !== null && findFirstIndexDueFrom(terms, recordsFrom) > 0 ? recordsFrom : null;
+}
+
+/** The charges that a rebuilt schedule replaces. A closing charge depends on the old periods. */
+export function listReplacedCharges(lease: Lease): AssessedCharge[] {
+  return lease.charges.filter(
+    (charge) =>
+      isScheduledRent(charge) || (charge.kind === 'closing_rent' && !hasPayments(lease, charge)),
+  );
 }
 
 /** The rent charges that replace the lease's own, or null when its schedule stays as it is. */

@@ -1,9 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { formatDate, formatDateRange } from '../../ledger/date-format';
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
 import type { Currency } from '../../ledger/money';
-import { isCurrentTenancy } from '../../ledger/occupancy';
+import { describeLeaseDates, isCurrentTenancy } from '../../ledger/occupancy';
 import type { Tenancy } from '../../ledger/records';
 import { useToday } from '../../state/settings';
 import { FloatingButton } from '../../ui/button';
@@ -37,14 +36,11 @@ export function TenantsTab({ detail: { unit, tenancies }, header }: UnitTabProps
 }
 
 function TenancyRow({ tenancy, currency }: { tenancy: Tenancy; currency: Currency }): ReactNode {
-  const { id, tenantName, leaseStart, leaseEnd, rentMinor, frequency } = tenancy;
+  const { id, tenantName, leaseStart, rentMinor, frequency } = tenancy;
   const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
   const today = useToday();
-  const dates =
-    leaseEnd === null
-      ? `From ${formatDate(leaseStart)}`
-      : formatDateRange({ start: leaseStart, end: leaseEnd });
+  const dates = describeLeaseDates(tenancy);
 
   return (
     <ListRow

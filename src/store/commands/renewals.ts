@@ -1,5 +1,5 @@
 import { getNextPeriodIndex, planCharges } from '../../ledger/lease';
-import { isRenewalDue, listExtensionsWhile } from '../../ledger/renewal';
+import { isRenewalDue, listRollingExtensions } from '../../ledger/renewal';
 import { listTwelveMonths } from '../../ledger/schedule';
 import { listOpenSchedules } from '../queries/renewals';
 import { getLease } from '../queries/tenancies';
@@ -33,7 +33,7 @@ export function extendRollingTenancies(context: CommandContext): void {
   );
   for (const { tenancyId, lastCharge } of dueSchedules) {
     const { tenancy, terms } = getLease(context, tenancyId);
-    const periods = listExtensionsWhile(terms, lastCharge, (last) => isRenewalDue(last, today));
+    const periods = listRollingExtensions(terms, lastCharge, today);
     insertRentCharges(context, tenancy, planCharges(periods, tenancy.rentMinor));
   }
 }

@@ -1,9 +1,18 @@
-import { addDays, type IsoDate } from '../../ledger/dates';
-import { hasRentPayments, isScheduledRent, type Lease } from '../../ledger/lease';
-import type { MinorUnits } from '../../ledger/money';
-import type { Charge, PaymentMethod, Tenancy } from '../../ledger/records';
-import { findFirstIndexDueFrom, getScheduleTerms } from '../../ledger/schedule';
-import { planNewSchedule, planRebuiltSchedule, type RentTerms } from '../../ledger/schedule-plan';
+import { hasRentPayments, type Lease } from '../../ledger/lease';
+import type { Charge, Tenancy } from '../../ledger/records';
+import { getScheduleTerms } from '../../ledger/schedule';
+import {
+  isPaidByHistory,
+  listReplacedCharges,
+  type NewTenancy,
+  normalizeRecordsFrom,
+  type PaymentHistory,
+  planNewSchedule,
+  planOpeningArrears,
+  planRebuiltSchedule,
+  type RentTerms,
+  type TenancyFields,
+} from '../../ledger/schedule-plan';
 import { UserError } from '../../ledger/user-error';
 import { getLease } from '../queries/tenancies';
 import type { CommandContext } from '../run-command';
@@ -12,22 +21,6 @@ import { getRow } from '../table-statements';
 import { insertCharge, insertRentCharges } from './charges';
 import { recordPayment } from './payments';
 import { extendRollingTenancies } from './renewals';
-
-export type TenancyFields = RentTerms & Pick<Tenancy, 'tenantName' | 'contactNote' | 'rolling'>;
-
-/** "Rent has been paid so far": the history of a tenant who is already there. */
-export interface PaymentHistory {
-  recordsFrom: IsoDate;
-  paidUpTo: IsoDate;
-  method: PaymentMethod;
-  owedFromBeforeMinor: MinorUnits | null;
-}
-
-export interface NewTenancy extends TenancyFields {
-  /** Replaces the first charge's amount, for a part period. */
-  firstChargeMinor: MinorUnits | null;
-  history: PaymentHistory | null;
-}
 
 /** Returns the new tenancy's id. */
 export function createTenancy(
@@ -38,24 +31,18 @@ export function createTenancy(
   const unit = getRow(context.store, units, unitId);
   if (unit.archived) throw new UserError('Bring this unit back from the archive to add a tenant.');
 
-  const recordsFrom = history?.recordsFrom ?? null;
   const terms = getScheduleTerms({ ...fields, leaseEnd: null }, unit);
-  const skipsEarlierRent = recordsFrom !== null && findFirstIndexDueFrom(terms, recordsFrom) > 0;
   const tenancy: Tenancy = {
     ...fields,
     id: context.createId(),
     unitId,
     leaseEnd: null,
     status: 'active',
-    recordsFrom: skipsEarlierRent ? recordsFrom : null,
+    recordsFrom: normalizeRecordsFrom(terms, history?.recordsFrom ?? null),
   };
   context.rows.insert(tenancies, tenancy);
 
-  const planned = planNewSchedule(
-    { ...fields, recordsFrom, firstChargeMinor },
-    unit,
-    context.today,
-  );
+  const planned = planNewSchedule({ ...fields, history, firstChargeMinor }, unit, context.today);
   const rentCharges = insertRentCharges(context, tenancy, planned);
   if (history !== null) recordHistory(context, tenancy, rentCharges, history);
   extendRollingTenancies(context);
@@ -77,8 +64,10 @@ export function updateTenancy(
 
   const rebuilt = planRebuiltSchedule(lease, fields, context.today);
   if (rebuilt !== null) {
-    for (const charge of lease.charges.filter(isScheduledRent))
-      context.rows.delete(charges, charge.id);
+    const terms = getScheduleTerms({ ...lease.tenancy, ...fields }, lease.unit);
+    const recordsFrom = normalizeRecordsFrom(terms, lease.tenancy.recordsFrom);
+    context.rows.update(tenancies, tenancyId, { recordsFrom });
+    for (const charge of listReplacedCharges(lease)) context.rows.delete(charges, charge.id);
     insertRentCharges(context, lease.tenancy, rebuilt);
   }
   extendRollingTenancies(context);
@@ -93,26 +82,21 @@ function recordHistory(
   context: CommandContext,
   tenancy: Tenancy,
   rentCharges: readonly Charge[],
-  { recordsFrom, paidUpTo, method, owedFromBeforeMinor }: PaymentHistory,
+  history: PaymentHistory,
 ): void {
-  const paidCharges = rentCharges.filter(
-    (charge) => charge.dueDate <= paidUpTo && charge.amountDueMinor > 0,
-  );
+  const paidCharges = rentCharges.filter((charge) => isPaidByHistory(charge, history));
   for (const { id, amountDueMinor, dueDate } of paidCharges) {
     recordPayment(context, id, {
       amountMinor: amountDueMinor,
       paidOn: dueDate,
-      method,
+      method: history.method,
       note: null,
       excess: 'credit',
     });
   }
-  if (owedFromBeforeMinor !== null) {
-    insertCharge(context, tenancy, {
-      kind: 'opening_arrears',
-      dueDate: addDays(recordsFrom, -1),
-      amountDueMinor: owedFromBeforeMinor,
-    });
+  const openingArrears = planOpeningArrears(history);
+  if (openingArrears !== null) {
+    insertCharge(context, tenancy, { ...openingArrears, kind: 'opening_arrears' });
   }
 }
 
