@@ -22,7 +22,7 @@ interface Size {
 }
 
 /** In SVG coordinates: y grows downwards. */
-interface Rectangle extends Size {
+export interface Rectangle extends Size {
   x: number;
   y: number;
 }

@@ -66,6 +66,14 @@ export function sumArrears(charges: readonly ChargeAssessment[]): MinorUnits {
   return sumAmounts(charges.filter(isOverdue), (charge) => charge.balanceMinor);
 }
 
+/** What is left to pay on the charges that fall due after `today`. */
+export function sumNotYetDue(charges: readonly AssessedCharge[], today: IsoDate): MinorUnits {
+  return sumAmounts(
+    charges.filter((charge) => charge.dueDate > today),
+    (charge) => charge.balanceMinor,
+  );
+}
+
 export function formatChargeStatus(charge: ChargeFigures & ChargeAssessment): string {
   if (charge.waived) return 'paid (waived)';
   if (isOverdue(charge) && charge.paidMinor > 0) return 'overdue (part-paid)';

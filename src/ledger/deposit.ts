@@ -1,3 +1,4 @@
+import type { IsoDate } from './dates';
 import { type MinorUnits, subtractAmounts, ZERO_AMOUNT } from './money';
 import { groupIntoReceipts, type Receipt } from './receipt';
 import type { Deposit, Payment } from './records';
@@ -19,4 +20,9 @@ export function getDepositSplit(
 ): DepositSplit {
   const appliedMinor = findDepositReceipt(tenancyPayments)?.amountMinor ?? ZERO_AMOUNT;
   return { appliedMinor, returnedMinor: subtractAmounts(deposit.amountMinor, appliedMinor) };
+}
+
+/** Whether the deposit was held at the end of `date`. */
+export function isDepositHeld({ receivedOn, settledOn }: Deposit, date: IsoDate): boolean {
+  return receivedOn <= date && (settledOn === null || settledOn > date);
 }

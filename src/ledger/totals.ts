@@ -1,4 +1,4 @@
-import { type MinorUnits, sumAmounts } from './money';
+import { type MinorUnits, subtractAmounts, sumAmounts } from './money';
 
 /** The figures for one date range and one currency. */
 export interface Totals {
@@ -34,3 +34,8 @@ export function sumTotals(items: readonly Totals[]): Totals {
 }
 
 export const ZERO_TOTALS = sumTotals([]);
+
+/** How much the range adds to what tenants owe: due − waived − collected. */
+export function getBalanceChange({ dueMinor, waivedMinor, collectedMinor }: Totals): MinorUnits {
+  return subtractAmounts(subtractAmounts(dueMinor, waivedMinor), collectedMinor);
+}

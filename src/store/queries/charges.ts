@@ -12,6 +12,9 @@ type ChargeQuery = (context: QueryContext, parameters: Record<string, string>) =
 const selectById = createChargeQuery(eq(charges.id, sql.placeholder('chargeId')));
 const selectByTenancy = createChargeQuery(eq(charges.tenancyId, sql.placeholder('tenancyId')));
 const selectByUnit = createChargeQuery(eq(charges.unitId, sql.placeholder('unitId')));
+const selectByUnitAndDueDate = createChargeQuery(
+  and(eq(charges.unitId, sql.placeholder('unitId')), isWithinRange(charges.dueDate)),
+);
 const selectByDueDate = createChargeQuery(isWithinRange(charges.dueDate));
 const selectUnderpaid = createChargeQuery(
   and(isWithinRange(charges.dueDate), lt(chargePaidSum, charges.amountDueMinor)),
@@ -33,6 +36,14 @@ export function listTenancyCharges(context: QueryContext, tenancyId: string): As
 
 export function listUnitCharges(context: QueryContext, unitId: string): AssessedCharge[] {
   return selectByUnit(context, { unitId });
+}
+
+export function listUnitChargesDueIn(
+  context: QueryContext,
+  unitId: string,
+  { start, end }: DateRange,
+): AssessedCharge[] {
+  return selectByUnitAndDueDate(context, { unitId, start, end });
 }
 
 export function listChargesDueIn(

@@ -1,0 +1,24 @@
+import type { DateRange, IsoDate } from '../ledger/dates';
+import { createFileNameSlug } from '../ledger/file-name';
+import type { Packet } from '../ledger/packet';
+import type { Tenancy } from '../ledger/records';
+
+export function formatPacketFileName({ taxYear, createdOn }: Packet, extension: 'pdf' | 'csv'): string {
+  return `tax-packet-${taxYear.label}-${formatCompactDate(createdOn)}.${extension}`;
+}
+
+export function formatStatementFileName(tenancy: Tenancy, { start, end }: DateRange): string {
+  return `statement-${formatTenantSlug(tenancy)}-${formatCompactDate(start)}-${formatCompactDate(end)}.pdf`;
+}
+
+export function formatReceiptFileName(tenancy: Tenancy, paidOn: IsoDate): string {
+  return `receipt-${formatTenantSlug(tenancy)}-${formatCompactDate(paidOn)}.pdf`;
+}
+
+function formatTenantSlug({ tenantName }: Tenancy): string {
+  return createFileNameSlug(tenantName, 'tenant');
+}
+
+function formatCompactDate(date: IsoDate): string {
+  return date.replaceAll('-', '');
+}
