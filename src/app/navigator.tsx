@@ -7,6 +7,8 @@ import { AmountDueFormScreen } from '../screens/charges/amount-due-form-screen';
 import { ChargeDetailScreen } from '../screens/charges/charge-detail-screen';
 import { OneOffChargeFormScreen } from '../screens/charges/one-off-charge-form-screen';
 import { DashboardScreen } from '../screens/dashboard/dashboard-screen';
+import { TaxPacketScreen } from '../screens/documents/tax-packet-screen';
+import { TenantStatementScreen } from '../screens/documents/tenant-statement-screen';
 import { ExpenseFormScreen } from '../screens/expenses/expense-form-screen';
 import { RepeatingExpenseFormScreen } from '../screens/expenses/repeating-expense-form-screen';
 import { PaymentEntryScreen } from '../screens/payments/payment-entry-screen';
@@ -41,6 +43,7 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="Arrears" getComponent={() => ArrearsScreen} />
           <Stack.Screen name="ChargeDetail" getComponent={() => ChargeDetailScreen} />
           <Stack.Screen name="UnitDetail" getComponent={() => UnitDetailScreen} />
+          <Stack.Screen name="TaxPacket" getComponent={() => TaxPacketScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>
@@ -48,6 +51,7 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="RefundForm" getComponent={() => RefundFormScreen} />
           <Stack.Screen name="AmountDueForm" getComponent={() => AmountDueFormScreen} />
           <Stack.Screen name="OneOffChargeForm" getComponent={() => OneOffChargeFormScreen} />
+          <Stack.Screen name="TenantStatementForm" getComponent={() => TenantStatementScreen} />
           <Stack.Screen name="ExpenseForm" getComponent={() => ExpenseFormScreen} />
           <Stack.Screen
             name="RepeatingExpenseForm"

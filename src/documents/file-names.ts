@@ -3,7 +3,10 @@ import { createFileNameSlug } from '../ledger/file-name';
 import type { Packet } from '../ledger/packet';
 import type { Tenancy } from '../ledger/records';
 
-export function formatPacketFileName({ taxYear, createdOn }: Packet, extension: 'pdf' | 'csv'): string {
+export function formatPacketFileName(
+  { taxYear, createdOn }: Packet,
+  extension: 'pdf' | 'csv',
+): string {
   return `tax-packet-${taxYear.label}-${formatCompactDate(createdOn)}.${extension}`;
 }
 

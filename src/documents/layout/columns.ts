@@ -49,7 +49,10 @@ export function layOutColumns(table: Table, { width, region }: LayoutContext): C
 }
 
 /** The table's columns, with those that the row's last cell spans merged into one. */
-export function listRowColumns(columns: SizedColumn[], { cells, lastCellSpan }: Row): SizedColumn[] {
+export function listRowColumns(
+  columns: SizedColumn[],
+  { cells, lastCellSpan }: Row,
+): SizedColumn[] {
   if (lastCellSpan === undefined) return columns;
   const start = cells.length - 1;
   const end = start + lastCellSpan;

@@ -45,7 +45,8 @@ export async function renderDocument(
 
 function layOutTitle({ title, subtitle }: DocumentContent): Block {
   return {
-    markup: html`<h1>${title}</h1><p class="subtitle">${subtitle}</p>`,
+    markup: html`<h1>${title}</h1>
+      <p class="subtitle">${subtitle}</p>`,
     height: getTextHeight(TEXT_STYLES.title) + getTextHeight(TEXT_STYLES.subtitle),
     keepWithNext: true,
   };
@@ -69,9 +70,13 @@ function renderPages(title: string, pages: readonly Block[][]): Html {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        <style>${raw(STYLESHEET)}</style>
+        <style>
+          ${raw(STYLESHEET)}
+        </style>
       </head>
-      <body>${pageMarkup}</body>
+      <body>
+        ${pageMarkup}
+      </body>
     </html>`;
 }
 

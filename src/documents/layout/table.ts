@@ -1,7 +1,13 @@
 import { html } from 'hono/html';
 
 import { type Block, type LayoutContext, sumBlockHeights, type TableFrame } from './block';
-import { type ColumnLayout, formatCell, getRowStyle, layOutColumns, listRowColumns } from './columns';
+import {
+  type ColumnLayout,
+  formatCell,
+  getRowStyle,
+  layOutColumns,
+  listRowColumns,
+} from './columns';
 import type { Column, Html, Row, Table } from './content';
 import { renderHeadingText } from './heading';
 import { COLUMN_GAP, getTextHeight, RULE_WIDTH, TEXT_STYLES } from './stylesheet';
@@ -58,7 +64,9 @@ function layOutRow(
       renderCell(lines.slice(start, end).join(''), type, span),
     );
     blocks.push({
-      markup: html`<tr class="${className}">${cellMarkup}</tr>`,
+      markup: html`<tr class="${className}">
+        ${cellMarkup}
+      </tr>`,
       height: RULE_WIDTH + getTextHeight(style, end - start),
       keepWithNext: keepWithNext && end === lineCount,
     });
@@ -77,15 +85,23 @@ function createFrame(
   { width }: LayoutContext,
 ): TableFrame {
   const style = `--font-scale: ${fontScale.toFixed(3)}`;
-  const columnGroup = html`<colgroup>${columns.map((column, index) => {
-    const percent = (100 * (column.width + (index === 0 ? 0 : COLUMN_GAP))) / width;
-    return html`<col style="width: ${percent.toFixed(2)}%" />`;
-  })}</colgroup>`;
+  const columnGroup = html`<colgroup>
+    ${columns.map((column, index) => {
+      const percent = (100 * (column.width + (index === 0 ? 0 : COLUMN_GAP))) / width;
+      return html`<col style="width: ${percent.toFixed(2)}%" />`;
+    })}
+  </colgroup>`;
 
   if (title === undefined) {
     return {
       height: 0,
-      renderTable: (rows) => html`<table class="plain" style="${style}">${columnGroup}<tbody>${rows}</tbody></table>`,
+      renderTable: (rows) =>
+        html`<table class="plain" style="${style}">
+          ${columnGroup}
+          <tbody>
+            ${rows}
+          </tbody>
+        </table>`,
     };
   }
   const headings = columns.map(({ type, heading }) => html`<th class="${type}">${heading}</th>`);
@@ -93,7 +109,17 @@ function createFrame(
     height: FRAME_HEIGHT,
     renderTable: (rows, isContinued) => html`
       <h3 class="split">${renderHeadingText({ title, caption }, isContinued)}</h3>
-      <table style="${style}">${columnGroup}<thead><tr>${headings}</tr></thead><tbody>${rows}</tbody></table>
+      <table style="${style}">
+        ${columnGroup}
+        <thead>
+          <tr>
+            ${headings}
+          </tr>
+        </thead>
+        <tbody>
+          ${rows}
+        </tbody>
+      </table>
     `,
   };
 }

@@ -1,7 +1,11 @@
 import { html } from 'hono/html';
 
 import { layOutCategoryChart } from '../../charts/category-chart';
-import { describeMonthlyChart, layOutMonthlyChart, type Rectangle } from '../../charts/monthly-chart';
+import {
+  describeMonthlyChart,
+  layOutMonthlyChart,
+  type Rectangle,
+} from '../../charts/monthly-chart';
 import { formatShortMonth } from '../../ledger/date-format';
 import { type MinorUnits, toMinorUnits } from '../../ledger/money';
 import { formatAmount } from '../../ledger/money-format';
@@ -33,7 +37,8 @@ const SERIES_STYLES = {
 type Series = keyof typeof SERIES_STYLES;
 
 export function createChartsFigure(summary: CurrencySummary, region: Region): Figure {
-  const formatMoney: AmountFormatter = (amount) => `${formatAmount(amount, region)} ${summary.currency}`;
+  const formatMoney: AmountFormatter = (amount) =>
+    `${formatAmount(amount, region)} ${summary.currency}`;
   const charts = [renderMonthlyChart(summary, formatMoney)];
   if (summary.categories.length > 0) charts.push(renderCategoryChart(summary, formatMoney));
   return { type: 'figure', height: FIGURE_HEIGHT, markup: html`${charts}` };
@@ -82,7 +87,17 @@ function renderCategoryChart({ categories }: CurrencySummary, formatMoney: Amoun
   });
 }
 
-function renderChart({ title, description, width, children }: { title: string; description: string; width: number; children: Html[] }): Html {
+function renderChart({
+  title,
+  description,
+  width,
+  children,
+}: {
+  title: string;
+  description: string;
+  width: number;
+  children: Html[];
+}): Html {
   return html`
     <svg
       role="img"
@@ -94,7 +109,9 @@ function renderChart({ title, description, width, children }: { title: string; d
       font-size="${LABEL_FONT_SIZE}"
       fill="${COLORS.text}"
     >
-      <text y="${TITLE_Y}" font-size="${TEXT_STYLES.tableTitle.fontSize}" font-weight="700">${title}</text>
+      <text y="${TITLE_Y}" font-size="${TEXT_STYLES.tableTitle.fontSize}" font-weight="700">
+        ${title}
+      </text>
       ${children}
     </svg>
   `;

@@ -2,7 +2,12 @@ import { formatDateRange } from '../../ledger/date-format';
 import type { CurrencySummary, PeriodTotals } from '../../ledger/packet';
 import type { Region } from '../../ledger/region';
 import { sumTotals } from '../../ledger/totals';
-import { type ContentElement, createAmountColumns, type Section, type Table } from '../layout/content';
+import {
+  type ContentElement,
+  createAmountColumns,
+  type Section,
+  type Table,
+} from '../layout/content';
 import { describeCurrency } from '../wording';
 import { createChartsFigure } from './charts';
 import { createCategoryTable } from './shared-tables';

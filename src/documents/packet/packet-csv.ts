@@ -10,7 +10,17 @@ import { getSignedAmount } from '../../ledger/receipt';
 import type { Region } from '../../ledger/region';
 import { describePaymentMethod } from '../wording';
 
-const FIELDS = ['Date', 'Unit', 'Tenant', 'Type', 'Category', 'Amount', 'Currency', 'Method', 'Note'] as const;
+const FIELDS = [
+  'Date',
+  'Unit',
+  'Tenant',
+  'Type',
+  'Category',
+  'Amount',
+  'Currency',
+  'Method',
+  'Note',
+] as const;
 type CsvRow = Record<(typeof FIELDS)[number], string | null> & { Date: IsoDate };
 
 /** Without it, Excel reads the file in the system's legacy encoding. */

@@ -1,5 +1,10 @@
 import { formatChargeName } from '../../ledger/charge-name';
-import { type AssessedCharge, formatChargeStatus, getCredit, getWaivedAmount } from '../../ledger/charge-status';
+import {
+  type AssessedCharge,
+  formatChargeStatus,
+  getCredit,
+  getWaivedAmount,
+} from '../../ledger/charge-status';
 import { formatDate } from '../../ledger/date-format';
 import type { IsoDate } from '../../ledger/dates';
 import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
@@ -12,7 +17,10 @@ import type { Tenancy } from '../../ledger/records';
 import { type Cell, createAmountColumns, type Row, type Table } from '../layout/content';
 import { describePaymentMethod } from '../wording';
 
-export function createLedgerTable({ tenancies, charges, totals }: PacketUnit, createdOn: IsoDate): Table {
+export function createLedgerTable(
+  { tenancies, charges, totals }: PacketUnit,
+  createdOn: IsoDate,
+): Table {
   const chargesByTenancy = groupBy(charges, (charge) => charge.tenancyId);
   const rows = tenancies.flatMap((tenancy): Row[] => {
     const tenancyCharges = chargesByTenancy.get(tenancy.id);
@@ -34,7 +42,10 @@ export function createLedgerTable({ tenancies, charges, totals }: PacketUnit, cr
       ...createAmountColumns('Due', 'Paid', 'Balance'),
       { heading: 'Status', type: 'label' },
     ],
-    rows: [...rows, { variant: 'total', cells: ['Total', '', totals.dueMinor, paidMinor, balanceMinor] }],
+    rows: [
+      ...rows,
+      { variant: 'total', cells: ['Total', '', totals.dueMinor, paidMinor, balanceMinor] },
+    ],
   };
 }
 

@@ -4,7 +4,13 @@ import type { CategoryTotal } from '../../ledger/expense-rules';
 import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
 import type { MinorUnits } from '../../ledger/money';
 import type { Totals } from '../../ledger/totals';
-import { type Cell, type Column, createAmountColumns, type Row, type Table } from '../layout/content';
+import {
+  type Cell,
+  type Column,
+  createAmountColumns,
+  type Row,
+  type Table,
+} from '../layout/content';
 
 interface TotalsEntry {
   /** One for each label column. */
@@ -21,12 +27,20 @@ interface TotalsTableOptions {
   createdOn: IsoDate;
 }
 
-export function createTotalsTable({ title, labelColumns, entries, createdOn }: TotalsTableOptions): Table {
+export function createTotalsTable({
+  title,
+  labelColumns,
+  entries,
+  createdOn,
+}: TotalsTableOptions): Table {
   return {
     type: 'table',
     title,
     caption: `Arrears as of ${formatDate(createdOn)} · Net is collected minus expenses`,
-    columns: [...labelColumns, ...createAmountColumns('Due', 'Collected', 'Arrears', 'Expenses', 'Net')],
+    columns: [
+      ...labelColumns,
+      ...createAmountColumns('Due', 'Collected', 'Arrears', 'Expenses', 'Net'),
+    ],
     rows: entries.flatMap(listTotalsRows),
   };
 }
@@ -48,7 +62,10 @@ export function createCategoryTable(categories: readonly CategoryTotal[], totals
 function listTotalsRows({ labels, totals, otherYearsArrearsMinor, variant }: TotalsEntry): Row[] {
   const { dueMinor, collectedMinor, arrearsMinor, expensesMinor, netMinor } = totals;
   const rows: Row[] = [
-    { variant, cells: [...labels, dueMinor, collectedMinor, arrearsMinor, expensesMinor, netMinor] },
+    {
+      variant,
+      cells: [...labels, dueMinor, collectedMinor, arrearsMinor, expensesMinor, netMinor],
+    },
   ];
   function addDetailRow(label: string, amounts: Cell[]): void {
     rows.push({ variant: 'detail', cells: [label, ...labels.slice(1).fill(''), ...amounts] });

@@ -17,7 +17,11 @@ export function createSummarySection(packet: Packet): Section {
   const notes = [...(isYearUnfinished(packet) ? [unfinishedNote] : []), BASIS_NOTE, DISCLAIMER];
   return {
     heading: { title: 'Summary', caption: formatCount(packet.units.length, 'unit') },
-    elements: [createGrandTotalsTable(packet), createUnitTotalsTable(packet), ...notes.map(createNote)],
+    elements: [
+      createGrandTotalsTable(packet),
+      createUnitTotalsTable(packet),
+      ...notes.map(createNote),
+    ],
   };
 }
 

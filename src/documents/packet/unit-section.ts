@@ -3,9 +3,26 @@ import type { DateRange } from '../../ledger/dates';
 import { sumByCategory } from '../../ledger/expense-rules';
 import { isYearUnfinished, type Packet, type PacketUnit } from '../../ledger/packet';
 import type { Tenancy } from '../../ledger/records';
-import { type ContentElement, createAmountColumns, createNote, type Row, type Section, type Table } from '../layout/content';
-import { describeCurrency, describeMissingHistory, NEGATIVE_BALANCE_NOTE, NOT_YET_DUE_LABEL } from '../wording';
-import { createDepositTable, createExpenseTable, createLedgerTable, createPaymentTable } from './record-tables';
+import {
+  type ContentElement,
+  createAmountColumns,
+  createNote,
+  type Row,
+  type Section,
+  type Table,
+} from '../layout/content';
+import {
+  describeCurrency,
+  describeMissingHistory,
+  NEGATIVE_BALANCE_NOTE,
+  NOT_YET_DUE_LABEL,
+} from '../wording';
+import {
+  createDepositTable,
+  createExpenseTable,
+  createLedgerTable,
+  createPaymentTable,
+} from './record-tables';
 import { createCategoryTable, createTotalsTable } from './shared-tables';
 
 export function createUnitSection(packetUnit: PacketUnit, packet: Packet): Section {
@@ -72,18 +89,31 @@ function createBalanceTable(
     caption: NEGATIVE_BALANCE_NOTE,
     columns: [
       { heading: 'Dates', type: 'text' },
-      ...createAmountColumns('Balance at start', '+ Due', '− Waived', '− Collected', '= Balance at end'),
+      ...createAmountColumns(
+        'Balance at start',
+        '+ Due',
+        '− Waived',
+        '− Collected',
+        '= Balance at end',
+      ),
     ],
     rows,
   };
 }
 
 /** An empty table is replaced by a sentence, so that the reader knows that nothing is missing. */
-function listRecordElements(packetUnit: PacketUnit, { taxYear, createdOn }: Packet): ContentElement[] {
+function listRecordElements(
+  packetUnit: PacketUnit,
+  { taxYear, createdOn }: Packet,
+): ContentElement[] {
   const { totals, charges, payments, expenses, deposits } = packetUnit;
   return [
-    charges.length > 0 ? createLedgerTable(packetUnit, createdOn) : createNote('No charges are due in this tax year.'),
-    payments.length > 0 ? createPaymentTable(packetUnit) : createNote('No payments are recorded in this tax year.'),
+    charges.length > 0
+      ? createLedgerTable(packetUnit, createdOn)
+      : createNote('No charges are due in this tax year.'),
+    payments.length > 0
+      ? createPaymentTable(packetUnit)
+      : createNote('No payments are recorded in this tax year.'),
     ...(expenses.length > 0
       ? [createExpenseTable(packetUnit), createCategoryTable(sumByCategory(expenses), totals)]
       : [createNote('No expenses are recorded in this tax year.')]),

@@ -12,7 +12,12 @@ import { describeCurrency, describePaymentMethod } from '../wording';
 import { createTenancyDetails } from './tenancy-details';
 
 /** The payment's note is omitted: it is the landlord's own. */
-export function createReceiptContent(lease: Lease, receipt: Receipt, today: IsoDate, region: Region): DocumentContent {
+export function createReceiptContent(
+  lease: Lease,
+  receipt: Receipt,
+  today: IsoDate,
+  region: Region,
+): DocumentContent {
   const isRefund = receipt.kind === 'refund';
   const amount = `${formatAmount(receipt.amountMinor, region)} ${lease.unit.currency}`;
   const details = createTenancyDetails(lease, [
@@ -26,13 +31,21 @@ export function createReceiptContent(lease: Lease, receipt: Receipt, today: IsoD
   };
 }
 
-function createPartsTable({ unit, tenancy, charges }: Lease, receipt: Receipt, today: IsoDate): Table {
+function createPartsTable(
+  { unit, tenancy, charges }: Lease,
+  receipt: Receipt,
+  today: IsoDate,
+): Table {
   const partsByCharge = groupBy(receipt.parts, (part) => part.chargeId);
   const rows = charges.flatMap((charge): Row[] => {
     const parts = partsByCharge.get(charge.id);
     if (parts === undefined) return [];
     const name = formatChargeName(charge, tenancy.frequency);
-    const amounts = [charge.amountDueMinor, sumAmounts(parts, getSignedAmount), charge.balanceMinor];
+    const amounts = [
+      charge.amountDueMinor,
+      sumAmounts(parts, getSignedAmount),
+      charge.balanceMinor,
+    ];
     return [{ cells: [name, formatDate(charge.dueDate), ...amounts] }];
   });
   return {

@@ -9,7 +9,9 @@ import type { Region } from '../../ledger/region';
 export function createReminderText(lease: Lease, region: Region): string {
   const { unit, tenancy, charges } = lease;
   const total = formatMoney(sumArrears(charges), unit.currency, region);
-  const lines = charges.filter(isOverdue).map((charge) => describeOverdueCharge(charge, lease, region));
+  const lines = charges
+    .filter(isOverdue)
+    .map((charge) => describeOverdueCharge(charge, lease, region));
   return [
     `Hello ${tenancy.tenantName},`,
     `This is a friendly reminder that my records show ${total} still to pay for ${unit.name}:`,
@@ -20,7 +22,11 @@ export function createReminderText(lease: Lease, region: Region): string {
   ].join('\n\n');
 }
 
-function describeOverdueCharge(charge: AssessedCharge, { unit, tenancy }: Lease, region: Region): string {
+function describeOverdueCharge(
+  charge: AssessedCharge,
+  { unit, tenancy }: Lease,
+  region: Region,
+): string {
   const name = formatChargeName(charge, tenancy.frequency);
   const balance = formatMoney(charge.balanceMinor, unit.currency, region);
   const amountDue = formatMoney(charge.amountDueMinor, unit.currency, region);

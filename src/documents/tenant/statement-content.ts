@@ -4,11 +4,26 @@ import type { DateRange, IsoDate } from '../../ledger/dates';
 import type { Lease } from '../../ledger/lease';
 import { negateAmount, sumAmounts } from '../../ledger/money';
 import { type BalanceEntry, getRunningBalance } from '../../ledger/running-balance';
-import { createAmountColumns, createNote, type DocumentContent, type Row, type Table } from '../layout/content';
-import { describeCurrency, describeMissingHistory, NEGATIVE_BALANCE_NOTE, NOT_YET_DUE_LABEL } from '../wording';
+import {
+  createAmountColumns,
+  createNote,
+  type DocumentContent,
+  type Row,
+  type Table,
+} from '../layout/content';
+import {
+  describeCurrency,
+  describeMissingHistory,
+  NEGATIVE_BALANCE_NOTE,
+  NOT_YET_DUE_LABEL,
+} from '../wording';
 import { createTenancyDetails } from './tenancy-details';
 
-export function createStatementContent(lease: Lease, range: DateRange, today: IsoDate): DocumentContent {
+export function createStatementContent(
+  lease: Lease,
+  range: DateRange,
+  today: IsoDate,
+): DocumentContent {
   const missingHistory = describeMissingHistory(lease.tenancy, range);
   const elements = [
     createTenancyDetails(lease),
@@ -24,17 +39,29 @@ export function createStatementContent(lease: Lease, range: DateRange, today: Is
 
 function createBalanceTable(lease: Lease, range: DateRange, today: IsoDate): Table {
   const { openingMinor, entries, closingMinor } = getRunningBalance(lease, range);
-  const chargedMinor = sumAmounts(entries.filter((entry) => entry.type !== 'receipt'), (entry) => entry.changeMinor);
-  const paidMinor = sumAmounts(entries.filter((entry) => entry.type === 'receipt'), (entry) => negateAmount(entry.changeMinor));
+  const chargedMinor = sumAmounts(
+    entries.filter((entry) => entry.type !== 'receipt'),
+    (entry) => entry.changeMinor,
+  );
+  const paidMinor = sumAmounts(
+    entries.filter((entry) => entry.type === 'receipt'),
+    (entry) => negateAmount(entry.changeMinor),
+  );
 
   const rows: Row[] = [
     { cells: [formatDate(range.start), 'Balance at start', '', '', openingMinor] },
     ...entries.map(createEntryRow),
-    { variant: 'total', cells: [formatDate(range.end), 'Balance at end', chargedMinor, paidMinor, closingMinor] },
+    {
+      variant: 'total',
+      cells: [formatDate(range.end), 'Balance at end', chargedMinor, paidMinor, closingMinor],
+    },
   ];
   if (range.end > today) {
     const charges = lease.charges.filter((charge) => charge.dueDate <= range.end);
-    rows.push({ variant: 'detail', cells: ['', NOT_YET_DUE_LABEL, '', '', sumNotYetDue(charges, today)] });
+    rows.push({
+      variant: 'detail',
+      cells: ['', NOT_YET_DUE_LABEL, '', '', sumNotYetDue(charges, today)],
+    });
   }
   return {
     type: 'table',

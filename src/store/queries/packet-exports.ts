@@ -6,7 +6,11 @@ import { packetExports } from '../schema';
 import { prepareOnce } from '../store';
 
 const selectExports = prepareOnce(({ db }) =>
-  db.select().from(packetExports).orderBy(desc(packetExports.createdAt), packetExports.id).prepare(),
+  db
+    .select()
+    .from(packetExports)
+    .orderBy(desc(packetExports.createdAt), packetExports.id)
+    .prepare(),
 );
 
 /** Newest first. */

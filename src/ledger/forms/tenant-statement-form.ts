@@ -1,0 +1,27 @@
+import { type } from 'arktype';
+
+import { type DateRange, type IsoDate } from '../dates';
+import { createField, type FieldParser, type FormSchema, parseDate } from '../input-fields';
+import type { Lease } from '../lease';
+
+export interface StatementValues {
+  start: string;
+  end: string;
+}
+
+/** From the tenancy's first record to today. */
+export function getDefaultStatementValues(
+  { charges, payments }: Lease,
+  today: IsoDate,
+): StatementValues {
+  const firstDates = [charges[0]?.dueDate ?? today, payments[0]?.paidOn ?? today, today];
+  return { start: firstDates.reduce((first, date) => (date < first ? date : first)), end: today };
+}
+
+export function createStatementSchema({ start }: StatementValues): FormSchema<DateRange> {
+  const parseEnd: FieldParser<IsoDate> = (text) =>
+    text !== '' && text < start
+      ? { message: 'Choose a date on or after the first one.' }
+      : parseDate(text);
+  return type({ start: createField(parseDate), end: createField(parseEnd) });
+}

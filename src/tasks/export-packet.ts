@@ -1,0 +1,66 @@
+import { formatPacketFileName } from '../documents/file-names';
+import { renderDocument } from '../documents/layout/render-document';
+import { createPacketContent } from '../documents/packet/packet-content';
+import { renderPacketCsv } from '../documents/packet/packet-csv';
+import { formatCount } from '../ledger/labels';
+import type { PacketExport } from '../ledger/records';
+import { recordPacketExport } from '../store/commands/packet-exports';
+import { getPacket } from '../store/queries/packet';
+import { runCommand } from '../store/run-command';
+import { runQuery } from '../store/run-query';
+import { shareTemporaryFile } from './share-temporary-file';
+import type { TaskContext } from './task-context';
+import { yieldToEventLoop } from './yield-to-event-loop';
+
+const PACKET_DIRECTORY = 'packets';
+/** The printer reports no progress, so its share of the work is a single step. */
+const LAYOUT_PROGRESS_RATIO = 0.6;
+
+export interface PacketProgress {
+  /** Written for the user. */
+  label: string;
+  /** From 0 to 1. */
+  ratio: number;
+}
+
+export async function createPacketPdf(
+  { services, store }: TaskContext,
+  startYear: number,
+  onProgress?: (progress: PacketProgress) => void,
+): Promise<PacketExport> {
+  // Read before the first await, so that no write can fall between two of the packet's figures.
+  const packet = runQuery(store, getPacket, startYear);
+  const content = createPacketContent(packet, services.region);
+  const { html, page, pageCount } = await renderDocument(content, services.region, (ratio) => {
+    onProgress?.({ label: 'Laying out pages…', ratio: ratio * LAYOUT_PROGRESS_RATIO });
+    return yieldToEventLoop();
+  });
+
+  onProgress?.({
+    label: `Writing ${formatCount(pageCount, 'page')}…`,
+    ratio: LAYOUT_PROGRESS_RATIO,
+  });
+  const outputPath = `${PACKET_DIRECTORY}/${formatPacketFileName(packet, 'pdf')}`;
+  await services.printer.printToFile({ html, page, outputPath });
+  return runCommand(store, recordPacketExport, packet.taxYear, outputPath).result;
+}
+
+export async function sharePacketPdf(
+  { services }: TaskContext,
+  { fileUri }: PacketExport,
+): Promise<'shared' | 'missing'> {
+  // A restored record can hold any path, so only a file in the packet directory counts.
+  const fileNames = await services.files.listFiles(PACKET_DIRECTORY);
+  if (!fileNames.some((name) => `${PACKET_DIRECTORY}/${name}` === fileUri)) return 'missing';
+  await services.shareSheet.shareFile(fileUri);
+  return 'shared';
+}
+
+export async function sharePacketCsv(
+  { services, store }: TaskContext,
+  startYear: number,
+): Promise<void> {
+  const packet = runQuery(store, getPacket, startYear);
+  const bytes = new TextEncoder().encode(renderPacketCsv(packet, services.region));
+  await shareTemporaryFile(services, formatPacketFileName(packet, 'csv'), [bytes]);
+}
