@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isUnpaid } from '../../ledger/charge-status';
+import { isOverdue, isUnpaid } from '../../ledger/charge-status';
 import { isScheduledRent } from '../../ledger/lease';
 import { useDeleteCharge, useSetChargeWaived } from '../../state/charges';
 import { useToast } from '../../state/toast';
@@ -9,6 +9,7 @@ import { CardList } from '../../ui/card';
 import { BanIcon, PencilIcon, RefundIcon, TrashIcon, UndoIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { ShareReminderRow } from '../documents/share-reminder-row';
 import { useAppNavigation } from '../routes';
 
 /** Lists only the actions that apply to the charge as it stands. */
@@ -28,6 +29,7 @@ export function ChargeActions({ charge, receipts }: ChargeDetail): ReactNode {
   return (
     <Section title="More">
       <CardList>
+        {isOverdue(charge) && <ShareReminderRow tenancyId={tenancyId} />}
         {charge.kind === 'one_off' ? (
           <ListRow
             title="Edit charge"

@@ -1,19 +1,38 @@
 import type { Receipt } from '../../ledger/receipt';
 import type { Charge } from '../../ledger/records';
+import { useShareReceipt } from '../../state/documents';
 import { useDeleteReceipt, useSetPaymentBounced } from '../../state/payments';
 import { useToast } from '../../state/toast';
-import { CircleAlertIcon, PencilIcon, TrashIcon, UndoIcon, UsersIcon } from '../../ui/icons';
+import {
+  CircleAlertIcon,
+  PencilIcon,
+  ShareIcon,
+  TrashIcon,
+  UndoIcon,
+  UsersIcon,
+} from '../../ui/icons';
 import type { SheetAction } from '../../ui/overlays/action-sheet';
 import { useAppNavigation } from '../routes';
 
 /** What can be done with a receipt on `charge`. Each action applies to all of the receipt's parts. */
 export function useListReceiptActions(charge: Charge): (receipt: Receipt) => SheetAction[] {
   const navigation = useAppNavigation();
-  const { showUndoable } = useToast();
+  const { showError, showUndoable } = useToast();
   const deleteReceipt = useDeleteReceipt();
   const setPaymentBounced = useSetPaymentBounced();
+  const shareReceipt = useShareReceipt();
+
+  async function shareOrShowError(receiptId: string): Promise<void> {
+    const outcome = await shareReceipt.run(receiptId);
+    if (outcome?.ok === false) showError(outcome.message);
+  }
 
   return ({ receiptId, kind, bounced }) => {
+    const share: SheetAction = {
+      label: 'Share receipt',
+      icon: ShareIcon,
+      onPress: () => void shareOrShowError(receiptId),
+    };
     const edit: SheetAction = {
       label: 'Edit payment',
       icon: PencilIcon,
@@ -45,8 +64,8 @@ export function useListReceiptActions(charge: Charge): (receipt: Receipt) => She
         ),
     };
 
-    if (kind === 'deposit') return [openTenancy];
-    if (kind === 'refund') return [remove];
-    return bounced ? [markNotBounced, remove] : [edit, markBounced, remove];
+    if (kind === 'deposit') return [share, openTenancy];
+    if (kind === 'refund') return [share, remove];
+    return bounced ? [markNotBounced, remove] : [share, edit, markBounced, remove];
   };
 }

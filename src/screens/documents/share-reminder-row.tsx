@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { useShareReminder } from '../../state/documents';
+import { useToast } from '../../state/toast';
+import { ShareIcon } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+
+/** For a tenancy that has at least one overdue charge. */
+export function ShareReminderRow({ tenancyId }: { tenancyId: string }): ReactNode {
+  const shareReminder = useShareReminder();
+  const { showError } = useToast();
+
+  async function shareOrShowError(): Promise<void> {
+    const outcome = await shareReminder.run(tenancyId);
+    if (outcome?.ok === false) showError(outcome.message);
+  }
+
+  return (
+    <ListRow title="Share reminder" icon={ShareIcon} onPress={() => void shareOrShowError()} />
+  );
+}
