@@ -2,6 +2,7 @@ const ESM_ONLY_PACKAGES = [
   'ensure-string',
   'ofx-js',
   'arktype',
+  'hono',
   'fast-check',
   'pure-rand',
   'd3-[^/]+',
