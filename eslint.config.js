@@ -58,11 +58,11 @@ module.exports = defineConfig(
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptEslint.configs.recommended],
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     extends: [typescriptEslint.configs.strictTypeChecked],
     languageOptions: {
@@ -81,7 +81,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },

@@ -9,6 +9,7 @@ export interface DatePickerProps {
   value: string;
   /** The date that the picker opens on while `value` is empty. */
   initialDate: IsoDate;
+  colors: { accent: string; card: string; backdrop: string };
   onChange: (value: string) => void;
   onBlur: () => void;
   /** The field's visible content. Pressing it opens the picker. */

@@ -6,6 +6,7 @@ import { type IsoDate, isIsoDate } from '../../ledger/dates';
 import { IconButton } from '../button';
 import { CalendarIcon, XIcon } from '../icons';
 import { Inline, Stack } from '../layout';
+import { useTheme } from '../theme';
 import { useUiEnvironment } from '../ui-provider';
 import { FieldFrame, PickerBox } from './field-frame';
 import { type FieldBinding, type FieldText, type InputState, useField } from './use-field';
@@ -35,6 +36,7 @@ export function DateInput({
   onBlur,
 }: DateOptions & InputState<string>): ReactNode {
   const { today, DatePicker } = useUiEnvironment();
+  const { colors } = useTheme();
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Inline gap="xs">
@@ -43,6 +45,7 @@ export function DateInput({
             label={label}
             value={value}
             initialDate={today}
+            colors={colors}
             onChange={onChange}
             onBlur={() => onBlur?.()}
           >

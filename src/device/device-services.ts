@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto';
+import type { Directory } from 'expo-file-system';
+
+import type { Services } from '../ports/services';
+import { createDatabases } from './databases';
+import { NativeDatePicker } from './date-picker';
+import { createFilePicker } from './file-picker';
+import { createFileStorage } from './file-storage';
+import { playHaptic } from './haptics';
+import { createPrinter } from './printer';
+import { getDeviceRegion } from './region';
+import { createShareSheet } from './share-sheet';
+
+export function createDeviceServices(dataDirectory: Directory): Services {
+  const files = createFileStorage(dataDirectory);
+  return {
+    getCurrentTime: () => new Date(),
+    createId: randomUUID,
+    region: getDeviceRegion(),
+    databases: createDatabases(dataDirectory),
+    files,
+    filePicker: createFilePicker(dataDirectory),
+    shareSheet: createShareSheet(dataDirectory),
+    printer: createPrinter(files),
+    playHaptic,
+    DatePicker: NativeDatePicker,
+  };
+}
