@@ -1,3 +1,4 @@
+import { DEMO_UNITS } from '../dev/sample-data/demo-units';
 import { openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 
@@ -15,4 +16,15 @@ test.describe('in a wide window', () => {
 
     await expect(page.locator('#root')).toHaveCSS('width', '1024px');
   });
+});
+
+test('/?demo opens the demo ledger and leaves the real ledger empty', async ({ page }) => {
+  const demoUnit = page.getByText(DEMO_UNITS[0].name, { exact: true });
+  await page.goto('/?demo');
+  await expect(demoUnit).toBeVisible({ timeout: 60_000 });
+
+  await openApp(page);
+
+  await expect(page.getByRole('button', { name: 'Add unit' })).toBeVisible();
+  await expect(demoUnit).toBeHidden();
 });
