@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { DateTime } from 'luxon';
 
 import { type IsoDate, isIsoDate } from '../ledger/dates';
 import { MAX_NOTE_LENGTH } from '../ledger/limits';
@@ -12,6 +13,8 @@ export interface Field<Value> {
   label: string;
   expectation: string;
   schema: { allows: (value: unknown) => value is Value };
+  /** Converts another spelling of a value to the stored one, before validation. */
+  normalize?: (value: unknown) => unknown;
   /** Makes the field optional. */
   getDefault?: (record: JsonObject) => unknown;
   /** The value is the id of a record in this list. */
@@ -20,16 +23,13 @@ export interface Field<Value> {
 
 export type Fields<Shape> = { [Key in keyof Shape]-?: Field<Shape[Key]> };
 
-const TIME_PATTERN = /^T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const UTC_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 const idSchema = type(/^[\w-]{1,64}$/);
 const dateSchema = type('string').narrow((text): text is IsoDate => isIsoDate(text));
-const timestampSchema = type('string').narrow(
-  (text) =>
-    isIsoDate(text.slice(0, DATE_LENGTH)) &&
-    TIME_PATTERN.test(text.slice(DATE_LENGTH)) &&
-    !Number.isNaN(Date.parse(text)),
+const timestampSchema = type(UTC_TIMESTAMP_PATTERN).narrow((text) =>
+  isIsoDate(text.slice(0, DATE_LENGTH)),
 );
 
 export function defineId(label = 'id'): Field<string> {
@@ -79,7 +79,7 @@ export function defineDate(label: string): Field<IsoDate> {
 
 export function defineTimestamp(label: string): Field<string> {
   const expectation = 'a real date and time such as 2025-03-15T09:00:00Z';
-  return { label, expectation, schema: timestampSchema };
+  return { label, expectation, schema: timestampSchema, normalize: normalizeTimestamp };
 }
 
 export function definePhotoFileName(label: string): Field<string> {
@@ -100,4 +100,10 @@ export function allowNull<Value>(field: Field<Value>): Field<Value | null> {
   const allows = (value: unknown): value is Value | null =>
     value === null || field.schema.allows(value);
   return withDefault<Value | null>({ ...field, schema: { allows } }, null);
+}
+
+/** Records are ordered by comparing timestamps as strings, so all of them must have one form. */
+function normalizeTimestamp(value: unknown): unknown {
+  if (typeof value !== 'string' || UTC_TIMESTAMP_PATTERN.test(value)) return value;
+  return DateTime.fromISO(value.replace(' ', 'T'), { zone: 'utc', locale: 'en' }).toISO() ?? value;
 }

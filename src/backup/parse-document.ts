@@ -42,7 +42,7 @@ export function parseDocument(json: unknown): BackupDocument {
   }
 
   const { createdAt } = parseRecord({ createdAt: json.createdAt }, HEADER_FIELDS, (fault) =>
-    createBackupError(`In its first lines, ${fault}`),
+    createBackupError(`File header: ${fault}`),
   );
   const snapshot = {
     settings: parseSettings(json.settings),
@@ -94,9 +94,9 @@ function parseRecord<Shape>(
 
   const record: Partial<Shape> = {};
   for (const key in fields) {
-    const { label, expectation, schema, getDefault } = fields[key];
+    const { label, expectation, schema, normalize, getDefault } = fields[key];
     const isAbsent = source[key] === undefined || (source[key] === '' && schema.allows(null));
-    const value = isAbsent ? getDefault?.(source) : source[key];
+    const value = isAbsent ? getDefault?.(source) : (normalize?.(source[key]) ?? source[key]);
     if (value === undefined) throw createError(`the ${label} is missing`);
     if (!schema.allows(value)) {
       throw createError(`the ${label} is ${quoteValue(value)}, but must be ${expectation}`);

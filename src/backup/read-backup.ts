@@ -22,6 +22,7 @@ export async function readBackup(
   file: ReadableFile,
   onProgress?: (fraction: number) => void,
 ): Promise<Backup> {
+  if (file.sizeBytes === 0) throw createBackupError('The file is empty');
   const prefix = await readPrintablePrefix(file);
   if (prefix.startsWith(ZIP_PREFIX)) return readZipBackup(file, onProgress);
   if (!prefix.startsWith('{')) throw createNotABackupError();

@@ -25,9 +25,10 @@ export function createRecordError(
 /** The titles of `record` and of its ancestors, as far as they are readable. */
 function listTitles(lists: Lists, listName: ListName, record: unknown): string[] {
   if (!isJsonObject(record)) return [];
-  const { titleKey } = RECORD_FORMATS[listName];
+  const { titleKey, titlePrefix = '' } = RECORD_FORMATS[listName];
   const title = titleKey === undefined ? undefined : record[titleKey];
-  const titles = typeof title === 'string' && title !== '' ? [formatTitle(title)] : [];
+  const titles =
+    typeof title === 'string' && title !== '' ? [titlePrefix + formatTitle(title)] : [];
 
   for (const [key, { referencedList }] of listFields(listName)) {
     if (referencedList === undefined) continue;

@@ -43,6 +43,7 @@ interface RecordFormat<Shape> {
   noun: string;
   /** The name or date by which a message identifies the record. */
   titleKey?: keyof Shape & string;
+  titlePrefix?: string;
   /** A new field needs a default, so that earlier backups still import. */
   fields: Fields<Shape>;
 }
@@ -110,6 +111,7 @@ export const RECORD_FORMATS: { [Name in ListName]: RecordFormat<RecordTypes[Name
   charges: {
     noun: 'Charge',
     titleKey: 'dueDate',
+    titlePrefix: 'due ',
     fields: {
       id,
       tenancyId,
