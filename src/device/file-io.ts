@@ -9,8 +9,19 @@ export function toReadableFile(file: File): ReadableFile {
     name: file.name,
     sizeBytes: file.size,
     readBytes: () => file.bytes(),
+    readRange: (offset, byteCount) => readRange(file, offset, byteCount),
     readChunks: () => readChunks(file),
   };
+}
+
+async function readRange(file: File, offset: number, byteCount: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
 }
 
 export async function* readChunks(file: File): AsyncGenerator<Uint8Array> {
