@@ -1,0 +1,51 @@
+import type { PayeeGroup } from '../../ledger/bank-import';
+import { compareDates } from '../../ledger/dates';
+import { negateAmount } from '../../ledger/money';
+import type { MatchReason, Verdict } from './line-match';
+import { createPartyFinder, selectClosestMatches } from './party';
+import type { StatementLine } from './statement-line';
+import { splitWords } from './words';
+
+/** Matches money out to the payees that the user has confirmed before. */
+export function matchExpenseLines(
+  lines: readonly StatementLine[],
+  payees: readonly PayeeGroup[],
+): Map<StatementLine, Verdict> {
+  const verdicts = new Map<StatementLine, Verdict>();
+  if (payees.length === 0) return verdicts;
+
+  const findPayees = createPartyFinder(payees);
+  for (const line of lines) {
+    if (line.amountMinor >= 0) continue;
+    const matches = findPayees(splitWords(line.description));
+    if (matches.length === 0) continue;
+
+    const certainMatches = matches.filter((match) => match.isCertain);
+    const isCertain = certainMatches.length > 0;
+    const closestMatches = selectClosestMatches(isCertain ? certainMatches : matches);
+    verdicts.set(line, matchPayee(line, closestMatches.map(({ party }) => party), isCertain));
+  }
+  return verdicts;
+}
+
+/** One payee may have several `candidates`: an insurer with a policy for each unit. */
+function matchPayee(line: StatementLine, candidates: PayeeGroup[], isCertain: boolean): Verdict {
+  const latestFirst = candidates.sort((first, second) => compareDates(second.lastSeenOn, first.lastSeenOn));
+  const sameAmount = latestFirst.filter(({ amountMinor }) => amountMinor === negateAmount(line.amountMinor));
+  const payee = sameAmount[0] ?? latestFirst[0];
+  if (payee === undefined) return { status: 'unmatched' };
+
+  const { unitIds, category, replacesOccurrence } = payee;
+  const reason = isCertain ? getReason(sameAmount.length) : 'similar_payee';
+  const isTicked = reason === 'payee_and_amount' && category !== 'mortgage_interest';
+  return {
+    status: isTicked ? 'ticked' : 'suggested',
+    assignment: { type: 'expense', unitIds, category, interestMinor: null, replacesOccurrence },
+    reason,
+  };
+}
+
+function getReason(sameAmountCount: number): MatchReason {
+  if (sameAmountCount === 0) return 'payee_only';
+  return sameAmountCount === 1 ? 'payee_and_amount' : 'payee_of_several';
+}

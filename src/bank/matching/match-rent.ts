@@ -1,0 +1,102 @@
+import type { ImportTenancy } from '../../ledger/bank-import';
+import { groupBy } from '../../ledger/group-by';
+import type { MatchReason, Verdict } from './line-match';
+import { OpenCharges } from './open-charges';
+import type { IdentifyPayer, PayerIdentity } from './payer-identity';
+import type { StatementLine } from './statement-line';
+
+/**
+ * Matches money in to tenancies: first the lines that point to one tenancy, then those that point
+ * to several, then the rest. Each ticked line lowers what its tenancy has open for the next.
+ */
+export function matchRentLines(
+  lines: readonly StatementLine[],
+  tenancies: readonly ImportTenancy[],
+  identifyPayer: IdentifyPayer,
+): Map<StatementLine, Verdict> {
+  const openCharges = new OpenCharges();
+  const linesByPayerType = groupBy(
+    lines.filter((line) => line.amountMinor > 0),
+    (line) => getPayerType(identifyPayer(line)),
+  );
+
+  const verdicts = new Map<StatementLine, Verdict>();
+  const lastTickedDays = new Map<string, number>();
+  for (const payerType of ['single', 'shared'] as const) {
+    linesByPayerType.get(payerType)?.forEach((line) => {
+      const verdict = matchKnownPayer(line, identifyPayer(line), openCharges);
+      verdicts.set(line, verdict);
+      if (verdict.status === 'ticked' && verdict.assignment.type === 'rent') {
+        lastTickedDays.set(verdict.assignment.tenancyId, line.epochDay);
+      }
+    });
+  }
+
+  const entriesByAmount = indexExactAmounts(tenancies, openCharges);
+  linesByPayerType.get('unknown')?.forEach((line) => {
+    const fitting = entriesByAmount
+      .get(line.amountMinor)
+      ?.map((entry) => entry.tenancy)
+      .filter((tenancy) => {
+        // A later ticked line takes the oldest charge, and leaves its own open in exchange.
+        const day = Math.max(line.epochDay, lastTickedDays.get(tenancy.id) ?? line.epochDay);
+        return openCharges.isExactAmount(tenancy, line.amountMinor, day);
+      });
+    if (fitting) verdicts.set(line, matchUnknownPayer(identifyPayer(line), fitting));
+  });
+  return verdicts;
+}
+
+function getPayerType({ tenancies }: PayerIdentity): 'unknown' | 'single' | 'shared' {
+  if (tenancies.length === 0) return 'unknown';
+  return tenancies.length === 1 ? 'single' : 'shared';
+}
+
+function matchKnownPayer(
+  { amountMinor, epochDay }: StatementLine,
+  { tenancies, evidence }: PayerIdentity,
+  openCharges: OpenCharges,
+): Verdict {
+  const fitting = tenancies.filter((candidate) =>
+    openCharges.isExactAmount(candidate, amountMinor, epochDay),
+  );
+  const tenancy = fitting[0];
+  if (tenancy === undefined) return suggestTenancies(tenancies, `${evidence}_only`);
+
+  // The amount alone cannot tell two J Smiths apart: one's part payment may be the other's rent.
+  const isPayerCertain =
+    evidence === 'learned' || tenancies.every(({ tenantName }) => tenantName === tenancy.tenantName);
+  if (fitting.length > 1 || !isPayerCertain) return suggestTenancies(fitting, 'similar_name');
+
+  openCharges.deductPayment(tenancy, amountMinor);
+  const assignment = { type: 'rent', tenancyId: tenancy.id } as const;
+  return { status: 'ticked', assignment, reason: `${evidence}_and_amount` };
+}
+
+function matchUnknownPayer(
+  { similarTenancies }: PayerIdentity,
+  fitting: readonly ImportTenancy[],
+): Verdict {
+  const similar = fitting.filter((tenancy) => similarTenancies.includes(tenancy));
+  return similar.length > 0
+    ? suggestTenancies(similar, 'similar_name')
+    : suggestTenancies(fitting, 'amount_only');
+}
+
+function suggestTenancies(tenancies: readonly ImportTenancy[], reason: MatchReason): Verdict {
+  const tenancyIds = tenancies.map((tenancy) => tenancy.id);
+  const tenancyId = tenancyIds[0];
+  if (tenancyId === undefined) return { status: 'unmatched' };
+  if (tenancyIds.length > 1) return { status: 'ambiguous', tenancyIds };
+  return { status: 'suggested', assignment: { type: 'rent', tenancyId }, reason };
+}
+
+function indexExactAmounts(
+  tenancies: readonly ImportTenancy[],
+  openCharges: OpenCharges,
+): Map<number, { tenancy: ImportTenancy }[]> {
+  const entries = tenancies.flatMap((tenancy) =>
+    Array.from(openCharges.listExactAmounts(tenancy), (amountMinor) => ({ tenancy, amountMinor })),
+  );
+  return groupBy(entries, (entry) => entry.amountMinor);
+}

@@ -1,0 +1,124 @@
+import type { LearnedParty } from '../../ledger/bank-records';
+import { groupBy } from '../../ledger/group-by';
+import { getAbsoluteAmount } from '../../ledger/money';
+import type { StatementLine } from './statement-line';
+import { MONTHS, STOP_WORDS } from './stop-words';
+import { isNameWord, splitWords } from './words';
+
+// Together these keep the stored text within `MAX_NOTE_LENGTH`.
+const MAX_WORD_COUNT = 12;
+const MAX_WORD_LENGTH = 40;
+
+const MIN_REFERENCE_LENGTH = 3;
+const YEAR = /^20\d\d$/;
+/** A line that has a party's leading words, but not all of them, is similar to it. */
+const LEADING_WORD_COUNT = 2;
+
+export interface PartyMatch<Party> {
+  party: Party;
+  nameWords: readonly string[];
+  /** False where the line is only similar to the party. */
+  isCertain: boolean;
+  /** How many of the party's name and reference words the line has. */
+  sharedWordCount: number;
+}
+
+/** Describes the line's payer or payee. Null where the line has only dates, numbers and jargon. */
+export function extractParty(line: StatementLine): LearnedParty | null {
+  const words = splitWords(line.description);
+  const counterpartyWords = splitWords(line.counterparty ?? '').filter(isNameWord);
+  // Some banks put the kind of transfer where the payer belongs, and the payer in the memo.
+  const minWordCount = line.amountMinor > 0 ? LEADING_WORD_COUNT : 1;
+  const nameWords =
+    counterpartyWords.length >= minWordCount ? counterpartyWords : words.filter(isNameWord);
+
+  const name = joinWords(nameWords);
+  if (name === null || nameWords.every(({ length }) => length === 1)) return null;
+  return {
+    nameWords: name,
+    referenceWords: joinWords(words.filter((word) => !nameWords.includes(word) && isReference(word))),
+    amountMinor: getAbsoluteAmount(line.amountMinor),
+    lastSeenOn: line.date,
+  };
+}
+
+/** Returns a function that finds `parties` among the words of a line. */
+export function createPartyFinder<Party extends LearnedParty>(
+  parties: readonly Party[],
+): (words: readonly string[]) => PartyMatch<Party>[] {
+  const entries = parties.map((party) => ({
+    party,
+    nameWords: party.nameWords.split(' '),
+    referenceWords: party.referenceWords?.split(' ') ?? [],
+  }));
+  const entriesByFirstWord = groupBy(entries, (entry) => entry.nameWords[0]);
+
+  return (words) => {
+    const matches: PartyMatch<Party>[] = [];
+    const isInLine = (word: string): boolean => words.includes(word);
+    words.forEach((word, wordIndex) => {
+      const candidates = entriesByFirstWord.get(word);
+      if (candidates === undefined || words.indexOf(word) < wordIndex) return;
+      for (const { party, nameWords, referenceWords } of candidates) {
+        if (!nameWords.slice(0, LEADING_WORD_COUNT).every(isInLine)) continue;
+        const nameWordCount = nameWords.filter(isInLine).length;
+        matches.push({
+          party,
+          nameWords,
+          isCertain: nameWordCount === nameWords.length,
+          sharedWordCount: nameWordCount + referenceWords.filter(isInLine).length,
+        });
+      }
+    });
+    return matches;
+  };
+}
+
+/** Of one party's several matches, those whose references agree best with the line. */
+export function selectClosestMatches<Party>(matches: readonly PartyMatch<Party>[]): PartyMatch<Party>[] {
+  return matches.filter((match) =>
+    matches.every((other) => other.sharedWordCount <= match.sharedWordCount),
+  );
+}
+
+/** At most one word may differ: with more, only a bank's own wording might be left in common. */
+export function isSameParty(known: LearnedParty, seen: LearnedParty): boolean {
+  if (known.nameWords === seen.nameWords) return true;
+  const knownWords = known.nameWords.split(' ');
+  const sharedWords = listSharedWords(known.nameWords, seen);
+  return (
+    sharedWords.length >= Math.max(knownWords.length - 1, LEADING_WORD_COUNT) &&
+    knownWords.slice(0, LEADING_WORD_COUNT).every((word) => sharedWords.includes(word))
+  );
+}
+
+/** Keeps the words that both have; the others are references that change from line to line. */
+export function mergeParties(known: LearnedParty, seen: LearnedParty): LearnedParty {
+  const latest = seen.lastSeenOn >= known.lastSeenOn ? seen : known;
+  return {
+    nameWords: listSharedWords(known.nameWords, seen).join(' '),
+    referenceWords: joinWords(listSharedWords(known.referenceWords, seen)) ?? latest.referenceWords,
+    amountMinor: latest.amountMinor,
+    lastSeenOn: latest.lastSeenOn,
+  };
+}
+
+function listSharedWords(text: string | null, { nameWords, referenceWords }: LearnedParty): string[] {
+  const partyWords = [...nameWords.split(' '), ...(referenceWords?.split(' ') ?? [])];
+  return text?.split(' ').filter((word) => partyWords.includes(word)) ?? [];
+}
+
+/** Dates such as "2026" and "01jan26" are shared by unrelated payments. */
+function isReference(word: string): boolean {
+  return (
+    word.length >= MIN_REFERENCE_LENGTH &&
+    !YEAR.test(word) &&
+    !STOP_WORDS.has(word) &&
+    !MONTHS.has(word.replace(/\d/g, ''))
+  );
+}
+
+function joinWords(words: readonly string[]): string | null {
+  const storedWords = [...new Set(words)].filter(({ length }) => length <= MAX_WORD_LENGTH);
+  return storedWords.slice(0, MAX_WORD_COUNT).join(' ') || null;
+}

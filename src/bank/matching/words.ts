@@ -1,0 +1,42 @@
+import { foldText } from '../readers/values/text';
+import { STOP_WORDS } from './stop-words';
+
+const PLAIN_TEXT = /^[a-z\d]+(?: [a-z\d]+)*$/;
+const WORD = /[a-z\d\u00df-\u1fff\u3040-\ud7ff]+/g;
+/** Punctuation inside a word: "O'Brien", "S/O", "e-Transfer", or a letter that the bank lost. */
+const INNER_PUNCTUATION = /['’\ufffd]|\b([a-z])\/(?=[a-z]\b)|\b(e)-(?=tr)/g;
+
+/** Letters that Unicode normalisation does not decompose. */
+const LETTER_REPLACEMENTS: Partial<Record<string, string>> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+const REPLACED_LETTER = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+/** The words of `text`, in lower case and without accents. */
+export function splitWords(text: string): string[] {
+  const lowerCaseText = text.toLowerCase();
+  if (PLAIN_TEXT.test(lowerCaseText)) return lowerCaseText.split(' ');
+  return (
+    foldText(lowerCaseText)
+      .replace(INNER_PUNCTUATION, '$1$2')
+      .replace(REPLACED_LETTER, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+      .match(WORD) ?? []
+  );
+}
+
+/** Whether `word` can be part of a name: an initial or any other word of letters alone. */
+export function isNameWord(word: string): boolean {
+  return !STOP_WORDS.has(word) && !/\d/.test(word);
+}
+
+export function isInitial(word: string): boolean {
+  return word.length === 1 && isNameWord(word);
+}
