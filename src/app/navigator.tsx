@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { ArrearsScreen } from '../screens/arrears/arrears-screen';
+import { LearnedScreen } from '../screens/bank/learned-screen';
+import { StatementImportScreen } from '../screens/bank/statement-import-screen';
 import { AmountDueFormScreen } from '../screens/charges/amount-due-form-screen';
 import { ChargeDetailScreen } from '../screens/charges/charge-detail-screen';
 import { OneOffChargeFormScreen } from '../screens/charges/one-off-charge-form-screen';
@@ -44,6 +46,8 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="ChargeDetail" getComponent={() => ChargeDetailScreen} />
           <Stack.Screen name="UnitDetail" getComponent={() => UnitDetailScreen} />
           <Stack.Screen name="TaxPacket" getComponent={() => TaxPacketScreen} />
+          <Stack.Screen name="StatementImport" getComponent={() => StatementImportScreen} />
+          <Stack.Screen name="LearnedFromStatements" getComponent={() => LearnedScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>

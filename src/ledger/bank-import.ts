@@ -2,7 +2,7 @@ import type { Allocation } from './allocation';
 import type { LayoutAnswer, LearnedPayee, LearnedPayer } from './bank-records';
 import type { AssessedCharge } from './charge-status';
 import { countDaysBetween, type IsoDate } from './dates';
-import type { MinorUnits } from './money';
+import { type Currency, MAX_AMOUNT, type MinorUnits } from './money';
 import type { ExpenseCategory, RepeatInterval, Tenancy, Unit } from './records';
 
 /** A record may be dated this many days before or after its statement line. */
@@ -68,6 +68,7 @@ export type PayeeGroup = Omit<LearnedPayee, 'id' | 'unitId'> & ExpenseTarget;
 /** The part of the ledger, in one currency, against which a statement is matched. */
 export interface ImportLedger {
   today: IsoDate;
+  currency: Currency;
   units: Unit[];
   tenancies: ImportTenancy[];
   records: LedgerRecord[];
@@ -101,7 +102,7 @@ export interface ExpenseEntry extends EntryFields, ExpenseTarget {
 
 /** The write that one statement line causes. */
 export type ImportEntry =
-  | (EntryFields & { type: 'rent'; allocations: Allocation[] })
+  | (EntryFields & { type: 'rent'; tenancyId: string; allocations: Allocation[] })
   | (EntryFields & { type: 'deposit'; tenancyId: string })
   | (EntryFields & { type: 'link'; record: LedgerRecord })
   | ExpenseEntry;
@@ -118,6 +119,17 @@ export interface ConfirmedImport {
   payers: readonly PayerDraft[];
   payees: readonly PayeeDraft[];
   answers: readonly AnswerDraft[];
+}
+
+export function getImportTenancy({ tenancies }: ImportLedger, tenancyId: string): ImportTenancy {
+  const tenancy = tenancies.find(({ id }) => id === tenancyId);
+  if (tenancy === undefined) throw new Error(`No tenancy with id "${tenancyId}"`);
+  return tenancy;
+}
+
+/** Whether a record can hold a line's signed amount. */
+export function isRecordableAmount(amountMinor: MinorUnits): boolean {
+  return amountMinor !== 0 && Math.abs(amountMinor) <= MAX_AMOUNT;
 }
 
 export function isInterestMissing(assignment: Assignment): boolean {

@@ -63,9 +63,14 @@ export function addMonths(date: IsoDate, months: number): IsoDate {
   return createDate(toDateTime(date).plus({ months }));
 }
 
-/** Negative when `to` precedes `from`. Runs per row, so it avoids luxon. */
+/** The number of days since 1970-01-01. Runs per row, so it avoids luxon. */
+export function getEpochDay(date: IsoDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+/** Negative when `to` precedes `from`. */
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {
-  return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
+  return getEpochDay(to) - getEpochDay(from);
 }
 
 /** The distance between the two dates' calendar months; days are ignored. */

@@ -5,7 +5,7 @@ import { formatDate } from './date-format';
 import { type IsoDate, isIsoDate } from './dates';
 import { MAX_NOTE_LENGTH } from './limits';
 import { type Currency, MAX_AMOUNT, type MinorUnits, toMinorUnits } from './money';
-import { formatAmount } from './money-format';
+import { formatAmount, formatMoney } from './money-format';
 import { type AmountError, parseAmount } from './parse-amount';
 import type { Region } from './region';
 
@@ -64,6 +64,21 @@ export function createAmountParser(
     if (!parsed.ok) return { message: describeAmountError(parsed.error, currency, region) };
     if (parsed.amountMinor === 0 && !allowZero) return { message: 'Enter an amount above zero.' };
     return { value: parsed.amountMinor };
+  };
+}
+
+/** Accepts a part of `paidMinor`, or all of it. */
+export function createPaidAmountParser(
+  paidMinor: MinorUnits,
+  currency: Currency,
+  region: Region,
+): FieldParser<MinorUnits> {
+  const parsePositiveAmount = createAmountParser(currency, region);
+  return (text) => {
+    const parsed = parsePositiveAmount(text);
+    return 'value' in parsed && parsed.value > paidMinor
+      ? { message: `Enter at most the ${formatMoney(paidMinor, currency, region)} that was paid.` }
+      : parsed;
   };
 }
 

@@ -33,6 +33,10 @@ export function negateAmount(amount: MinorUnits): MinorUnits {
   return subtractAmounts(ZERO_AMOUNT, amount);
 }
 
+export function getAbsoluteAmount(amount: MinorUnits): MinorUnits {
+  return Math.abs(amount) as MinorUnits;
+}
+
 /** How far `amount` exceeds `limit`, or zero. */
 export function getExcess(amount: MinorUnits, limit: MinorUnits): MinorUnits {
   return amount > limit ? subtractAmounts(amount, limit) : ZERO_AMOUNT;

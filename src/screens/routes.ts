@@ -34,6 +34,7 @@ export type RouteParams = {
   TenantStatementForm: { tenancyId: string };
 
   StatementImport: undefined;
+  LearnedFromStatements: undefined;
 
   Settings: undefined;
   TaxYearStartForm: undefined;

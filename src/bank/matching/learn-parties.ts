@@ -2,20 +2,19 @@ import type {
   Assignment,
   ConfirmedImport,
   ExpenseTarget,
-  ImportLedger,
   PayeeDraft,
   PayerDraft,
 } from '../../ledger/bank-import';
 import type { LearnedParty } from '../../ledger/bank-records';
 import { groupBy } from '../../ledger/group-by';
 import { extractParty, isSameParty, mergeParties } from './party';
-import type { ReviewLine } from './review';
+import type { Review, ReviewLine } from './review';
 
-/** The payers and payees that saving `lines` adds or updates. */
-export function learnParties(
-  lines: readonly ReviewLine[],
-  ledger: ImportLedger,
-): Pick<ConfirmedImport, 'payers' | 'payees'> {
+/** The payers and payees that saving the review adds or updates. */
+export function learnParties({
+  lines,
+  ledger,
+}: Review): Pick<ConfirmedImport, 'payers' | 'payees'> {
   const seenPayers: PayerDraft[] = [];
   const seenPayees: PayeeDraft[] = [];
   for (const reviewLine of lines) {
@@ -59,7 +58,9 @@ function mergeDrafts<Draft extends LearnedParty>(
   for (const seen of seenParties) {
     const drafts = draftsByTarget.get(getTarget(seen)) ?? [];
     const known = drafts.find((draft) => isSameParty(draft, seen));
-    const merged = known ? { ...seen, ...mergeParties(known, seen), [idField]: known[idField] } : seen;
+    const merged = known
+      ? { ...seen, ...mergeParties(known, seen), [idField]: known[idField] }
+      : seen;
     draftsByTarget.set(getTarget(seen), [...drafts.filter((draft) => draft !== known), merged]);
   }
   const unchangedParties = new Set(knownParties);

@@ -23,15 +23,26 @@ export function matchExpenseLines(
     const certainMatches = matches.filter((match) => match.isCertain);
     const isCertain = certainMatches.length > 0;
     const closestMatches = selectClosestMatches(isCertain ? certainMatches : matches);
-    verdicts.set(line, matchPayee(line, closestMatches.map(({ party }) => party), isCertain));
+    verdicts.set(
+      line,
+      matchPayee(
+        line,
+        closestMatches.map(({ party }) => party),
+        isCertain,
+      ),
+    );
   }
   return verdicts;
 }
 
 /** One payee may have several `candidates`: an insurer with a policy for each unit. */
 function matchPayee(line: StatementLine, candidates: PayeeGroup[], isCertain: boolean): Verdict {
-  const latestFirst = candidates.sort((first, second) => compareDates(second.lastSeenOn, first.lastSeenOn));
-  const sameAmount = latestFirst.filter(({ amountMinor }) => amountMinor === negateAmount(line.amountMinor));
+  const latestFirst = candidates.sort((first, second) =>
+    compareDates(second.lastSeenOn, first.lastSeenOn),
+  );
+  const sameAmount = latestFirst.filter(
+    ({ amountMinor }) => amountMinor === negateAmount(line.amountMinor),
+  );
   const payee = sameAmount[0] ?? latestFirst[0];
   if (payee === undefined) return { status: 'unmatched' };
 

@@ -57,7 +57,10 @@ function listRewordedPairs(
 }
 
 /** True where both texts name someone, and no name in one begins a name in the other. */
-function areDifferentParties(firstWords: readonly string[], secondWords: readonly string[]): boolean {
+function areDifferentParties(
+  firstWords: readonly string[],
+  secondWords: readonly string[],
+): boolean {
   const firstNames = listLongNameWords(firstWords);
   const secondNames = listLongNameWords(secondWords);
   if (firstNames.length === 0 || secondNames.length === 0) return false;

@@ -65,7 +65,8 @@ function matchKnownPayer(
 
   // The amount alone cannot tell two J Smiths apart: one's part payment may be the other's rent.
   const isPayerCertain =
-    evidence === 'learned' || tenancies.every(({ tenantName }) => tenantName === tenancy.tenantName);
+    evidence === 'learned' ||
+    tenancies.every(({ tenantName }) => tenantName === tenancy.tenantName);
   if (fitting.length > 1 || !isPayerCertain) return suggestTenancies(fitting, 'similar_name');
 
   openCharges.deductPayment(tenancy, amountMinor);

@@ -1,4 +1,4 @@
-import type { ImportLedger } from '../../ledger/bank-import';
+import { type ImportLedger, isRecordableAmount } from '../../ledger/bank-import';
 import type { BankTransaction } from '../statement';
 import type { LineMatch, Verdict } from './line-match';
 import { matchExpenseLines } from './match-expenses';
@@ -22,7 +22,9 @@ export function matchStatement(
   const identifyPayer = createPayerIdentifier(ledger);
 
   const imported = matchImportedLines(lines, ledger.records, identifyPayer);
-  const newLines = lines.filter((line) => !imported.has(line));
+  const newLines = lines.filter(
+    (line) => !imported.has(line) && isRecordableAmount(line.amountMinor),
+  );
   const recorded = matchRecordedLines(newLines, ledger.records, identifyPayer);
   const unrecordedLines = newLines.filter((line) => !recorded.has(line));
   const rents = matchRentLines(unrecordedLines, ledger.tenancies, identifyPayer);
@@ -30,6 +32,11 @@ export function matchStatement(
 
   return lines.map((line) => ({
     line,
-    verdict: imported.get(line) ?? recorded.get(line) ?? rents.get(line) ?? expenses.get(line) ?? UNMATCHED,
+    verdict:
+      imported.get(line) ??
+      recorded.get(line) ??
+      rents.get(line) ??
+      expenses.get(line) ??
+      UNMATCHED,
   }));
 }

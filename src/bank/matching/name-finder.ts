@@ -98,7 +98,9 @@ function expandSpan(
   anchor: PartMatch,
 ): NameSpan {
   const { person } = anchor;
-  const scores = person.initials.map((_, partIndex) => (partIndex === anchor.partIndex ? anchor.score : 0));
+  const scores = person.initials.map((_, partIndex) =>
+    partIndex === anchor.partIndex ? anchor.score : 0,
+  );
   const span = { scores, words: [anchor.word], startIndex: anchorIndex, endIndex: anchorIndex };
 
   for (const step of [-1, 1]) {
@@ -109,7 +111,9 @@ function expandSpan(
       if (word === undefined) break;
 
       const part =
-        index.get(word)?.find((match) => match.person === person && scores[match.partIndex] === 0) ??
+        index
+          .get(word)
+          ?.find((match) => match.person === person && scores[match.partIndex] === 0) ??
         findInitial(person, scores, word, words[wordIndex - 1]);
       if (part !== undefined) {
         const isInTypedOrder = (part.partIndex - anchor.partIndex) * step > 0;
@@ -153,7 +157,9 @@ function getStrength(span: NameSpan, words: readonly string[]): NameMatch['stren
   // "Maria Garcia" is Maria Garcia Lopez, but "Maria Garcia Ruiz" is not.
   const isSingleWord = span.words.length === 1;
   if (isSingleWord && surnameScore === 0) return 'weak';
-  const context = isSingleWord ? words : words.slice(Math.max(span.startIndex - 1, 0), span.endIndex + 2);
+  const context = isSingleWord
+    ? words
+    : words.slice(Math.max(span.startIndex - 1, 0), span.endIndex + 2);
   return context.some((word) => !span.words.includes(word) && isNameWord(word)) ? 'weak' : 'short';
 }
 

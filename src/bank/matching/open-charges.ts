@@ -42,7 +42,9 @@ export class OpenCharges {
   }
 
   sumBalances(tenancy: ImportTenancy, lastEpochDay: number): MinorUnits {
-    const dueCharges = this.listCharges(tenancy).filter(({ dueEpochDay }) => dueEpochDay <= lastEpochDay);
+    const dueCharges = this.listCharges(tenancy).filter(
+      ({ dueEpochDay }) => dueEpochDay <= lastEpochDay,
+    );
     return sumAmounts(dueCharges, (charge) => charge.balanceMinor);
   }
 

@@ -8,7 +8,9 @@ export interface Pair<Left, Right> {
 }
 
 /** Selects the best pairs first, so that each left and each right item is in at most one. */
-export function selectPairs<Left, Right>(candidates: readonly Pair<Left, Right>[]): Map<Left, Right> {
+export function selectPairs<Left, Right>(
+  candidates: readonly Pair<Left, Right>[],
+): Map<Left, Right> {
   const bestFirst = [...candidates].sort(
     (first, second) => first.rank - second.rank || first.distance - second.distance,
   );

@@ -36,7 +36,9 @@ export function extractParty(line: StatementLine): LearnedParty | null {
   if (name === null || nameWords.every(({ length }) => length === 1)) return null;
   return {
     nameWords: name,
-    referenceWords: joinWords(words.filter((word) => !nameWords.includes(word) && isReference(word))),
+    referenceWords: joinWords(
+      words.filter((word) => !nameWords.includes(word) && isReference(word)),
+    ),
     amountMinor: getAbsoluteAmount(line.amountMinor),
     lastSeenOn: line.date,
   };
@@ -75,7 +77,9 @@ export function createPartyFinder<Party extends LearnedParty>(
 }
 
 /** Of one party's several matches, those whose references agree best with the line. */
-export function selectClosestMatches<Party>(matches: readonly PartyMatch<Party>[]): PartyMatch<Party>[] {
+export function selectClosestMatches<Party>(
+  matches: readonly PartyMatch<Party>[],
+): PartyMatch<Party>[] {
   return matches.filter((match) =>
     matches.every((other) => other.sharedWordCount <= match.sharedWordCount),
   );
@@ -103,7 +107,10 @@ export function mergeParties(known: LearnedParty, seen: LearnedParty): LearnedPa
   };
 }
 
-function listSharedWords(text: string | null, { nameWords, referenceWords }: LearnedParty): string[] {
+function listSharedWords(
+  text: string | null,
+  { nameWords, referenceWords }: LearnedParty,
+): string[] {
   const partyWords = [...nameWords.split(' '), ...(referenceWords?.split(' ') ?? [])];
   return text?.split(' ').filter((word) => partyWords.includes(word)) ?? [];
 }

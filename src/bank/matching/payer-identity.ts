@@ -83,7 +83,8 @@ function resolveIdentity(
       strength === 'full' || parties.every((party) => party.lastSeenOn < tenancy.leaseStart),
   );
   const isUsualAmount = parties.some(
-    ({ amountMinor, tenancy }) => line.amountMinor === amountMinor || line.amountMinor === tenancy.rentMinor,
+    ({ amountMinor, tenancy }) =>
+      line.amountMinor === amountMinor || line.amountMinor === tenancy.rentMinor,
   );
   return {
     tenancies: listTenancies([...parties, ...namesakes], line.date),
@@ -104,7 +105,10 @@ function isOwnName(name: NameMatch, { nameWords }: PayerMatch): boolean {
 }
 
 /** The distinct tenancies of `matches`. One that cannot be paying yields to one that can. */
-function listTenancies(matches: readonly { tenancy: ImportTenancy }[], date: IsoDate): ImportTenancy[] {
+function listTenancies(
+  matches: readonly { tenancy: ImportTenancy }[],
+  date: IsoDate,
+): ImportTenancy[] {
   const tenancies = matches
     .map((match) => match.tenancy)
     .filter((tenancy, index, all) => all.indexOf(tenancy) === index);

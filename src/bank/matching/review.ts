@@ -2,6 +2,7 @@ import {
   type Assignment,
   canReplaceOccurrence,
   type ExpenseAssignment,
+  getImportTenancy,
   type ImportEntry,
   type ImportLedger,
   type ImportTenancy,
@@ -38,7 +39,9 @@ export interface UnpaidTenancy {
 }
 
 export interface Review {
+  ledger: ImportLedger;
   lines: ReviewLine[];
+  entries: ImportEntry[];
   /** What is due by today and will still be open after saving. */
   unpaidTenancies: UnpaidTenancy[];
 }
@@ -51,10 +54,15 @@ export function buildReview(
 ): Review {
   const decidedLines = matches.map((match) => applyDecision(match, decisions.get(match.line.key)));
   const occurrencesByLine = pairOccurrences(decidedLines, ledger.occurrences);
-  const tenanciesById = new Map(ledger.tenancies.map((tenancy) => [tenancy.id, tenancy]));
   const openCharges = new OpenCharges();
 
-  function createEntry({ line, verdict, assignment, isTicked, isOverruled }: DecidedLine): ImportEntry | null {
+  function createEntry({
+    line,
+    verdict,
+    assignment,
+    isTicked,
+    isOverruled,
+  }: DecidedLine): ImportEntry | null {
     const amountMinor = getAbsoluteAmount(line.amountMinor);
     const fields = { bankLineKey: line.key, date: line.date, amountMinor };
     if (verdict.status === 'recorded' && !isOverruled) {
@@ -64,11 +72,10 @@ export function buildReview(
 
     switch (assignment.type) {
       case 'rent': {
-        const tenancy = tenanciesById.get(assignment.tenancyId);
-        if (tenancy === undefined) throw new Error(`No tenancy with id "${assignment.tenancyId}"`);
+        const tenancy = getImportTenancy(ledger, assignment.tenancyId);
         const allocations = openCharges.allocatePayment(tenancy, amountMinor);
         openCharges.deductPayment(tenancy, amountMinor);
-        return { ...fields, type: 'rent', allocations };
+        return { ...fields, type: 'rent', tenancyId: tenancy.id, allocations };
       }
       case 'deposit':
         return { ...fields, type: 'deposit', tenancyId: assignment.tenancyId };
@@ -90,7 +97,7 @@ export function buildReview(
   const unpaidTenancies = ledger.tenancies
     .map((tenancy) => ({ tenancy, balanceMinor: openCharges.sumBalances(tenancy, today) }))
     .filter(({ balanceMinor }) => balanceMinor > 0);
-  return { lines, unpaidTenancies };
+  return { ledger, lines, entries: lines.flatMap(({ entry }) => entry ?? []), unpaidTenancies };
 }
 
 function applyDecision({ line, verdict }: LineMatch, decision: Decision | undefined): DecidedLine {

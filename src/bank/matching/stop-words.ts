@@ -7,7 +7,9 @@ export const TITLES = createWordSet(`
 export const CONJUNCTIONS = createWordSet('and und et en');
 
 /** Parts of a surname that banks omit or that many surnames share. */
-export const PARTICLES = createWordSet('van von der den de del della di da dos du la le ter ten al el bin');
+export const PARTICLES = createWordSet(
+  'van von der den de del della di da dos du la le ter ten al el bin',
+);
 
 export const MONTHS = createWordSet(`
   jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june july

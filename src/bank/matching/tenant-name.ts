@@ -45,7 +45,8 @@ function parsePersonName(text: string): PersonName {
     .map(listSpellings)
     .filter(([spelling]) => spelling !== undefined && !TITLES.has(spelling));
   return parts.filter(
-    ([spelling = ''], index) => index === 0 || index === parts.length - 1 || !PARTICLES.has(spelling),
+    ([spelling = ''], index) =>
+      index === 0 || index === parts.length - 1 || !PARTICLES.has(spelling),
   );
 }
 

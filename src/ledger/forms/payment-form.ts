@@ -4,12 +4,12 @@ import {
   createAmountParser,
   createField,
   createOptionalField,
+  createPaidAmountParser,
   type FormSchema,
   parseDate,
   parseNote,
 } from '../input-fields';
 import type { Currency, MinorUnits } from '../money';
-import { formatMoney } from '../money-format';
 import { type Payment, PAYMENT_METHODS, type PaymentMethod } from '../records';
 import type { Region } from '../region';
 
@@ -43,12 +43,6 @@ export function createRefundSchema(
   currency: Currency,
   region: Region,
 ): FormSchema<PaymentInput & RefundOptions> {
-  const parseAmount = createAmountParser(currency, region);
-  const amountMinor = createField<MinorUnits>((text) => {
-    const parsed = parseAmount(text);
-    return 'value' in parsed && parsed.value > paidMinor
-      ? { message: `Enter at most the ${formatMoney(paidMinor, currency, region)} that was paid.` }
-      : parsed;
-  });
+  const amountMinor = createField(createPaidAmountParser(paidMinor, currency, region));
   return type({ ...SHARED_FIELDS, amountMinor, lowerAmountDue: 'boolean' });
 }

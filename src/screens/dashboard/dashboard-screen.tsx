@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { BackupNotice } from '../backup/backup-notice';
+import { ImportStatementButton } from '../bank/import-statement-button';
 import { AdBanner } from '../common/ad-banner';
 import { RenewalNotices } from '../common/renewal-notices';
 import { TaxYearPicker } from '../common/tax-year-picker';
@@ -32,6 +33,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
   return (
     <>
       <HeaderButtons>
+        <ImportStatementButton />
         <IconButton
           label="Tax Packet"
           icon={FileTextIcon}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { formatDate } from '../../ledger/date-format';
 import { type IsoDate, isIsoDate } from '../../ledger/dates';
@@ -15,9 +15,8 @@ import { formatMoney } from '../../ledger/money-format';
 import { parseAmount } from '../../ledger/parse-amount';
 import type { RepeatInterval, Unit } from '../../ledger/records';
 import { useToday } from '../../state/settings';
-import { Checkbox } from '../../ui/forms/checkbox';
+import { CheckboxGroupField } from '../../ui/forms/checkbox-group-field';
 import { ChoiceField } from '../../ui/forms/choice-field';
-import { FieldFrame } from '../../ui/forms/field-frame';
 import { MoreOptions } from '../../ui/forms/more-options';
 import type { LedgerForm } from '../../ui/forms/use-ledger-form';
 import { listOptions } from '../../ui/options';
@@ -79,9 +78,9 @@ function describeRepeat(firstDate: IsoDate, interval: RepeatInterval, today: Iso
 
 function ShareField({ form: { control }, unit, units }: ShareFieldProps): ReactNode {
   const region = useRegion();
-  const { field } = useController({ control, name: 'sharedUnitIds' });
+  const sharedUnitIds = useWatch({ control, name: 'sharedUnitIds' });
   const parsed = parseAmount(useWatch({ control, name: 'amountMinor' }), unit.currency, region);
-  const sharingUnitIds = listSharingUnitIds(unit, units, field.value);
+  const sharingUnitIds = listSharingUnitIds(unit, units, sharedUnitIds);
 
   function describeShares(): string {
     const shareCount = sharingUnitIds.length;
@@ -93,21 +92,13 @@ function ShareField({ form: { control }, unit, units }: ShareFieldProps): ReactN
       : `${formatShare(1)} each, and ${formatShare(0)} for ${unit.name}.`;
   }
 
-  function setShared(unitId: string, isShared: boolean): void {
-    const otherIds = field.value.filter((id) => id !== unitId);
-    field.onChange(isShared ? [...otherIds, unitId] : otherIds);
-  }
-
   return (
-    <FieldFrame label="Share with" hint={describeShares()}>
-      {listShareCandidates(unit, units).map(({ id, name }) => (
-        <Checkbox
-          key={id}
-          label={name}
-          value={sharingUnitIds.includes(id)}
-          onChange={(isShared) => setShared(id, isShared)}
-        />
-      ))}
-    </FieldFrame>
+    <CheckboxGroupField
+      control={control}
+      name="sharedUnitIds"
+      label="Share with"
+      hint={describeShares()}
+      options={listShareCandidates(unit, units).map(({ id, name }) => ({ value: id, label: name }))}
+    />
   );
 }

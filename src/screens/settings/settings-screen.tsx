@@ -5,6 +5,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenTitle } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { BackupSection } from '../backup/backup-section';
+import { BankSettings } from '../bank/bank-settings';
 import { LedgerSettings } from './ledger-settings';
 
 export function SettingsScreen(): ReactNode {
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenTitle title="Settings" />
       <LedgerSettings />
+      <BankSettings />
       <BackupSection />
       <Text variant="caption" tone="muted">
         {DISCLAIMER}

@@ -1,4 +1,9 @@
-import type { ConfirmedImport, ExpenseEntry, ImportEntry, LedgerRecord } from '../../ledger/bank-import';
+import type {
+  ConfirmedImport,
+  ExpenseEntry,
+  ImportEntry,
+  LedgerRecord,
+} from '../../ledger/bank-import';
 import { UserError } from '../../ledger/user-error';
 import { findBill, listBillParts } from '../queries/expenses';
 import { getReceipt } from '../queries/payments';
@@ -32,7 +37,11 @@ function saveEntry(context: CommandContext, entry: ImportEntry): void {
       break;
     case 'deposit': {
       assertNoDeposit(context, entry.tenancyId);
-      const id = saveDeposit(context, entry.tenancyId, { amountMinor, receivedOn: date, heldAt: null });
+      const id = saveDeposit(context, entry.tenancyId, {
+        amountMinor,
+        receivedOn: date,
+        heldAt: null,
+      });
       linkRecord(context, { type: 'deposit', id }, bankLineKey);
       break;
     }
@@ -51,10 +60,16 @@ function saveExpense(context: CommandContext, entry: ExpenseEntry): string {
   const fields = { unitIds, category, date, amountMinor };
   if (occurrence === null) return createBill(context, { ...fields, note, photoFileNames: [] });
 
-  const billId = occurrence.isGenerated ? occurrence.id : recordNextOccurrence(context, occurrence.id);
+  const billId = occurrence.isGenerated
+    ? occurrence.id
+    : recordNextOccurrence(context, occurrence.id);
   const bill = findBill(context, billId);
   if (bill === undefined) throw new Error(`No expenses with billId "${billId}"`);
-  saveBill(context, billId, { ...fields, note: bill.parts[0].note ?? note, photoFileNames: bill.photoFileNames });
+  saveBill(context, billId, {
+    ...fields,
+    note: bill.parts[0].note ?? note,
+    photoFileNames: bill.photoFileNames,
+  });
   return billId;
 }
 
@@ -67,13 +82,15 @@ function linkRecord(
   switch (type) {
     case 'payment':
     case 'refund':
-      for (const part of getReceipt(context, id).parts) rows.update(payments, part.id, { bankLineKey });
+      for (const part of getReceipt(context, id).parts)
+        rows.update(payments, part.id, { bankLineKey });
       break;
     case 'deposit':
       rows.update(deposits, id, { bankLineKey });
       break;
     case 'expense':
-      for (const part of listBillParts(context, id)) rows.update(expenses, part.id, { bankLineKey });
+      for (const part of listBillParts(context, id))
+        rows.update(expenses, part.id, { bankLineKey });
       break;
   }
 }

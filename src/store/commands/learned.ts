@@ -21,13 +21,15 @@ export function savePayeeGroup(context: CommandContext, { unitIds, ...fields }: 
 }
 
 export function deletePayeeGroup(context: CommandContext, groupId: string): void {
-  for (const { id } of listPayeeGroupParts(context, groupId)) context.rows.delete(learnedPayees, id);
+  for (const { id } of listPayeeGroupParts(context, groupId))
+    context.rows.delete(learnedPayees, id);
 }
 
 /** Replaces any earlier answer to the same question for the same layout. */
 export function saveLayoutAnswer(context: CommandContext, answer: AnswerDraft): void {
   const earlierAnswer = listLayoutAnswers(context).find(
-    ({ layoutSignature, topic }) => layoutSignature === answer.layoutSignature && topic === answer.topic,
+    ({ layoutSignature, topic }) =>
+      layoutSignature === answer.layoutSignature && topic === answer.topic,
   );
   if (earlierAnswer) context.rows.update(layoutAnswers, earlierAnswer.id, answer);
   else context.rows.insert(layoutAnswers, { ...answer, id: context.createId() });

@@ -1,4 +1,17 @@
-import { and, eq, gt, inArray, lt, max, min, ne, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  lt,
+  max,
+  min,
+  ne,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { LedgerRecord } from '../../ledger/bank-import';
@@ -6,7 +19,15 @@ import type { DateRange, IsoDate } from '../../ledger/dates';
 import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
 import { type Currency, negateAmount, sumAmounts } from '../../ledger/money';
 import type { QueryContext } from '../run-query';
-import { charges, deposits, expenses, payments, repeatingExpenses, tenancies, units } from '../schema';
+import {
+  charges,
+  deposits,
+  expenses,
+  payments,
+  repeatingExpenses,
+  tenancies,
+  units,
+} from '../schema';
 import { prepareOnce } from '../store';
 import { isWithinRange } from './sql-fragments';
 
@@ -18,33 +39,50 @@ const selectPaymentParts = prepareOnce(({ db }) => {
     sql`${db
       .select({ dueDate: aggregate })
       .from(adjacent)
-      .where(and(eq(adjacent.tenancyId, charges.tenancyId), eq(adjacent.kind, 'rent'), condition))}`;
+      .where(
+        and(eq(adjacent.tenancyId, charges.tenancyId), eq(adjacent.kind, 'rent'), condition),
+      )}`;
   const receiptIds = db
     .select({ receiptId: payments.receiptId })
     .from(payments)
     .innerJoin(charges, eq(charges.id, payments.chargeId))
-    .where(or(isDatedOrLinkedInRange(payments.paidOn, payments.bankLineKey), isWithinRange(charges.dueDate)));
+    .where(
+      or(
+        isDatedOrLinkedInRange(payments.paidOn, payments.bankLineKey),
+        isWithinRange(charges.dueDate),
+      ),
+    );
 
-  return db
-    .select({
-      id: payments.receiptId,
-      date: payments.paidOn,
-      amountMinor: payments.amountMinor,
-      bankLineKey: payments.bankLineKey,
-      kind: payments.kind,
-      bounced: payments.bounced,
-      tenancyId: charges.tenancyId,
-      dueDate: charges.dueDate,
-      previousDueDate: selectAdjacentDueDate(max(adjacent.dueDate), lt(adjacent.dueDate, charges.dueDate)),
-      nextDueDate: selectAdjacentDueDate(min(adjacent.dueDate), gt(adjacent.dueDate, charges.dueDate)),
-    })
-    .from(payments)
-    .innerJoin(charges, eq(charges.id, payments.chargeId))
-    .innerJoin(units, eq(units.id, charges.unitId))
-    // Applying a deposit to a charge moves no money through the bank.
-    .where(and(isInCurrency, ne(payments.kind, 'deposit'), inArray(payments.receiptId, receiptIds)))
-    .orderBy(payments.paidOn, payments.createdAt)
-    .prepare();
+  return (
+    db
+      .select({
+        id: payments.receiptId,
+        date: payments.paidOn,
+        amountMinor: payments.amountMinor,
+        bankLineKey: payments.bankLineKey,
+        kind: payments.kind,
+        bounced: payments.bounced,
+        tenancyId: charges.tenancyId,
+        dueDate: charges.dueDate,
+        previousDueDate: selectAdjacentDueDate(
+          max(adjacent.dueDate),
+          lt(adjacent.dueDate, charges.dueDate),
+        ),
+        nextDueDate: selectAdjacentDueDate(
+          min(adjacent.dueDate),
+          gt(adjacent.dueDate, charges.dueDate),
+        ),
+      })
+      .from(payments)
+      .innerJoin(charges, eq(charges.id, payments.chargeId))
+      .innerJoin(units, eq(units.id, charges.unitId))
+      // Applying a deposit to a charge moves no money through the bank.
+      .where(
+        and(isInCurrency, ne(payments.kind, 'deposit'), inArray(payments.receiptId, receiptIds)),
+      )
+      .orderBy(payments.paidOn, payments.createdAt)
+      .prepare()
+  );
 });
 
 const selectDeposits = prepareOnce(({ db }) =>
@@ -89,13 +127,31 @@ export function listLedgerRecords(
   range: DateRange,
 ): LedgerRecord[] {
   const parameters = { currency, ...range };
-  const receipts = groupParts(selectPaymentParts(store).all(parameters)).map((parts): LedgerRecord => {
-    const { id, date, bankLineKey, kind, bounced, tenancyId } = parts[0];
-    const amountMinor = sumAmounts(parts, (part) => part.amountMinor);
-    return kind === 'refund'
-      ? { type: 'refund', id, date, bankLineKey, tenancyId, amountMinor: negateAmount(amountMinor) }
-      : { type: 'payment', id, date, bankLineKey, tenancyId, amountMinor, bounced, chargeDueDates: parts };
-  });
+  const receipts = groupParts(selectPaymentParts(store).all(parameters)).map(
+    (parts): LedgerRecord => {
+      const { id, date, bankLineKey, kind, bounced, tenancyId } = parts[0];
+      const amountMinor = sumAmounts(parts, (part) => part.amountMinor);
+      return kind === 'refund'
+        ? {
+            type: 'refund',
+            id,
+            date,
+            bankLineKey,
+            tenancyId,
+            amountMinor: negateAmount(amountMinor),
+          }
+        : {
+            type: 'payment',
+            id,
+            date,
+            bankLineKey,
+            tenancyId,
+            amountMinor,
+            bounced,
+            chargeDueDates: parts,
+          };
+    },
+  );
   const heldDeposits = selectDeposits(store)
     .all(parameters)
     .map((deposit): LedgerRecord => ({ ...deposit, type: 'deposit' }));
@@ -103,7 +159,16 @@ export function listLedgerRecords(
     const { id, date, bankLineKey, category, repeatInterval } = parts[0];
     const amountMinor = negateAmount(sumAmounts(parts, (part) => part.amountMinor));
     const unitIds = parts.map((part) => part.unitId);
-    return { type: 'expense', id, date, bankLineKey, amountMinor, unitIds, category, repeatInterval };
+    return {
+      type: 'expense',
+      id,
+      date,
+      bankLineKey,
+      amountMinor,
+      unitIds,
+      category,
+      repeatInterval,
+    };
   });
   return [...receipts, ...heldDeposits, ...bills];
 }

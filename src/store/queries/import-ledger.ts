@@ -24,7 +24,10 @@ import { listLearnedPayers, listPayeeGroups } from './learned';
 import { UNIT_ORDER } from './sql-fragments';
 import { listUnits } from './units';
 
-const MARGIN_DAYS = Math.max(MAX_CHARGE_DISTANCE_DAYS, ...Object.values(MAX_OCCURRENCE_DISTANCE_DAYS));
+const MARGIN_DAYS = Math.max(
+  MAX_CHARGE_DISTANCE_DAYS,
+  ...Object.values(MAX_OCCURRENCE_DISTANCE_DAYS),
+);
 
 const selectTenancies = prepareOnce(({ db }) => {
   const lastCharge = db
@@ -64,6 +67,7 @@ export function getImportLedger(
 
   return {
     today: context.today,
+    currency,
     units: currencyUnits,
     tenancies: listImportTenancies(context, currency),
     records,

@@ -17,7 +17,11 @@ const selectAnswers = prepareOnce(({ db }) =>
 
 const selectPayers = prepareOnce(({ db }) =>
   db
-    .select({ ...getTableColumns(learnedPayers), tenantName: tenancies.tenantName, unitName: units.name })
+    .select({
+      ...getTableColumns(learnedPayers),
+      tenantName: tenancies.tenantName,
+      unitName: units.name,
+    })
     .from(learnedPayers)
     .innerJoin(tenancies, eq(tenancies.id, learnedPayers.tenancyId))
     .innerJoin(units, eq(units.id, tenancies.unitId))
@@ -35,7 +39,11 @@ const selectPayees = prepareOnce(({ db }) =>
 );
 
 const selectPayeesByGroup = prepareOnce(({ db }) =>
-  db.select().from(learnedPayees).where(eq(learnedPayees.groupId, sql.placeholder('groupId'))).prepare(),
+  db
+    .select()
+    .from(learnedPayees)
+    .where(eq(learnedPayees.groupId, sql.placeholder('groupId')))
+    .prepare(),
 );
 
 export function listLayoutAnswers({ store }: QueryContext): LayoutAnswer[] {

@@ -1,4 +1,4 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { type FieldErrors, type FieldValues, useFormState } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -6,10 +6,10 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button, type ButtonVariant } from '../button';
 import { HeaderButtons, HeaderTextButton } from '../header-buttons';
 import { Notice } from '../notice';
-import { useConfirm } from '../overlays/question';
 import { Screen } from '../screen';
 import { SPACE } from '../theme';
 import { InvalidFieldsContext } from './invalid-fields';
+import { useDiscardGuard } from './use-discard-guard';
 import { useErrorFocus } from './use-error-focus';
 import type { LedgerForm } from './use-ledger-form';
 
@@ -34,14 +34,6 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   children: ReactNode;
 }
 
-const DISCARD_CONFIRMATION = {
-  title: 'Discard your changes?',
-  message: 'What you entered has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
-
 export function FormScreen<Values extends FieldValues, Output>({
   form,
   title,
@@ -51,7 +43,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const { invalidFields, scrollRef, contentRef, focusFirstError } = useErrorFocus(() =>
@@ -61,11 +52,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const isRunningRef = useRef(false);
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
-
-  async function leaveIfAllowed(action: NavigationAction): Promise<void> {
-    if (isRunningRef.current || (await confirm(DISCARD_CONFIRMATION))) navigation.dispatch(action);
-  }
-  usePreventRemove(isDirty, ({ data }) => void leaveIfAllowed(data.action));
+  useDiscardGuard(isDirty, isRunningRef);
 
   async function runHandler(handler: FormHandler): Promise<void> {
     // A screen that is animating out still receives taps.

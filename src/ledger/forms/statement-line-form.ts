@@ -1,0 +1,53 @@
+import { type } from 'arktype';
+
+import type { Assignment, ImportTenancy } from '../bank-import';
+import { createField, createPaidAmountParser, type FormSchema } from '../input-fields';
+import type { MinorUnits, Money } from '../money';
+import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../records';
+import type { Region } from '../region';
+
+export interface MoneyInValues {
+  type: 'rent' | 'deposit';
+  tenancyId: string;
+}
+
+export interface MoneyOutValues {
+  unitIds: string[];
+  category: ExpenseCategory;
+  interestMinor: string;
+  replacesOccurrence: boolean;
+}
+
+export function createMoneyInSchema(
+  values: MoneyInValues,
+  tenancies: readonly ImportTenancy[],
+): FormSchema<Assignment> {
+  const tenancyId = createField<string>((id) => {
+    const tenancy = tenancies.find((candidate) => candidate.id === id);
+    if (tenancy === undefined) return { message: 'Choose a tenant.' };
+    if (values.type === 'deposit' && tenancy.hasDeposit) {
+      return { message: 'This tenant already has a deposit.' };
+    }
+    return { value: id };
+  });
+  return type({ type: "'rent' | 'deposit'", tenancyId });
+}
+
+/** `paid` is the line's unsigned amount, which the interest part may not exceed. */
+export function createMoneyOutSchema(
+  { category }: MoneyOutValues,
+  paid: Money,
+  region: Region,
+): FormSchema<Assignment> {
+  const parseInterest = createPaidAmountParser(paid.amountMinor, paid.currency, region);
+  return type({
+    unitIds: type('string[]').narrow(
+      (unitIds, context) => unitIds.length > 0 || context.reject({ message: 'Choose a unit.' }),
+    ),
+    category: type.enumerated(...EXPENSE_CATEGORIES),
+    interestMinor: createField<MinorUnits | null>((text) =>
+      category === 'mortgage_interest' ? parseInterest(text) : { value: null },
+    ),
+    replacesOccurrence: 'boolean',
+  }).pipe((fields) => ({ ...fields, type: 'expense' as const }));
+}

@@ -1,0 +1,152 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { ReviewLine } from '../../bank/matching/review';
+import { type Assignment, canReplaceOccurrence, type ImportLedger } from '../../ledger/bank-import';
+import { formatDate } from '../../ledger/date-format';
+import {
+  createMoneyInSchema,
+  createMoneyOutSchema,
+  type MoneyInValues,
+  type MoneyOutValues,
+} from '../../ledger/forms/statement-line-form';
+import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
+import { getAbsoluteAmount } from '../../ledger/money';
+import { formatPlainAmount } from '../../ledger/money-format';
+import type { Unit } from '../../ledger/records';
+import type { Region } from '../../ledger/region';
+import { Button } from '../../ui/button';
+import { AmountField } from '../../ui/forms/amount-field';
+import { CheckboxGroupField } from '../../ui/forms/checkbox-group-field';
+import { ChoiceField } from '../../ui/forms/choice-field';
+import { SelectField } from '../../ui/forms/select-field';
+import { SwitchField } from '../../ui/forms/switch-field';
+import { useLedgerForm } from '../../ui/forms/use-ledger-form';
+import { listOptions, type Option } from '../../ui/options';
+import { useRegion } from '../../ui/ui-provider';
+import { formatTenancyLabel } from './line-text';
+
+const MONEY_IN_OPTIONS = listOptions({ rent: 'Rent', deposit: 'Deposit' });
+const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORY_LABELS);
+const SUBMIT_LABEL = 'Tick this line';
+
+interface LineFormProps {
+  reviewLine: ReviewLine;
+  ledger: ImportLedger;
+  onSubmit: (assignment: Assignment) => void;
+}
+
+export function MoneyInForm({ reviewLine, ledger, onSubmit }: LineFormProps): ReactNode {
+  const { assignment } = reviewLine;
+  const { control, handleSubmit } = useLedgerForm<MoneyInValues, Assignment>({
+    defaultValues:
+      assignment && assignment.type !== 'expense' ? assignment : { type: 'rent', tenancyId: '' },
+    getSchema: (values) => createMoneyInSchema(values, ledger.tenancies),
+  });
+  return (
+    <>
+      <ChoiceField control={control} name="type" label="Record as" options={MONEY_IN_OPTIONS} />
+      <SelectField
+        control={control}
+        name="tenancyId"
+        label="Tenant"
+        options={listTenancyOptions(reviewLine, ledger)}
+      />
+      <Button label={SUBMIT_LABEL} onPress={() => void handleSubmit(onSubmit)()} />
+    </>
+  );
+}
+
+export function MoneyOutForm({ reviewLine, ledger, onSubmit }: LineFormProps): ReactNode {
+  const { line, assignment } = reviewLine;
+  const { currency } = ledger;
+  const region = useRegion();
+  const paid = { amountMinor: getAbsoluteAmount(line.amountMinor), currency };
+  const { control, handleSubmit } = useLedgerForm({
+    defaultValues: getMoneyOutValues(assignment, ledger.units, region),
+    getSchema: (values) => createMoneyOutSchema(values, paid, region),
+  });
+  const [unitIds, category] = useWatch({ control, name: ['unitIds', 'category'] });
+  const hasOccurrence = ledger.occurrences.some((occurrence) =>
+    canReplaceOccurrence(occurrence, { unitIds, category }, line.date),
+  );
+
+  return (
+    <>
+      <SelectField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <CheckboxGroupField
+        control={control}
+        name="unitIds"
+        label="Unit"
+        hint={unitIds.length > 1 ? 'The amount is split equally.' : undefined}
+        options={listUnitOptions(ledger.units)}
+      />
+      {category === 'mortgage_interest' && (
+        <AmountField
+          control={control}
+          name="interestMinor"
+          label="Interest part"
+          hint="Only this part is recorded."
+          currency={currency}
+        />
+      )}
+      {hasOccurrence && (
+        <SwitchField
+          control={control}
+          name="replacesOccurrence"
+          label="Replace the repeating expense"
+          hint="Turn this off if it is a separate bill."
+        />
+      )}
+      <Button label={SUBMIT_LABEL} onPress={() => void handleSubmit(onSubmit)()} />
+    </>
+  );
+}
+
+/** The tenancies that fit the line come first, and former ones last. */
+function listTenancyOptions(
+  { verdict }: ReviewLine,
+  { tenancies, today }: ImportLedger,
+): Option<string>[] {
+  const fittingIds = verdict.status === 'ambiguous' ? verdict.tenancyIds : [];
+  return tenancies
+    .map((tenancy) => {
+      const { id, leaseEnd } = tenancy;
+      const hasLeft = leaseEnd !== null && leaseEnd < today;
+      const label =
+        formatTenancyLabel(tenancy) + (hasLeft ? ` · left ${formatDate(leaseEnd)}` : '');
+      return { value: id, label, isFitting: fittingIds.includes(id), hasLeft };
+    })
+    .sort(
+      (first, second) =>
+        Number(second.isFitting) - Number(first.isFitting) ||
+        Number(first.hasLeft) - Number(second.hasLeft),
+    );
+}
+
+function listUnitOptions(units: readonly Unit[]): Option<string>[] {
+  return [...units]
+    .sort((first, second) => Number(first.archived) - Number(second.archived))
+    .map(({ id, name, archived }) => ({
+      value: id,
+      label: archived ? `${name} (archived)` : name,
+    }));
+}
+
+function getMoneyOutValues(
+  assignment: Assignment | null,
+  units: readonly Unit[],
+  region: Region,
+): MoneyOutValues {
+  if (assignment?.type !== 'expense') {
+    const unitIds = units.length === 1 ? units.map(({ id }) => id) : [];
+    return { unitIds, category: 'repairs', interestMinor: '', replacesOccurrence: true };
+  }
+  const { unitIds, category, interestMinor, replacesOccurrence } = assignment;
+  return {
+    unitIds: [...unitIds],
+    category,
+    interestMinor: interestMinor === null ? '' : formatPlainAmount(interestMinor, region),
+    replacesOccurrence,
+  };
+}

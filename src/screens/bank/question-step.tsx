@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+
+import type { BankTransaction } from '../../bank/statement';
+import type { AnswerDraft } from '../../ledger/bank-import';
+import { formatDate } from '../../ledger/date-format';
+import { getAbsoluteAmount } from '../../ledger/money';
+import { formatAmount } from '../../ledger/money-format';
+import type { StatementQuestion } from '../../tasks/open-statement';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Inline, Stack } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { ScreenTitle } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useRegion } from '../../ui/ui-provider';
+import { formatLineTitle } from './line-text';
+
+interface QuestionStepProps {
+  fileName: string;
+  question: StatementQuestion;
+  onAnswer: (answer: AnswerDraft) => void;
+}
+
+/** Shows the first lines as each answer would read them. */
+export function QuestionStep({ fileName, question, onAnswer }: QuestionStepProps): ReactNode {
+  const { layoutSignature, topic, prompt, options } = question;
+  return (
+    <Screen>
+      <ScreenTitle
+        title={prompt}
+        subtitle={`Your answer is remembered for files like ${fileName}.`}
+      />
+      {options.map(({ answer, label, preview }) => (
+        <Card key={answer} gap="md">
+          {preview.map((transaction, index) => (
+            <PreviewRow key={index} transaction={transaction} />
+          ))}
+          <Button
+            variant="outline"
+            label={label}
+            onPress={() => onAnswer({ layoutSignature, topic, answer, label, fileName })}
+          />
+        </Card>
+      ))}
+    </Screen>
+  );
+}
+
+function PreviewRow({ transaction }: { transaction: BankTransaction }): ReactNode {
+  const { date, amountMinor } = transaction;
+  const amount = formatAmount(getAbsoluteAmount(amountMinor), useRegion());
+  return (
+    <Stack gap="none">
+      <Inline justify="between" wrap>
+        <Text variant="smallStrong">{formatDate(date)}</Text>
+        <Text variant="smallStrong">{`${amount} ${amountMinor < 0 ? 'out' : 'in'}`}</Text>
+      </Inline>
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {formatLineTitle(transaction)}
+      </Text>
+    </Stack>
+  );
+}

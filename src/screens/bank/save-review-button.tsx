@@ -1,0 +1,53 @@
+import { type ReactNode, useRef } from 'react';
+
+import type { Review } from '../../bank/matching/review';
+import { useSaveReview } from '../../state/bank';
+import { usePlayHaptic } from '../../state/mark-paid';
+import { useToast } from '../../state/toast';
+import type { OpenedStatement } from '../../tasks/open-statement';
+import { Button } from '../../ui/button';
+import { useDiscardGuard } from '../../ui/forms/use-discard-guard';
+import { useAppNavigation } from '../routes';
+import { formatRecordCounts } from './line-text';
+
+interface SaveReviewButtonProps {
+  statement: OpenedStatement;
+  review: Review;
+  /** Whether the user has changed any line. */
+  isDirty: boolean;
+}
+
+export function SaveReviewButton({ statement, review, isDirty }: SaveReviewButtonProps): ReactNode {
+  const navigation = useAppNavigation();
+  const saveReview = useSaveReview();
+  const playHaptic = usePlayHaptic();
+  const { showError, showUndoable } = useToast();
+  // A second tap can arrive before the screen has closed.
+  const isSavedRef = useRef(false);
+  useDiscardGuard(isDirty, isSavedRef);
+  const recordCounts = formatRecordCounts(review.entries);
+
+  function saveAndClose(): void {
+    if (isSavedRef.current) return;
+    const outcome = saveReview(statement, review);
+    if (!outcome.ok) {
+      showError(outcome.message);
+      return;
+    }
+    isSavedRef.current = true;
+    if (recordCounts !== null) {
+      playHaptic();
+      showUndoable(outcome, `${recordCounts} recorded`);
+    } else if (review.entries.length > 0) {
+      showUndoable(outcome, 'Statement matched to your records');
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <Button
+      label={recordCounts === null ? 'Done' : `Save ${recordCounts}`}
+      onPress={saveAndClose}
+    />
+  );
+}
