@@ -18,6 +18,11 @@ import { RefundFormScreen } from '../screens/payments/refund-form-screen';
 import type { RouteParams } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/settings-screen';
 import { TaxYearStartScreen } from '../screens/settings/tax-year-start-screen';
+import { DepositFormScreen } from '../screens/tenancies/deposit-form-screen';
+import { DepositSettlementFormScreen } from '../screens/tenancies/deposit-settlement-form-screen';
+import { LeaseEndFormScreen } from '../screens/tenancies/lease-end-form-screen';
+import { RentChangeFormScreen } from '../screens/tenancies/rent-change-form-screen';
+import { TenancyDetailScreen } from '../screens/tenancies/tenancy-detail-screen';
 import { TenantFormScreen } from '../screens/tenancies/tenant-form-screen';
 import { ArchiveUnitScreen } from '../screens/units/archive-unit-screen';
 import { UnitDetailScreen } from '../screens/units/unit-detail-screen';
@@ -48,6 +53,7 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="TaxPacket" getComponent={() => TaxPacketScreen} />
           <Stack.Screen name="StatementImport" getComponent={() => StatementImportScreen} />
           <Stack.Screen name="LearnedFromStatements" getComponent={() => LearnedScreen} />
+          <Stack.Screen name="TenancyDetail" getComponent={() => TenancyDetailScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>
@@ -63,6 +69,13 @@ export function Navigator(): ReactNode {
           />
           <Stack.Screen name="UnitForm" getComponent={() => UnitFormScreen} />
           <Stack.Screen name="TenantForm" getComponent={() => TenantFormScreen} />
+          <Stack.Screen name="DepositForm" getComponent={() => DepositFormScreen} />
+          <Stack.Screen
+            name="DepositSettlementForm"
+            getComponent={() => DepositSettlementFormScreen}
+          />
+          <Stack.Screen name="LeaseEndForm" getComponent={() => LeaseEndFormScreen} />
+          <Stack.Screen name="RentChangeForm" getComponent={() => RentChangeFormScreen} />
           <Stack.Screen name="ArchiveUnitForm" getComponent={() => ArchiveUnitScreen} />
           <Stack.Screen name="TaxYearStartForm" getComponent={() => TaxYearStartScreen} />
         </Stack.Group>

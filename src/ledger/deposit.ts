@@ -1,7 +1,16 @@
+import type { Allocation } from './allocation';
 import type { IsoDate } from './dates';
 import { type MinorUnits, subtractAmounts, ZERO_AMOUNT } from './money';
 import { groupIntoReceipts, type Receipt } from './receipt';
 import type { Deposit, Payment } from './records';
+
+export type DepositFields = Pick<Deposit, 'amountMinor' | 'receivedOn' | 'heldAt'>;
+
+export interface DepositSettlement {
+  settledOn: IsoDate;
+  /** Becomes payments dated `settledOn`. The rest of the deposit is returned. */
+  applied: readonly Allocation[];
+}
 
 export interface DepositSplit {
   appliedMinor: MinorUnits;

@@ -10,7 +10,9 @@ import {
   planCharges,
   type PlannedCharge,
 } from './lease';
-import { getCoverageStart } from './part-period';
+import type { MinorUnits } from './money';
+import { getCoverageStart, hasReducedFirstMonth } from './part-period';
+import type { Charge } from './records';
 import {
   getPeriod,
   getPeriodIndex,
@@ -18,6 +20,17 @@ import {
   listPeriodsWhile,
   type RentPeriod,
 } from './schedule';
+
+export interface LeaseEndFields {
+  /** Null removes the end date. */
+  leaseEnd: IsoDate | null;
+  /** Waives what is left on the charges that stay after the end date. */
+  waiveFlagged?: boolean;
+  /** Replaces the amount of the last rent charge within the lease. */
+  lastChargeMinor?: MinorUnits | null;
+  /** Charges for days that no period covers; it is due on the first of them. */
+  closingCharge?: Pick<Charge, 'dueDate' | 'amountDueMinor'> | null;
+}
 
 export interface LeaseEndPlan {
   /** Periods within the lease that have no charge yet. */
@@ -54,15 +67,15 @@ export function findUncoveredDays(lease: Lease, leaseEnd: IsoDate): DateRange | 
   const periodInEndMonth = getPeriod(lease.terms, getPeriodIndex(lease.terms, leaseEnd));
   if (periodInEndMonth.periodStart <= leaseEnd) return null;
 
+  const start = getCoverageStart(periodInEndMonth);
   const { removed } = planLeaseEnd(lease, leaseEnd);
   const isAlreadyCharged = lease.charges
     .filter((charge) => !removed.includes(charge))
     .some(
       (charge) =>
-        charge.kind === 'closing_rent' ||
+        (charge.kind === 'closing_rent' && charge.periodStart >= start) ||
         (isScheduledRent(charge) && charge.periodStart === periodInEndMonth.periodStart),
     );
-  const start = getCoverageStart(periodInEndMonth);
   return isAlreadyCharged || start > leaseEnd ? null : { start, end: leaseEnd };
 }
 
@@ -81,13 +94,4 @@ function listMissingPeriods(lease: Lease, leaseEnd: IsoDate | null): RentPeriod[
       .map((charge) => getPeriodIndex(terms, charge.periodStart)),
   );
   return periods.filter((period) => !chargedIndexes.has(period.index));
-}
-
-function hasReducedFirstMonth({ tenancy, charges }: Lease): boolean {
-  const [first, second] = charges.filter(isScheduledRent);
-  return (
-    tenancy.frequency === 'monthly' &&
-    first?.periodStart === tenancy.leaseStart &&
-    first.amountDueMinor < (second?.amountDueMinor ?? tenancy.rentMinor)
-  );
 }

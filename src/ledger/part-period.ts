@@ -8,6 +8,7 @@ import {
   type IsoDate,
   isIsoDate,
 } from './dates';
+import { isScheduledRent, type Lease } from './lease';
 import { type MinorUnits, toMinorUnits } from './money';
 import type { RentFrequency } from './records';
 import { DAYS_PER_PERIOD, type RentPeriod } from './schedule';
@@ -33,6 +34,34 @@ export function countPartPeriodDays(
     periodDays:
       frequency === 'monthly' ? countDaysInMonth(year, month) : DAYS_PER_PERIOD[frequency],
   };
+}
+
+/**
+ * The rent for the whole period at `periodStart`. That period's own charge may have been edited,
+ * and the tenancy's rent may have changed since.
+ */
+export function getFullRent({ tenancy, charges }: Lease, periodStart: IsoDate): MinorUnits {
+  const rentCharges = charges.filter(
+    (charge) => isScheduledRent(charge) && charge.amountDueMinor > 0,
+  );
+  const regularCharges = rentCharges.filter(
+    ({ amountDueMinor }, index) =>
+      amountDueMinor === tenancy.rentMinor ||
+      amountDueMinor === rentCharges[index - 1]?.amountDueMinor ||
+      amountDueMinor === rentCharges[index + 1]?.amountDueMinor,
+  );
+  const nearest =
+    regularCharges.findLast((charge) => charge.periodStart <= periodStart) ?? regularCharges[0];
+  return nearest?.amountDueMinor ?? tenancy.rentMinor;
+}
+
+export function hasReducedFirstMonth({ tenancy, charges }: Lease): boolean {
+  const [first, second] = charges.filter(isScheduledRent);
+  return (
+    tenancy.frequency === 'monthly' &&
+    first?.periodStart === tenancy.leaseStart &&
+    first.amountDueMinor < (second?.amountDueMinor ?? tenancy.rentMinor)
+  );
 }
 
 /** The days that a reduced first charge pays for. */

@@ -1,13 +1,19 @@
+import type { ChargeFigures } from './charge-status';
 import type { IsoDate } from './dates';
-import { isScheduledRent, type Lease, planCharges, type PlannedCharge } from './lease';
-import type { MinorUnits } from './money';
+import {
+  getNextPeriodIndex,
+  isScheduledRent,
+  type Lease,
+  planCharges,
+  type PlannedCharge,
+} from './lease';
+import { type MinorUnits, ZERO_AMOUNT } from './money';
+import { getFullRent } from './part-period';
 import type { Charge } from './records';
 import { listExtensionsWhile } from './renewal';
+import { getPeriod } from './schedule';
 
-export interface RentChangeCandidate extends Pick<
-  Charge,
-  'periodStart' | 'dueDate' | 'amountDueMinor' | 'waived'
-> {
+export interface RentChangeCandidate extends ChargeFigures, Pick<Charge, 'periodStart'> {
   /** False for a charge that was waived or differs from the rest. */
   isPreselected: boolean;
 }
@@ -31,20 +37,23 @@ export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan 
   );
   const affected = [
     ...rentCharges,
-    ...extension.map((charge) => ({ ...charge, waived: false })),
+    ...extension.map((charge) => ({ ...charge, waived: false, paidMinor: ZERO_AMOUNT })),
   ].filter((charge) => charge.dueDate >= fromDate);
   const usualAmount = findMostFrequent(
     chargedRent,
     affected.map((charge) => charge.amountDueMinor),
   );
 
-  const candidates = affected.map(({ periodStart, dueDate, amountDueMinor, waived }) => ({
-    periodStart,
-    dueDate,
-    amountDueMinor,
-    waived,
-    isPreselected: !waived && amountDueMinor === usualAmount,
-  }));
+  const candidates = affected.map(
+    ({ periodStart, dueDate, amountDueMinor, paidMinor, waived }) => ({
+      periodStart,
+      dueDate,
+      amountDueMinor,
+      paidMinor,
+      waived,
+      isPreselected: !waived && amountDueMinor === usualAmount,
+    }),
+  );
   return { extension, candidates };
 }
 
@@ -61,6 +70,23 @@ export function getChargedRent({ tenancy, charges }: Lease): MinorUnits {
     (amount, index) => amount === tenancy.rentMinor || amount === amounts[index - 1],
   );
   return regularAmount ?? amounts.at(-1) ?? tenancy.rentMinor;
+}
+
+/** Non-null while the tenancy's rent is ahead of the rent that was last due by `today`. */
+export function findUpcomingRentChange(
+  lease: Lease,
+  today: IsoDate,
+): { previousRentMinor: MinorUnits; fromDate: IsoDate } | null {
+  const { rentMinor } = lease.tenancy;
+  const rentCharges = lease.charges.filter(isScheduledRent);
+  const lastDue = rentCharges.findLast((charge) => charge.dueDate <= today);
+  const previousRentMinor = getFullRent(lease, lastDue?.periodStart ?? today);
+  if (previousRentMinor === rentMinor) return null;
+
+  const firstChanged =
+    rentCharges.find((charge) => charge.dueDate > today && charge.amountDueMinor === rentMinor) ??
+    getPeriod(lease.terms, getNextPeriodIndex(lease));
+  return { previousRentMinor, fromDate: firstChanged.dueDate };
 }
 
 /** `preferred` counts once and wins a tie. */

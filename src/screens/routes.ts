@@ -17,6 +17,10 @@ export type RouteParams = {
   /** Without `tenancyId`, adds a tenant. */
   TenantForm: { unitId: string; tenancyId?: string };
   LeaseEndForm: { tenancyId: string };
+  RentChangeForm: { tenancyId: string };
+  /** Records the tenancy's deposit, or edits it. */
+  DepositForm: { tenancyId: string };
+  DepositSettlementForm: { tenancyId: string };
 
   ChargeDetail: { chargeId: string };
   /** With `receiptId`, edits that payment. */

@@ -1,5 +1,13 @@
-import { createTenancy, updateTenancy } from '../store/commands/tenancies';
-import { findLease, listUnitTenancies } from '../store/queries/tenancies';
+import {
+  deleteDeposit,
+  reopenDeposit,
+  saveDeposit,
+  settleDeposit,
+} from '../store/commands/deposits';
+import { setLeaseEnd } from '../store/commands/lease-end';
+import { changeRent } from '../store/commands/rent-change';
+import { createTenancy, deleteTenancy, updateTenancy } from '../store/commands/tenancies';
+import { findDeposit, findLease, listUnitTenancies } from '../store/queries/tenancies';
 import { createCommandHook } from './command-hook';
 import { createQueryHook } from './query-hook';
 
@@ -7,6 +15,15 @@ export const useLease = createQueryHook((context, tenancyId: string | undefined)
   tenancyId === undefined ? undefined : findLease(context, tenancyId),
 );
 export const useUnitTenancies = createQueryHook(listUnitTenancies);
+export const useDeposit = createQueryHook(findDeposit);
 
 export const useCreateTenancy = createCommandHook(createTenancy);
 export const useUpdateTenancy = createCommandHook(updateTenancy);
+export const useDeleteTenancy = createCommandHook(deleteTenancy);
+export const useSetLeaseEnd = createCommandHook(setLeaseEnd);
+export const useChangeRent = createCommandHook(changeRent);
+
+export const useSaveDeposit = createCommandHook(saveDeposit);
+export const useDeleteDeposit = createCommandHook(deleteDeposit);
+export const useSettleDeposit = createCommandHook(settleDeposit);
+export const useReopenDeposit = createCommandHook(reopenDeposit);

@@ -4,6 +4,7 @@ import { formatChargeName } from '../../ledger/charge-name';
 import { createAmountDueSchema } from '../../ledger/forms/charge-form';
 import { getChargeRange } from '../../ledger/lease';
 import { formatPlainAmount } from '../../ledger/money-format';
+import { getFullRent } from '../../ledger/part-period';
 import { useChargeDetail, useSetAmountDue } from '../../state/charges';
 import type { ChargeDetail } from '../../store/queries/charge-detail';
 import { LargeAmountField } from '../../ui/forms/amount-field';
@@ -22,7 +23,7 @@ export function AmountDueFormScreen({ route }: ScreenProps<'AmountDueForm'>): Re
 
 function AmountDueForm({ charge, lease }: ChargeDetail): ReactNode {
   const { currency } = lease.unit;
-  const { tenantName, frequency, rentMinor } = lease.tenancy;
+  const { tenantName, frequency } = lease.tenancy;
   const region = useRegion();
   const setAmountDue = useSetAmountDue();
   const finishForm = useFinishForm();
@@ -52,7 +53,7 @@ function AmountDueForm({ charge, lease }: ChargeDetail): ReactNode {
       />
       {range && (
         <PartPeriodHelper
-          rentMinor={rentMinor}
+          rentMinor={getFullRent(lease, charge.periodStart)}
           frequency={frequency}
           currency={currency}
           defaultRange={range}

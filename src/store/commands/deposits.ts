@@ -1,6 +1,9 @@
 import type { Allocation } from '../../ledger/allocation';
-import type { IsoDate } from '../../ledger/dates';
-import { findDepositReceipt } from '../../ledger/deposit';
+import {
+  type DepositFields,
+  type DepositSettlement,
+  findDepositReceipt,
+} from '../../ledger/deposit';
 import { sumAmounts } from '../../ledger/money';
 import type { Deposit } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
@@ -11,14 +14,6 @@ import type { CommandContext } from '../run-command';
 import { deposits } from '../schema';
 import { getRow } from '../table-statements';
 import { deleteReceiptParts, insertReceipt } from './payments';
-
-export type DepositFields = Pick<Deposit, 'amountMinor' | 'receivedOn' | 'heldAt'>;
-
-export interface DepositSettlement {
-  settledOn: IsoDate;
-  /** Becomes payments dated `settledOn`. The rest of the deposit is returned. */
-  applied: readonly Allocation[];
-}
 
 /** Records the tenancy's deposit, or edits it. Returns its id. */
 export function saveDeposit(

@@ -1,9 +1,7 @@
 import { isUnpaid } from '../../ledger/charge-status';
 import type { IsoDate } from '../../ledger/dates';
 import { isAfterLeaseEnd, isScheduledRent, type Lease } from '../../ledger/lease';
-import { planLeaseEnd } from '../../ledger/lease-end';
-import type { MinorUnits } from '../../ledger/money';
-import type { Charge } from '../../ledger/records';
+import { type LeaseEndFields, planLeaseEnd } from '../../ledger/lease-end';
 import { UserError } from '../../ledger/user-error';
 import { listTenancyCharges } from '../queries/charges';
 import { getLease } from '../queries/tenancies';
@@ -12,21 +10,10 @@ import { charges, tenancies } from '../schema';
 import { insertCharge, insertRentCharges, setAmountDue, setChargeWaived } from './charges';
 import { extendRollingTenancies } from './renewals';
 
-export interface LeaseEndFields {
-  /** Null removes the end date. */
-  leaseEnd: IsoDate | null;
-  /** Waives what is left on the charges that stay after the end date. */
-  waiveFlagged?: boolean;
-  /** Replaces the amount of the last rent charge within the lease. */
-  lastChargeMinor?: MinorUnits;
-  /** Charges for days that no period covers; it is due on the first of them. */
-  closingCharge?: Pick<Charge, 'dueDate' | 'amountDueMinor'>;
-}
-
 export function setLeaseEnd(
   context: CommandContext,
   tenancyId: string,
-  { leaseEnd, waiveFlagged = false, lastChargeMinor, closingCharge }: LeaseEndFields,
+  { leaseEnd, waiveFlagged = false, lastChargeMinor = null, closingCharge = null }: LeaseEndFields,
 ): void {
   const lease = getLease(context, tenancyId);
   assertValidLeaseEnd(lease, leaseEnd);
@@ -42,13 +29,13 @@ export function setLeaseEnd(
   if (waiveFlagged) {
     for (const charge of flagged.filter(isUnpaid)) setChargeWaived(context, charge.id, true);
   }
-  if (lastChargeMinor !== undefined) {
+  if (lastChargeMinor !== null) {
     const lastCharge = listTenancyCharges(context, tenancyId).findLast(
       (charge) => isScheduledRent(charge) && !isAfterLeaseEnd(charge, { leaseEnd }),
     );
     if (lastCharge !== undefined) setAmountDue(context, lastCharge.id, lastChargeMinor);
   }
-  if (closingCharge !== undefined) {
+  if (closingCharge !== null) {
     insertCharge(context, lease.tenancy, { ...closingCharge, kind: 'closing_rent' });
   }
   extendRollingTenancies(context);

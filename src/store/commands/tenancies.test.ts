@@ -3,6 +3,7 @@ import { isOverdue } from '../../ledger/charge-status';
 import { listTenancyPayments } from '../queries/payments';
 import { listRenewals } from '../queries/renewals';
 import { findLease } from '../queries/tenancies';
+import { setLeaseEnd } from './lease-end';
 import { extendTenancy } from './renewals';
 import { updateTenancy } from './tenancies';
 
@@ -126,6 +127,30 @@ describe('changing the lease start', () => {
       '2025-03-15',
       '2027-02-01',
     ]);
+  });
+
+  test('removes a closing charge that belonged to the old periods', () => {
+    const closingCharge = { dueDate: '2025-06-01', amountDueMinor: 300_00 };
+    ledger.run(setLeaseEnd, tenancyId, { leaseEnd: '2025-06-10', closingCharge });
+
+    moveLeaseStart('2025-02-01');
+
+    expect(ledger.listCharges(tenancyId).map((charge) => charge.kind)).not.toContain(
+      'closing_rent',
+    );
+  });
+
+  test('to a date within the records makes them cover the whole lease', () => {
+    const history = {
+      recordsFrom: '2025-01-01',
+      paidUpTo: '2024-12-31',
+      owedFromBeforeMinor: null,
+    };
+    tenancyId = ledger.addTenancy({ leaseStart: '2021-03-15', history });
+
+    moveLeaseStart('2025-03-15');
+
+    expect(ledger.query(findLease, tenancyId).tenancy.recordsFrom).toBeNull();
   });
 
   test('is refused once rent has been paid', () => {

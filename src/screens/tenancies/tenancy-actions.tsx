@@ -1,0 +1,105 @@
+import { type ReactNode, useState } from 'react';
+
+import { formatCount } from '../../ledger/labels';
+import type { Lease } from '../../ledger/lease';
+import { groupIntoReceipts } from '../../ledger/receipt';
+import { useExtendTenancy } from '../../state/renewals';
+import { useDeleteTenancy, useDeposit } from '../../state/tenancies';
+import { useToast } from '../../state/toast';
+import { IconButton } from '../../ui/button';
+import { HeaderButtons } from '../../ui/header-buttons';
+import { EllipsisIcon, PencilIcon, PlusIcon, RepeatIcon, TrashIcon } from '../../ui/icons';
+import { ActionSheet, type SheetAction } from '../../ui/overlays/action-sheet';
+import { useAskQuestion } from '../../ui/overlays/question';
+import { useAppNavigation } from '../routes';
+
+const END_CHOICE = { value: 'end', label: 'End tenancy instead', variant: 'outline' } as const;
+const DELETE_CHOICE = { value: 'delete', label: 'Delete tenancy', variant: 'destructive' } as const;
+
+/** The header buttons of the tenancy screen: edit, and a menu of the less frequent actions. */
+export function TenancyActions({ lease }: { lease: Lease }): ReactNode {
+  const { id: tenancyId, unitId, tenantName, leaseEnd } = lease.tenancy;
+  const navigation = useAppNavigation();
+  const extendTenancy = useExtendTenancy();
+  const confirmDeletion = useConfirmDeletion(lease);
+  const { showUndoable } = useToast();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const chargeAction: SheetAction = {
+    label: 'Add one-off charge',
+    icon: PlusIcon,
+    onPress: () => navigation.navigate('OneOffChargeForm', { tenancyId }),
+  };
+  const extendAction: SheetAction = {
+    label: 'Extend 12 months',
+    icon: RepeatIcon,
+    onPress: () => showUndoable(extendTenancy(tenancyId), 'Added 12 months'),
+  };
+  const deleteAction: SheetAction = {
+    label: 'Delete',
+    icon: TrashIcon,
+    isDestructive: true,
+    onPress: () => void confirmDeletion(),
+  };
+
+  return (
+    <>
+      <HeaderButtons>
+        <IconButton
+          label="Edit tenancy"
+          icon={PencilIcon}
+          onPress={() => navigation.navigate('TenantForm', { unitId, tenancyId })}
+        />
+        <IconButton label="More actions" icon={EllipsisIcon} onPress={() => setIsMenuOpen(true)} />
+      </HeaderButtons>
+      <ActionSheet
+        title={tenantName}
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={
+          leaseEnd === null
+            ? [chargeAction, extendAction, deleteAction]
+            : [chargeAction, deleteAction]
+        }
+      />
+    </>
+  );
+}
+
+function useConfirmDeletion(lease: Lease): () => Promise<void> {
+  const { id: tenancyId, tenantName, leaseEnd } = lease.tenancy;
+  const navigation = useAppNavigation();
+  const hasDeposit = useDeposit(tenancyId) !== undefined;
+  const deleteTenancy = useDeleteTenancy();
+  const askQuestion = useAskQuestion();
+  const { showError, showSuccess } = useToast();
+
+  function deleteAndLeave(): void {
+    const outcome = deleteTenancy(tenancyId);
+    if (outcome.ok) {
+      navigation.goBack();
+      showSuccess('Tenancy deleted');
+    } else {
+      showError(outcome.message);
+    }
+  }
+
+  return async () => {
+    const choice = await askQuestion({
+      title: `Delete the tenancy of ${tenantName}?`,
+      message: describeDeletion(lease, hasDeposit),
+      choices: leaseEnd === null ? [END_CHOICE, DELETE_CHOICE] : [DELETE_CHOICE],
+    });
+    if (choice === 'end') navigation.navigate('LeaseEndForm', { tenancyId });
+    if (choice === 'delete') deleteAndLeave();
+  };
+}
+
+function describeDeletion({ charges, payments }: Lease, hasDeposit: boolean): string {
+  const chargeCount = formatCount(charges.length, 'charge');
+  const paymentCount = formatCount(groupIntoReceipts(payments).length, 'payment');
+  return (
+    `This also deletes ${hasDeposit ? 'the deposit, ' : ''}${chargeCount} and ${paymentCount}, ` +
+    "and can't be undone. A tenancy that has ended keeps its records for your tax packets."
+  );
+}

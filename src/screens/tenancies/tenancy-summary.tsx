@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+
+import { isOverdue, isUnpaid, sumArrears } from '../../ledger/charge-status';
+import { formatDate, formatDayAndMonth } from '../../ledger/date-format';
+import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
+import { isScheduledRent, type Lease } from '../../ledger/lease';
+import { findUpcomingRentChange } from '../../ledger/rent-change';
+import { useToday } from '../../state/settings';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { DetailRow, type LabelledValue } from '../../ui/detail-row';
+import { Inline } from '../../ui/layout';
+import { ScreenTitle } from '../../ui/section';
+import { TotalsStrip } from '../../ui/totals-strip';
+import { useFormatMoney } from '../../ui/ui-provider';
+import { useAppNavigation } from '../routes';
+
+export function TenancySummary({ lease }: { lease: Lease }): ReactNode {
+  const { tenancy, unit } = lease;
+  return (
+    <>
+      <ScreenTitle
+        title={tenancy.tenantName}
+        subtitle={[unit.name, tenancy.contactNote].filter(Boolean).join(' · ')}
+      />
+      <AmountsOwed lease={lease} />
+      <Terms lease={lease} />
+    </>
+  );
+}
+
+function AmountsOwed({ lease: { charges, unit } }: { lease: Lease }): ReactNode {
+  const formatMoney = useFormatMoney();
+  const arrearsMinor = sumArrears(charges);
+  const nextCharge = charges.find((charge) => isUnpaid(charge) && !isOverdue(charge));
+
+  const totals: LabelledValue[] = [
+    {
+      label: 'Arrears',
+      value: formatMoney(arrearsMinor, unit.currency),
+      tone: arrearsMinor > 0 ? 'danger' : undefined,
+    },
+  ];
+  if (nextCharge !== undefined) {
+    totals.push({
+      label: `Next due, ${formatDayAndMonth(nextCharge.dueDate)}`,
+      value: formatMoney(nextCharge.balanceMinor, unit.currency),
+    });
+  }
+  return (
+    <Card>
+      <TotalsStrip totals={totals} />
+    </Card>
+  );
+}
+
+function Terms({ lease }: { lease: Lease }): ReactNode {
+  const { id: tenancyId, rentMinor, frequency, leaseStart, leaseEnd, recordsFrom } = lease.tenancy;
+  const { currency } = lease.unit;
+  const navigation = useAppNavigation();
+  const formatMoney = useFormatMoney();
+  const rentChange = findUpcomingRentChange(lease, useToday());
+  const currentRent = formatMoney(rentChange?.previousRentMinor ?? rentMinor, currency);
+
+  return (
+    <Card>
+      <DetailRow label="Rent" value={`${currentRent} ${RENT_PERIOD_SUFFIXES[frequency]}`} />
+      {rentChange && (
+        <DetailRow
+          label={`From ${formatDate(rentChange.fromDate)}`}
+          value={formatMoney(rentMinor, currency)}
+        />
+      )}
+      {frequency === 'monthly' && (
+        <DetailRow label="Rent due day" value={String(lease.terms.dueDay)} />
+      )}
+      <DetailRow label="Lease start" value={formatDate(leaseStart)} />
+      {recordsFrom && <DetailRow label="Records kept from" value={formatDate(recordsFrom)} />}
+      <ScheduleEndRow lease={lease} />
+      <Inline wrap>
+        <Button
+          variant="outline"
+          size="small"
+          label="Change rent"
+          onPress={() => navigation.navigate('RentChangeForm', { tenancyId })}
+        />
+        <Button
+          variant="outline"
+          size="small"
+          label={leaseEnd === null ? 'End tenancy' : 'Change end date'}
+          onPress={() => navigation.navigate('LeaseEndForm', { tenancyId })}
+        />
+      </Inline>
+    </Card>
+  );
+}
+
+function ScheduleEndRow({ lease: { tenancy, charges } }: { lease: Lease }): ReactNode {
+  if (tenancy.leaseEnd) return <DetailRow label="Lease end" value={formatDate(tenancy.leaseEnd)} />;
+  if (tenancy.rolling) return <DetailRow label="Schedule" value="Keeps extending" />;
+
+  const lastCharge = charges.findLast(isScheduledRent);
+  return lastCharge && <DetailRow label="Last charge due" value={formatDate(lastCharge.dueDate)} />;
+}
