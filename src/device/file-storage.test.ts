@@ -50,6 +50,13 @@ describe('openFile', () => {
     expect(await files.openFile('missing.txt')).toBeNull();
   });
 
+  test('reads a range of bytes', async () => {
+    writeTestFile(dataDirectory, 'range.bin', Uint8Array.of(0, 1, 2, 3, 4));
+    const file = await files.openFile('range.bin');
+
+    expect([...(await file.readRange(1, 3))]).toEqual([1, 2, 3]);
+  });
+
   test('streams a large file in bounded chunks', async () => {
     writeTestFile(dataDirectory, 'large.bin', new Uint8Array(600 * 1024));
     const file = await files.openFile('large.bin');

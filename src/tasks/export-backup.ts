@@ -9,6 +9,7 @@ import { recordBackup } from '../store/change-dates';
 import { readSnapshot } from '../store/snapshot';
 import { prepareTemporaryPath } from './share-temporary-file';
 import type { ProgressListener, TaskContext } from './task-context';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 interface BackupFile {
   path: string;
@@ -48,6 +49,7 @@ async function writeBackupFile(
   { services: { files }, store }: TaskContext,
   onProgress?: ProgressListener,
 ): Promise<BackupFile> {
+  await yieldToEventLoop();
   const now = store.getCurrentTime();
   const createdAt = now.toISOString();
   const snapshot = readSnapshot(store);

@@ -6,6 +6,7 @@ import { createPhotoFileName, getPhotoPath, PHOTO_DIRECTORY } from '../ledger/ph
 import type { Services } from '../ports/services';
 import { replaceSnapshot } from '../store/snapshot';
 import type { ProgressListener, TaskContext } from './task-context';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** A backup that passed every check. */
 export interface PickedBackup extends Backup {
@@ -42,6 +43,7 @@ export async function restoreBackup(
   backup: Backup,
   onProgress?: ProgressListener,
 ): Promise<void> {
+  await yieldToEventLoop();
   const storedFileNames = await storePhotos(services, backup, onProgress);
   const expensePhotos = backup.snapshot.expensePhotos.map((photo) => ({
     ...photo,

@@ -58,9 +58,12 @@ export class File extends Entry {
   open(mode: string) {
     const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
     return {
-      readBytes: async (length: number) => {
+      offset: 0,
+      async readBytes(length: number) {
         const buffer = new Uint8Array(length);
-        return buffer.subarray(0, fs.readSync(descriptor, buffer));
+        const byteCount = fs.readSync(descriptor, buffer, { position: this.offset });
+        this.offset += byteCount;
+        return buffer.subarray(0, byteCount);
       },
       writeBytes: async (bytes: Uint8Array) => fs.writeFileSync(descriptor, bytes),
       close: () => fs.closeSync(descriptor),

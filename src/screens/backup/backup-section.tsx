@@ -30,7 +30,7 @@ export function BackupSection(): ReactNode {
   const saveTask = useSaveBackup();
   const previewTask = usePreviewImport();
   const confirm = useConfirm();
-  const { showSuccess } = useToast();
+  const { showSuccess, dismissToast } = useToast();
   const [progress, setProgress] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [preview, setPreview] = useState<ImportPreview | null>(null);
@@ -41,6 +41,7 @@ export function BackupSection(): ReactNode {
     task: TaskRunner<[ProgressListener], Result>,
   ): Promise<Result | null> {
     if (isRunning) return null;
+    dismissToast();
     setProgress(0);
     setErrorMessage(null);
     const outcome = await task.run(setProgress);
@@ -64,7 +65,9 @@ export function BackupSection(): ReactNode {
   }
 
   async function saveBackup(): Promise<void> {
-    if ((await runTask(saveTask)) === 'saved') showSuccess('Backup saved');
+    if ((await runTask(saveTask)) === 'saved') {
+      showSuccess('Backup saved. Keep a copy somewhere other than this phone.');
+    }
   }
 
   async function importBackup(): Promise<void> {
@@ -82,6 +85,7 @@ export function BackupSection(): ReactNode {
 
   return (
     <Section title="Backup">
+      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <CardList>
         <LastBackupRow />
         {actions.map(({ run, ...action }) => (
@@ -90,11 +94,10 @@ export function BackupSection(): ReactNode {
       </CardList>
       {isRunning && (
         <ProgressBar
-          label={previewTask.isRunning ? 'Checking the backup' : 'Making the backup'}
+          label={previewTask.isRunning ? 'Checking the backup…' : 'Making the backup…'}
           progress={progress}
         />
       )}
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       {preview !== null && <ImportDialog preview={preview} onDismissed={() => setPreview(null)} />}
     </Section>
   );

@@ -58,7 +58,7 @@ export function ImportDialog({ preview, onDismissed }: ImportDialogProps): React
         />
       )}
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-      {progress !== null && <ProgressBar label="Restoring photos" progress={progress} />}
+      {progress !== null && <ProgressBar label="Restoring photos…" progress={progress} />}
       <Button
         label="Replace my data"
         variant="destructive"
