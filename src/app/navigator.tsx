@@ -32,14 +32,20 @@ import {
   FORM_SCREEN_OPTIONS,
   useNavigationStyle,
 } from '../ui/navigation-theme';
+import { useDismissToastOnPush } from './use-dismiss-toast-on-push';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 /** With Metro's inline requires, `getComponent` loads a screen's code when it is first opened. */
 export function Navigator(): ReactNode {
   const { theme, screenOptions, rootScreenOptions } = useNavigationStyle();
+  const dismissToastOnPush = useDismissToastOnPush();
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={dismissToastOnPush}
+    >
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen
           name="Dashboard"

@@ -63,7 +63,6 @@ export function ListScreen<Item>({
         // A recycled row would keep its swipe open.
         recycleItems={false}
         estimatedItemSize={estimatedItemSize}
-        keyboardShouldPersistTaps="handled"
         style={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>

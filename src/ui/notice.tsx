@@ -10,6 +10,7 @@ import {
   InfoIcon,
   TriangleAlertIcon,
 } from './icons';
+import { Inline } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACE, type StatusTone, useTheme } from './theme';
 
@@ -49,9 +50,13 @@ export function Notice({ message, tone, actions = [] }: NoticeProps): ReactNode 
           {message}
         </Text>
       </View>
-      {actions.map((action) => (
-        <Button key={action.label} variant="text" size="small" {...action} />
-      ))}
+      {actions.length > 0 && (
+        <Inline gap="xl" wrap>
+          {actions.map((action) => (
+            <Button key={action.label} variant="text" size="small" {...action} />
+          ))}
+        </Inline>
+      )}
     </View>
   );
 }
