@@ -25,6 +25,7 @@ export interface CurrencySummary {
 export interface YearSummary {
   taxYear: TaxYear;
   currencies: CurrencySummary[];
+  /** In the order of `currencies`. */
   units: UnitTotals[];
 }
 

@@ -28,7 +28,10 @@ export async function createPacketPdf(
   startYear: number,
   onProgress?: (progress: PacketProgress) => void,
 ): Promise<PacketExport> {
-  // Read before the first await, so that no write can fall between two of the packet's figures.
+  onProgress?.({ label: 'Adding up the year…', ratio: 0 });
+  await yieldToEventLoop();
+
+  // One synchronous read, so that no write can fall between two of the packet's figures.
   const packet = runQuery(store, getPacket, startYear);
   const content = createPacketContent(packet, services.region);
   const { html, page, pageCount } = await renderDocument(content, services.region, (ratio) => {

@@ -6,12 +6,15 @@ import { COLUMN_GAP, TEXT_STYLES, type TextStyle } from './stylesheet';
 import { estimateTextWidth } from './text-metrics';
 
 /** With these minimums, the columns of ordinary figures line up from one table to the next. */
-const MIN_CONTENT_WIDTHS: Record<Column['type'], number> = {
-  text: 90,
+const MIN_WIDTHS: Record<Column['type'], number> = {
+  text: 60,
   label: 0,
   date: 58,
-  amount: 55,
+  status: 86,
+  amount: 52,
 };
+/** Text up to this width, such as the name of any rent period, stays on one line. */
+const MAX_UNWRAPPED_TEXT_WIDTH = 130;
 
 interface SizedColumn extends Column {
   /** Above 1 for columns that one row merges. */
@@ -27,23 +30,26 @@ export interface ColumnLayout {
 }
 
 export function layOutColumns(table: Table, { width, region }: LayoutContext): ColumnLayout {
-  const measured = table.columns.map((column, index) => ({
-    ...column,
-    width: Math.max(
-      MIN_CONTENT_WIDTHS[column.type],
+  const measured = table.columns.map((column, index) => {
+    const contentWidth = Math.max(
+      MIN_WIDTHS[column.type],
       estimateTextWidth(column.heading, TEXT_STYLES.headerRow),
-      column.type === 'text' ? 0 : measureWidestCell(table.rows, index, region),
-    ),
-  }));
+      measureWidestCell(table.rows, index, region),
+    );
+    const wraps = column.type === 'text' && contentWidth > MAX_UNWRAPPED_TEXT_WIDTH;
+    return { ...column, wraps, width: wraps ? MAX_UNWRAPPED_TEXT_WIDTH : Math.ceil(contentWidth) };
+  });
   const availableWidth = width - COLUMN_GAP * (measured.length - 1);
-  const requiredWidth = sumWidths(measured);
-  const fontScale = Math.min(1, availableWidth / requiredWidth);
-  const textColumnCount = measured.filter((column) => column.type === 'text').length;
-  const extraWidth = Math.max(0, availableWidth - requiredWidth) / textColumnCount;
+  const fontScale = Math.min(1, availableWidth / sumWidths(measured));
+
+  // Spare width goes to the columns that wrap or, when none does, to every text column.
+  const wrapping = measured.filter((column) => column.wraps);
+  const growing = wrapping.length > 0 ? wrapping : measured.filter(({ type }) => type === 'text');
+  const extraWidth = Math.max(0, availableWidth - sumWidths(measured)) / growing.length;
 
   const columns = measured.map((column) => ({
     ...column,
-    width: column.width * fontScale + (column.type === 'text' ? extraWidth : 0),
+    width: column.width * fontScale + (growing.includes(column) ? extraWidth : 0),
   }));
   return { columns, fontScale };
 }
@@ -71,6 +77,7 @@ export function getRowStyle(row: Row): TextStyle {
 
 function measureWidestCell(rows: readonly Row[], columnIndex: number, region: Region): number {
   return rows
+    .filter((row) => row.lastCellSpan === undefined || columnIndex < row.cells.length - 1)
     .map((row) => estimateTextWidth(formatCell(row.cells[columnIndex], region), getRowStyle(row)))
     .reduce((widest, width) => Math.max(widest, width), 0);
 }

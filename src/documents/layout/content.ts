@@ -11,7 +11,7 @@ export interface Column {
    * "text" columns wrap and share the remaining width, so user input belongs in them. The others
    * are as wide as their content and never wrap.
    */
-  type: 'text' | 'label' | 'date' | 'amount';
+  type: 'text' | 'label' | 'date' | 'status' | 'amount';
 }
 
 export type Cell = string | MinorUnits;

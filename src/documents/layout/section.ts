@@ -8,7 +8,7 @@ import { layOutTable } from './table';
 import { wrapText } from './text-metrics';
 
 /** A section starts on the next page unless this much of it fits below its heading. */
-const MIN_OPENING_HEIGHT = 75;
+const MIN_OPENING_HEIGHT = 120;
 
 export function layOutSection({ heading, elements }: Section, context: LayoutContext): Block[] {
   const blocks = elements.flatMap((element) => layOutElement(element, context));

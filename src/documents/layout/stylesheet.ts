@@ -12,8 +12,8 @@ export interface TextStyle {
 export const TEXT_STYLES = {
   pageHeader: { fontSize: 7.5, lineHeight: 10, isBold: false, paddingTop: 0, paddingBottom: 0 },
   title: { fontSize: 20, lineHeight: 25, isBold: true, paddingTop: 14, paddingBottom: 1 },
-  subtitle: { fontSize: 10, lineHeight: 14, isBold: false, paddingTop: 0, paddingBottom: 6 },
-  heading: { fontSize: 13, lineHeight: 17, isBold: true, paddingTop: 18, paddingBottom: 3 },
+  subtitle: { fontSize: 10, lineHeight: 14, isBold: false, paddingTop: 0, paddingBottom: 0 },
+  heading: { fontSize: 13, lineHeight: 17, isBold: true, paddingTop: 20, paddingBottom: 2 },
   tableTitle: { fontSize: 9.5, lineHeight: 13, isBold: true, paddingTop: 11, paddingBottom: 1 },
   headerRow: { fontSize: 7.5, lineHeight: 10, isBold: true, paddingTop: 2, paddingBottom: 2 },
   row: { fontSize: 8.5, lineHeight: 11.25, isBold: false, paddingTop: 1.5, paddingBottom: 1.5 },
@@ -25,6 +25,7 @@ export const TEXT_STYLES = {
 
 export const RULE_WIDTH = 0.75;
 export const COLUMN_GAP = 9;
+export const PLAIN_TABLE_PADDING = 6;
 
 export const COLORS = { text: '#1B1F1D', muted: '#505753', rule: '#D9D7D0', accent: '#14614A' };
 
@@ -59,7 +60,7 @@ export const STYLESHEET = `
   h1 { ${formatTextStyle(TEXT_STYLES.title)} }
   .subtitle { ${formatTextStyle(TEXT_STYLES.subtitle)} color: ${COLORS.muted}; }
   h2 { ${formatTextStyle(TEXT_STYLES.heading)} color: ${COLORS.accent}; border-bottom: ${RULE_WIDTH}pt solid; }
-  h2 .caption { padding-left: ${COLUMN_GAP}pt; }
+  h2 .caption { position: relative; top: 2pt; padding-left: ${COLUMN_GAP}pt; }
   h3 { ${formatTextStyle(TEXT_STYLES.tableTitle)} }
   .note { ${formatTextStyle(TEXT_STYLES.note)} color: ${COLORS.muted}; }
   figure { display: flex; justify-content: space-between; }
@@ -70,11 +71,12 @@ export const STYLESHEET = `
   th { ${formatTextStyle(TEXT_STYLES.headerRow)} color: ${COLORS.muted}; }
   td { ${formatTextStyle(TEXT_STYLES.row)} border-top: ${RULE_WIDTH}pt solid ${COLORS.rule}; }
   td.text { white-space: normal; unicode-bidi: plaintext; }
-  .amount { text-align: right; }
+  .amount, .status { text-align: right; }
   tr:first-child td, tr.total td { border-top-color: ${COLORS.text}; }
   tr.total td { ${formatTextStyle(TEXT_STYLES.total)} }
   tr.group td { ${formatTextStyle(TEXT_STYLES.group)} }
   tr.detail td { ${formatTextStyle(TEXT_STYLES.detail)} color: ${COLORS.muted}; }
   tr.detail td, tr + tr.overflow td, table.plain tr td { border-top-color: transparent; }
+  table.plain { padding-top: ${PLAIN_TABLE_PADDING}pt; }
   table.plain .label { color: ${COLORS.muted}; }
 `;

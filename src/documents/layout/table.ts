@@ -10,13 +10,19 @@ import {
 } from './columns';
 import type { Column, Html, Row, Table } from './content';
 import { renderHeadingText } from './heading';
-import { COLUMN_GAP, getTextHeight, RULE_WIDTH, TEXT_STYLES } from './stylesheet';
+import {
+  COLUMN_GAP,
+  getTextHeight,
+  PLAIN_TABLE_PADDING,
+  RULE_WIDTH,
+  TEXT_STYLES,
+} from './stylesheet';
 import { wrapText } from './text-metrics';
 
 /** A taller row is divided, so that it can continue on the next page. */
 const MAX_LINES_PER_BLOCK = 12;
 /** A table whose rows are at most this tall in total is never split. */
-const MAX_UNBREAKABLE_HEIGHT = 100;
+const MAX_UNBREAKABLE_HEIGHT = 140;
 
 const FRAME_HEIGHT = getTextHeight(TEXT_STYLES.tableTitle) + getTextHeight(TEXT_STYLES.headerRow);
 
@@ -94,7 +100,7 @@ function createFrame(
 
   if (title === undefined) {
     return {
-      height: 0,
+      height: PLAIN_TABLE_PADDING,
       renderTable: (rows) =>
         html`<table class="plain" style="${style}">
           ${columnGroup}

@@ -10,6 +10,10 @@ const WIDTH_CLASSES: [characters: string, width: number][] = [
   ['ABEFKLPSTVXYZ', 0.7],
   ['&CDGHNOQRU', 0.79],
   ['#+−<=>w', 0.84],
+  ['абвгдезийклнопрстухцчьэя', 0.7],
+  ['اأإآ', 0.34],
+  ['دذرزوةه', 0.58],
+  ['مجحخعغلن', 0.78],
 ];
 const WIDTHS_BY_CHARACTER = new Map(
   WIDTH_CLASSES.flatMap(([characters, width]) =>

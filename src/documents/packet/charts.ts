@@ -7,6 +7,7 @@ import {
   type Rectangle,
 } from '../../charts/monthly-chart';
 import { formatShortMonth } from '../../ledger/date-format';
+import { getDateParts } from '../../ledger/dates';
 import { type MinorUnits, toMinorUnits } from '../../ledger/money';
 import { formatAmount } from '../../ledger/money-format';
 import type { CurrencySummary } from '../../ledger/packet';
@@ -46,6 +47,7 @@ export function createChartsFigure(summary: CurrencySummary, region: Region): Fi
 
 function renderMonthlyChart({ months }: CurrencySummary, formatMoney: AmountFormatter): Html {
   const { baselineY, columns } = layOutMonthlyChart(months, PLOT);
+  const startDay = Math.max(...months.map((month) => getDateParts(month.start).day));
   const maxAmount = toMinorUnits(
     Math.max(...months.flatMap((month) => [month.collectedMinor, month.expensesMinor])),
   );
@@ -59,7 +61,7 @@ function renderMonthlyChart({ months }: CurrencySummary, formatMoney: AmountForm
     renderGridLine(baselineY, COLORS.text),
   ];
   return renderChart({
-    title: 'Collected and expenses by month',
+    title: `Collected and expenses by month${startDay === 1 ? '' : `, each from day ${startDay}`}`,
     description: describeMonthlyChart(months, formatMoney),
     width: PLOT.width,
     children: [
@@ -76,7 +78,7 @@ function renderCategoryChart({ categories }: CurrencySummary, formatMoney: Amoun
   const bars = layOutCategoryChart(categories, CATEGORY_CHART_WIDTH - CATEGORY_LABEL_WIDTH - 1);
   const sentences = bars.map(({ label, amountMinor }) => `${label}: ${formatMoney(amountMinor)}.`);
   return renderChart({
-    title: 'Largest expense categories',
+    title: 'Expense categories by size',
     description: `Expenses by category. ${sentences.join(' ')}`,
     width: CATEGORY_CHART_WIDTH,
     children: bars.flatMap(({ label, width }, index) => {

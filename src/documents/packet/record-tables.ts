@@ -40,7 +40,7 @@ export function createLedgerTable(
       { heading: 'Period', type: 'text' },
       { heading: 'Due date', type: 'date' },
       ...createAmountColumns('Due', 'Paid', 'Balance'),
-      { heading: 'Status', type: 'label' },
+      { heading: 'Status', type: 'status' },
     ],
     rows: [
       ...rows,
@@ -95,7 +95,7 @@ export function createDepositTable({ deposits }: PacketUnit, yearEnd: IsoDate): 
     columns: [
       { heading: 'Received', type: 'date' },
       { heading: 'Tenant', type: 'text' },
-      { heading: 'Held at', type: 'text' },
+      { heading: 'Where held', type: 'text' },
       ...createAmountColumns('Amount'),
     ],
     rows: deposits.map(({ receivedOn, tenantName, heldAt, amountMinor }) => ({

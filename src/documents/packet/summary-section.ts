@@ -1,6 +1,6 @@
 import { formatDate } from '../../ledger/date-format';
 import { DISCLAIMER, formatCount } from '../../ledger/labels';
-import { groupByCurrency, sumAmounts } from '../../ledger/money';
+import { sumAmounts } from '../../ledger/money';
 import { isYearUnfinished, type Packet } from '../../ledger/packet';
 import { createNote, type Section, type Table } from '../layout/content';
 import { createTotalsTable } from './shared-tables';
@@ -49,9 +49,7 @@ function createUnitTotalsTable({ units, createdOn }: Packet): Table {
       { heading: 'Unit', type: 'text' },
       { heading: '', type: 'label' },
     ],
-    entries: groupByCurrency(units, ({ unit }) => unit.currency)
-      .flatMap(({ items }) => items)
-      .map(({ unit, totals }) => ({ labels: [unit.name, unit.currency], totals })),
+    entries: units.map(({ unit, totals }) => ({ labels: [unit.name, unit.currency], totals })),
     createdOn,
   });
 }

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { isInRange } from '../../ledger/dates';
 import { sumByCategory } from '../../ledger/expense-rules';
+import { groupByCurrency } from '../../ledger/money';
 import type { YearSummary } from '../../ledger/packet';
 import { listQuarters, listTaxMonths } from '../../ledger/tax-year';
 import { sumTotals, ZERO_TOTALS } from '../../ledger/totals';
@@ -50,5 +51,6 @@ export function getYearSummary(context: QueryContext, startYear: number): YearSu
     const categories = sumByCategory(categorySums.filter((sum) => sum.currency === currency));
     return { currency, totals, months, quarters, categories };
   });
-  return { ...report, currencies };
+  const unitGroups = groupByCurrency(report.units, ({ unit }) => unit.currency);
+  return { ...report, currencies, units: unitGroups.flatMap((group) => group.items) };
 }
