@@ -48,7 +48,8 @@ describe('a statement', () => {
     const history = {
       recordsFrom: '2025-01-01',
       paidUpTo: '2025-03-15',
-      openingArrearsMinor: null,
+      method: 'cash',
+      owedFromBeforeMinor: null,
     };
     const olderTenancyId = ledger.addTenancy({ leaseStart: '2021-03-15', history });
     await shareStatement(context, olderTenancyId, { start: '2024-12-31', end: '2025-03-15' });

@@ -134,7 +134,12 @@ test.each([
     const ledger = await createTestLedger({ today: '2026-02-01' });
     ledger.addTenancy({
       leaseStart: '2021-03-15',
-      history: { recordsFrom: '2025-03-01', paidUpTo: '2026-02-01', openingArrearsMinor: null },
+      history: {
+        recordsFrom: '2025-03-01',
+        paidUpTo: '2026-02-01',
+        method: 'cash',
+        owedFromBeforeMinor: null,
+      },
     });
 
     const { html } = await renderPacket(ledger, startYear);
