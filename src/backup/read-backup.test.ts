@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { zipSync } from 'fflate';
 
 import {
@@ -90,6 +92,12 @@ describe('a zip', () => {
       },
     });
     expect(await readPhoto(zip)).toEqual(PHOTO_BYTES);
+  });
+
+  test('a large incompressible photo is read intact after deflation', async () => {
+    const photo = createHash('shake256', { outputLength: 300_000 }).digest();
+    const unpackedPhoto = await readPhoto(createZip({ [PHOTO_PATH]: photo }));
+    expect(unpackedPhoto.equals(photo)).toBe(true);
   });
 
   test('is read with backslashes as separators', async () => {

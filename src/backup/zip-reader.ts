@@ -15,6 +15,8 @@ const STORED = 0;
 const DEFLATED = 8;
 /** Deflate expands about 1,000 times at most, so one step yields no more than about 16 MB. */
 const INFLATE_STEP_BYTES = 16 * 1024;
+/** Input without output. A stored block, of up to 64 KB, is output only once it is complete. */
+const MAX_PENDING_BYTES = 128 * 1024;
 
 export async function listZipEntries(file: ReadableFile): Promise<ZipEntry[]> {
   const entries = await refuseMalformed(readZipDirectory(file), 'The zip is cut short or damaged');
@@ -67,17 +69,18 @@ async function unpackEntry(file: ReadableFile, entry: ZipEntry): Promise<Uint8Ar
 function inflateBounded(packed: Uint8Array, maxBytes: number): Uint8Array {
   const output = new Uint8Array(maxBytes);
   let outputBytes = 0;
+  let pendingBytes = 0;
   const inflater = new Inflate((chunk) => {
     output.set(chunk, outputBytes);
     outputBytes += chunk.length;
+    pendingBytes = chunk.length > 0 ? 0 : pendingBytes + INFLATE_STEP_BYTES;
   });
   try {
     for (let offset = 0; offset < packed.length; offset += INFLATE_STEP_BYTES) {
       const end = offset + INFLATE_STEP_BYTES;
-      const previousOutputBytes = outputBytes;
       inflater.push(packed.subarray(offset, end), end >= packed.length);
       // After the end of the stream, fflate buffers further input in quadratic time.
-      if (outputBytes === previousOutputBytes) break;
+      if (pendingBytes > MAX_PENDING_BYTES) break;
     }
   } catch (cause) {
     throw new RangeError(`Not a deflate stream of at most ${maxBytes} bytes`, { cause });
