@@ -12,7 +12,7 @@ export interface PartPeriod {
   fullRentMinor: MinorUnits;
 }
 
-export type LastCharge = PartPeriod & Pick<Charge, 'periodStart' | 'amountDueMinor'>;
+type LastCharge = PartPeriod & Pick<Charge, 'periodStart' | 'amountDueMinor'>;
 
 export interface LeaseEndPreview extends LeaseEndPlan {
   /** The last rent charge within the lease, with the days that it pays for. */

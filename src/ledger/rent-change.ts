@@ -72,21 +72,25 @@ export function getChargedRent({ tenancy, charges }: Lease): MinorUnits {
   return regularAmount ?? amounts.at(-1) ?? tenancy.rentMinor;
 }
 
-/** Non-null while the tenancy's rent is ahead of the rent that was last due by `today`. */
-export function findUpcomingRentChange(
-  lease: Lease,
-  today: IsoDate,
-): { previousRentMinor: MinorUnits; fromDate: IsoDate } | null {
-  const { rentMinor } = lease.tenancy;
-  const rentCharges = lease.charges.filter(isScheduledRent);
-  const lastDue = rentCharges.findLast((charge) => charge.dueDate <= today);
-  const previousRentMinor = getFullRent(lease, lastDue?.periodStart ?? today);
-  if (previousRentMinor === rentMinor) return null;
+/** The full rent of the last charge due by `today`. The tenancy's own rent may be ahead of it. */
+export function getCurrentRent(lease: Lease, today: IsoDate): MinorUnits {
+  const lastDue = lease.charges.findLast(
+    (charge) => isScheduledRent(charge) && charge.dueDate <= today,
+  );
+  return getFullRent(lease, lastDue?.periodStart ?? today);
+}
 
-  const firstChanged =
-    rentCharges.find((charge) => charge.dueDate > today && charge.amountDueMinor === rentMinor) ??
-    getPeriod(lease.terms, getNextPeriodIndex(lease));
-  return { previousRentMinor, fromDate: firstChanged.dueDate };
+/** The date on which the tenancy's own rent first falls due, if that is still to come. */
+export function findUpcomingRentChangeDate(lease: Lease, today: IsoDate): IsoDate | null {
+  const { rentMinor, leaseEnd } = lease.tenancy;
+  if (getCurrentRent(lease, today) === rentMinor) return null;
+
+  const firstChanged = lease.charges.find(
+    (charge) =>
+      isScheduledRent(charge) && charge.dueDate > today && charge.amountDueMinor === rentMinor,
+  );
+  if (firstChanged !== undefined) return firstChanged.dueDate;
+  return leaseEnd === null ? getPeriod(lease.terms, getNextPeriodIndex(lease)).dueDate : null;
 }
 
 /** `preferred` counts once and wins a tie. */

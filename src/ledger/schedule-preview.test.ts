@@ -38,10 +38,10 @@ beforeEach(async () => {
   ledger = await createTestLedger({ today });
 });
 
-test('the preview of a new schedule equals what is saved', () => {
+test('the preview of a new schedule equals what is saved', async () => {
   const unitId = ledger.addUnit({ dueDay: 1 });
 
-  fc.assert(
+  await fc.assert(
     fc.property(newSchedule, (schedule) => {
       const preview = previewNewSchedule(schedule, { dueDay: 1 }, context);
 

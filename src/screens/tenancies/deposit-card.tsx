@@ -9,9 +9,9 @@ import { useToast } from '../../state/toast';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
 import { DetailRow } from '../../ui/detail-row';
+import { PlusIcon } from '../../ui/icons';
 import { Inline, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
 import { useFormatMoney } from '../../ui/ui-provider';
 import { useAppNavigation } from '../routes';
 
@@ -25,7 +25,9 @@ export function DepositCard({ lease }: { lease: Lease }): ReactNode {
 
   if (deposit === undefined) {
     return (
-      <Notice message="No deposit" actions={[{ label: 'Record deposit', onPress: openForm }]} />
+      <CardList>
+        <ListRow icon={PlusIcon} title="Record deposit" titleTone="accent" onPress={openForm} />
+      </CardList>
     );
   }
 

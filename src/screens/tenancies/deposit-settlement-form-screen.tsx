@@ -109,16 +109,16 @@ function SettlementForm({ lease, deposit }: { lease: Lease; deposit: Deposit }):
           )
         }
       >
-        <Text variant="small" tone="muted">
-          What you apply counts as collected, and the rest is returned. To keep some for damage or
-          cleaning, first add a one-off charge.
-        </Text>
         {owedCharges.map(renderAmountField)}
         {laterRent.length > 0 && (
           <MoreOptions label={formatCount(laterRent.length, 'later charge')}>
             {laterRent.map(renderAmountField)}
           </MoreOptions>
         )}
+        <Text variant="small" tone="muted">
+          What you apply counts as collected, and the rest is returned. To keep some for damage or
+          cleaning, first add a one-off charge.
+        </Text>
       </Section>
     </FormScreen>
   );

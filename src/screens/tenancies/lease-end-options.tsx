@@ -33,7 +33,7 @@ export function LeaseEndOptions({
   const flaggedBalance = sumAmounts(flagged, (charge) => charge.balanceMinor);
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       {flaggedBalance > 0 && (
         <SwitchField
           control={form.control}
@@ -86,7 +86,7 @@ function PartPeriodField({
   ...text
 }: PartPeriodFieldProps): ReactNode {
   return (
-    <>
+    <Stack gap="none">
       <AmountField control={form.control} name={name} currency={unit.currency} {...text} />
       <PartPeriodHelper
         rentMinor={partPeriod.fullRentMinor}
@@ -97,6 +97,6 @@ function PartPeriodField({
           form.setValue(name, amountText, { shouldDirty: true, shouldValidate: true })
         }
       />
-    </>
+    </Stack>
   );
 }

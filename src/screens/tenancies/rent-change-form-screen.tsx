@@ -20,6 +20,7 @@ import { Checkbox } from '../../ui/forms/checkbox';
 import { DateField } from '../../ui/forms/date-field';
 import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
+import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { useFormatMoney, useRegion } from '../../ui/ui-provider';
@@ -75,32 +76,34 @@ function RentChangeForm({ lease }: { lease: Lease }): ReactNode {
         autoFocus
       />
       <DateField control={form.control} name="fromDate" label="From date" />
-      {lastAdded && (
-        <Notice
-          tone="info"
-          message={`The schedule stops before that date. It will first be extended to ${formatDate(lastAdded.dueDate)}, with ${formatCount(extension.length, 'charge')} of ${chargedRent}.`}
-        />
-      )}
-      {candidates.length > 0 && (
-        <Section title={`${formatCount(selectedPeriodStarts.length, 'charge')} will change`}>
-          <Card gap="xs">
-            {candidates.map((candidate) => (
-              <CandidateCheckbox
-                key={candidate.periodStart}
-                lease={lease}
-                candidate={candidate}
-                value={isSelected(candidate)}
-                onChange={(value) =>
-                  setChoiceByPeriodStart((choices) => ({
-                    ...choices,
-                    [candidate.periodStart]: value,
-                  }))
-                }
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <Stack>
+        {lastAdded && (
+          <Notice
+            tone="info"
+            message={`The schedule stops before that date. It will first be extended to ${formatDate(lastAdded.dueDate)}, with ${formatCount(extension.length, 'charge')} of ${chargedRent}.`}
+          />
+        )}
+        {candidates.length > 0 && (
+          <Section title={`${formatCount(selectedPeriodStarts.length, 'charge')} will change`}>
+            <Card gap="xs">
+              {candidates.map((candidate) => (
+                <CandidateCheckbox
+                  key={candidate.periodStart}
+                  lease={lease}
+                  candidate={candidate}
+                  value={isSelected(candidate)}
+                  onChange={(value) =>
+                    setChoiceByPeriodStart((choices) => ({
+                      ...choices,
+                      [candidate.periodStart]: value,
+                    }))
+                  }
+                />
+              ))}
+            </Card>
+          </Section>
+        )}
+      </Stack>
     </FormScreen>
   );
 }

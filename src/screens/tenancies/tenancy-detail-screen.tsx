@@ -10,6 +10,7 @@ import { useLease } from '../../state/tenancies';
 import { Button } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
 import { EmptyState } from '../../ui/empty-state';
+import { HeaderButtons } from '../../ui/header-buttons';
 import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { Notice } from '../../ui/notice';
@@ -34,10 +35,11 @@ export function TenancyDetailScreen({
   // Reached by undoing "Add tenant" from this screen.
   return (
     <Screen>
+      <HeaderButtons>{null}</HeaderButtons>
       <EmptyState
         title="This tenancy was removed"
         message="You can add a tenant from the unit."
-        action={{ label: 'Back to the unit', onPress: navigation.goBack }}
+        action={{ label: 'Go back', onPress: navigation.goBack }}
       />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { isOverdue, isUnpaid, sumArrears } from '../../ledger/charge-status';
 import { formatDate, formatDayAndMonth } from '../../ledger/date-format';
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
 import { isScheduledRent, type Lease } from '../../ledger/lease';
-import { findUpcomingRentChange } from '../../ledger/rent-change';
+import { findUpcomingRentChangeDate, getCurrentRent } from '../../ledger/rent-change';
 import { useToday } from '../../state/settings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -59,15 +59,16 @@ function Terms({ lease }: { lease: Lease }): ReactNode {
   const { currency } = lease.unit;
   const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
-  const rentChange = findUpcomingRentChange(lease, useToday());
-  const currentRent = formatMoney(rentChange?.previousRentMinor ?? rentMinor, currency);
+  const today = useToday();
+  const rentChangeDate = findUpcomingRentChangeDate(lease, today);
+  const currentRent = formatMoney(getCurrentRent(lease, today), currency);
 
   return (
     <Card>
       <DetailRow label="Rent" value={`${currentRent} ${RENT_PERIOD_SUFFIXES[frequency]}`} />
-      {rentChange && (
+      {rentChangeDate && (
         <DetailRow
-          label={`From ${formatDate(rentChange.fromDate)}`}
+          label={`From ${formatDate(rentChangeDate)}`}
           value={formatMoney(rentMinor, currency)}
         />
       )}

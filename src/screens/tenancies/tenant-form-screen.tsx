@@ -14,6 +14,7 @@ import { FormScreen } from '../../ui/forms/form-screen';
 import { MoreOptions } from '../../ui/forms/more-options';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
+import { Stack } from '../../ui/layout';
 import { useRegion } from '../../ui/ui-provider';
 import { useInitialValue } from '../common/use-initial-value';
 import type { ScreenProps } from '../routes';
@@ -60,15 +61,17 @@ function TenantForm({ unit, lease }: { unit: Unit; lease: Lease | undefined }): 
       <LeaseStartField form={form} context={context} isLocked={arePeriodsLocked} />
       <RentField form={form} context={context} />
       {isNew && <PaymentHistoryFields form={form} context={context} />}
-      <MoreOptions>
-        <ScheduleOptions form={form} context={context} isLocked={arePeriodsLocked} />
-        {isNew && <FirstChargeField form={form} context={context} />}
-      </MoreOptions>
-      {isNew ? (
-        <NewScheduleSummary form={form} context={context} />
-      ) : (
-        <EditedScheduleSummary form={form} context={context} lease={lease} />
-      )}
+      <Stack gap="sm">
+        <MoreOptions>
+          <ScheduleOptions form={form} context={context} isLocked={arePeriodsLocked} />
+          {isNew && <FirstChargeField form={form} context={context} />}
+        </MoreOptions>
+        {isNew ? (
+          <NewScheduleSummary form={form} context={context} />
+        ) : (
+          <EditedScheduleSummary form={form} context={context} lease={lease} />
+        )}
+      </Stack>
     </FormScreen>
   );
 }

@@ -1,7 +1,12 @@
 import { createTestLedger } from '../../../test/test-ledger';
-import { planRentChange } from '../../ledger/rent-change';
+import {
+  findUpcomingRentChangeDate,
+  getCurrentRent,
+  planRentChange,
+} from '../../ledger/rent-change';
 import { findLease } from '../queries/tenancies';
 import { setAmountDue, setChargeWaived } from './charges';
+import { setLeaseEnd } from './lease-end';
 import { changeRent } from './rent-change';
 import { updateUnit } from './units';
 
@@ -53,4 +58,29 @@ test('a waived charge and one that differs from the rest are not preselected', (
     .slice(5, 10)
     .map((charge) => charge.amountDueMinor);
   expect(amountsFromJune).toEqual([1000_00, 1050_00, 1000_00, 700_00, 1050_00]);
+});
+
+describe('before a rent change takes effect', () => {
+  const today = '2025-03-15';
+  let tenancyId;
+  beforeEach(() => {
+    tenancyId = ledger.addTenancy();
+    raiseRentFromJuly(tenancyId);
+  });
+
+  test('the current rent is the old one', () => {
+    expect(getCurrentRent(ledger.query(findLease, tenancyId), today)).toBe(1000_00);
+  });
+
+  test('its date is reported as upcoming', () => {
+    expect(findUpcomingRentChangeDate(ledger.query(findLease, tenancyId), today)).toBe(
+      '2025-07-01',
+    );
+  });
+
+  test('an earlier end date leaves no change upcoming', () => {
+    ledger.run(setLeaseEnd, tenancyId, { leaseEnd: '2025-05-31' });
+
+    expect(findUpcomingRentChangeDate(ledger.query(findLease, tenancyId), today)).toBeNull();
+  });
 });
