@@ -55,6 +55,7 @@ export function createTestServices({
       pickFile: () => Promise.resolve(null),
       saveToDirectory: (path) => recordCall(recorded.savedPaths, path).then(() => 'saved'),
     },
+    photoPicker: { canUseCamera: true, pickPhoto: () => Promise.resolve({ status: 'cancelled' }) },
     shareSheet: {
       shareFile: (path) => recordCall(recorded.sharedPaths, path),
       shareText: (text) => recordCall(recorded.sharedTexts, text),

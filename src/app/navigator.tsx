@@ -12,6 +12,7 @@ import { DashboardScreen } from '../screens/dashboard/dashboard-screen';
 import { TaxPacketScreen } from '../screens/documents/tax-packet-screen';
 import { TenantStatementScreen } from '../screens/documents/tenant-statement-screen';
 import { ExpenseFormScreen } from '../screens/expenses/expense-form-screen';
+import { PhotoViewerScreen } from '../screens/expenses/photo-viewer-screen';
 import { RepeatingExpenseFormScreen } from '../screens/expenses/repeating-expense-form-screen';
 import { PaymentEntryScreen } from '../screens/payments/payment-entry-screen';
 import { RefundFormScreen } from '../screens/payments/refund-form-screen';
@@ -85,6 +86,11 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="ArchiveUnitForm" getComponent={() => ArchiveUnitScreen} />
           <Stack.Screen name="TaxYearStartForm" getComponent={() => TaxYearStartScreen} />
         </Stack.Group>
+        <Stack.Screen
+          name="PhotoViewer"
+          getComponent={() => PhotoViewerScreen}
+          options={{ presentation: 'fullScreenModal', title: 'Receipt photo' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

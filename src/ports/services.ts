@@ -4,6 +4,7 @@ import type { Databases } from './database';
 import type { DatePicker } from './date-picker';
 import type { FilePicker, FileStorage } from './files';
 import type { FlagSource } from './flag-source';
+import type { PhotoPicker } from './photo-picker';
 import type { Printer } from './printer';
 import type { ShareSheet } from './share-sheet';
 
@@ -16,6 +17,7 @@ export interface Services {
   databases: Databases;
   files: FileStorage;
   filePicker: FilePicker;
+  photoPicker: PhotoPicker;
   shareSheet: ShareSheet;
   printer: Printer;
   /** Plays a light haptic. It never throws. */

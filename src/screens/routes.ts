@@ -33,6 +33,7 @@ export type RouteParams = {
   /** With `billId`, edits that expense. */
   ExpenseForm: { unitId: string; billId?: string };
   RepeatingExpenseForm: { seriesId: string };
+  PhotoViewer: { fileName: string };
 
   TaxPacket: undefined;
   TenantStatementForm: { tenancyId: string };

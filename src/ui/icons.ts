@@ -33,3 +33,5 @@ export { default as UndoIcon } from 'lucide-react-native/icons/undo-2';
 export { default as UploadIcon } from 'lucide-react-native/icons/upload';
 export { default as UsersIcon } from 'lucide-react-native/icons/users';
 export { default as XIcon } from 'lucide-react-native/icons/x';
+export { default as ZoomInIcon } from 'lucide-react-native/icons/zoom-in';
+export { default as ZoomOutIcon } from 'lucide-react-native/icons/zoom-out';

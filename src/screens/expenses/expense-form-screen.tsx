@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 
 import type { IsoDate } from '../../ledger/dates';
 import {
@@ -11,13 +11,14 @@ import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
 import { formatPlainAmount } from '../../ledger/money-format';
 import type { Region } from '../../ledger/region';
 import { useBill, useDeleteBill } from '../../state/expenses';
+import { useImportPhoto } from '../../state/photos';
 import { useToday } from '../../state/settings';
 import { useUnits } from '../../state/units';
 import type { Bill } from '../../store/queries/expenses';
 import { AmountField } from '../../ui/forms/amount-field';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { DateField } from '../../ui/forms/date-field';
-import { type FormAction, FormScreen } from '../../ui/forms/form-screen';
+import { type FormAction, FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
 import { SelectField } from '../../ui/forms/select-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
@@ -27,9 +28,11 @@ import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
 import type { ScreenProps } from '../routes';
 import { ExpenseOptions } from './expense-options';
+import { PhotoInput } from './photo-input';
 import { useSaveExpense } from './use-save-expense';
 
 const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORY_LABELS);
+const PHOTO_PENDING: SubmitOutcome = { ok: false, message: 'The photo is still being added. Save again in a moment.' };
 
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactNode {
   const { unitId, billId } = route.params;
@@ -42,6 +45,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
   const saveExpense = useSaveExpense(route.params, units);
   const deleteBill = useDeleteBill();
   const finishForm = useFinishForm();
+  const importTask = useImportPhoto();
 
   const form = useLedgerForm({
     defaultValues,
@@ -60,7 +64,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
     <FormScreen
       form={form}
       title={bill ? 'Edit expense' : 'Add expense'}
-      onSubmit={saveExpense}
+      onSubmit={(input) => (importTask.isRunning ? PHOTO_PENDING : saveExpense(input))}
       actions={actions}
     >
       <SelectField
@@ -81,6 +85,11 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
         currency={unit.currency}
       />
       <TextField control={control} name="note" label="Note (optional)" multiline />
+      <Controller
+        control={control}
+        name="photoFileNames"
+        render={({ field }) => <PhotoInput fileNames={field.value} onChange={field.onChange} importTask={importTask} />}
+      />
       <ExpenseOptions form={form} unit={unit} units={units} canRepeat={bill === undefined} />
     </FormScreen>
   );
