@@ -1,6 +1,6 @@
 import { createPhotoFileName, getPhotoPath, PHOTO_DIRECTORY } from '../ledger/photo-files';
 import type { PhotoPick, PhotoSource } from '../ports/photo-picker';
-import { listPhotoFileNames } from '../store/queries/photos';
+import { listReferencedPhotoNames } from '../store/queries/photos';
 import { runQuery } from '../store/run-query';
 import type { Store } from '../store/store';
 import type { TaskContext } from './task-context';
@@ -55,7 +55,7 @@ export async function deleteUnusedPhotos(
   // Read after the listing, so that a photo that was added meanwhile counts as used.
   const usedFileNames = new Set([
     ...keptFileNames,
-    ...runQuery(store, listPhotoFileNames),
+    ...runQuery(store, listReferencedPhotoNames),
     ...listRetainedFileNames(store),
   ]);
   for (const fileName of storedFileNames) {

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenTitle } from '../../ui/section';
 import { Select } from '../../ui/select';
 import { Text } from '../../ui/text';
+import { SharePhotosButton } from '../expenses/share-photos-button';
 import { EarlierExports } from './earlier-exports';
 import { ExportButtons } from './export-buttons';
 import { YearPreview } from './year-preview';
@@ -36,6 +37,7 @@ export function TaxPacketScreen(): ReactNode {
         }
       />
       <YearPreview startYear={taxYear.startYear} />
+      <SharePhotosButton year={taxYear} />
       <EarlierExports />
       <Text variant="caption" tone="muted">
         {DISCLAIMER}

@@ -29,7 +29,7 @@ const selectByDate = prepareOnce(({ db }) =>
 );
 
 /** The files that at least one expense refers to. */
-export function listPhotoFileNames({ store }: QueryContext): string[] {
+export function listReferencedPhotoNames({ store }: QueryContext): string[] {
   return selectFileNames(store)
     .all()
     .map((photo) => photo.fileName);
