@@ -18,9 +18,13 @@ export async function captureDownload(page: Page, action: Action) {
 }
 
 /** Runs `action` and answers the file picker that it opens with `file`. */
-export async function pickFile(page: Page, file: { name: string; buffer: Buffer }, action: Action) {
+export async function pickFile(
+  page: Page,
+  file: { name: string; buffer: Buffer; mimeType?: string },
+  action: Action,
+) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);
-  await fileChooser.setFiles({ ...file, mimeType: 'application/octet-stream' });
+  await fileChooser.setFiles({ mimeType: 'application/octet-stream', ...file });
 }
 
 /** Returns the text of each page. */

@@ -24,7 +24,9 @@ function setUpPicker({ width = 3000, height = 4000, encodedSizes = [200_000] } =
     sizesByUri.set(uri, remainingSizes.shift());
     return { uri };
   });
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'original', width, height }] });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'original', width, height }],
+  });
   ImageManipulator.manipulate.mockReturnValue({
     renderAsync: async () => ({ saveAsync, release: jest.fn() }),
     release: jest.fn(),

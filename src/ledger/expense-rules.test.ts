@@ -1,12 +1,17 @@
 import * as fc from 'fast-check';
 
 import { arbitraryDate } from '../../test/arbitraries';
-import { countDueOccurrences, getEqualShare, getOccurrenceDate, sumByCategory } from './expense-rules';
+import {
+  countDueOccurrences,
+  getEqualShare,
+  getOccurrenceDate,
+  sumByCategory,
+} from './expense-rules';
 import { MAX_AMOUNT, sumAmounts } from './money';
 import { REPEAT_INTERVALS } from './records';
 
-test('equal shares add up to the amount', () => {
-  fc.assert(
+test('equal shares add up to the amount', async () => {
+  await fc.assert(
     fc.property(fc.nat(MAX_AMOUNT), fc.integer({ min: 1, max: 20 }), (amountMinor, shareCount) => {
       const indexes = [...Array(shareCount).keys()];
 
@@ -21,9 +26,12 @@ test('the first share takes all the odd minor units', () => {
   expect([0, 1, 2].map((index) => getEqualShare(1_01, 3, index))).toEqual([35, 33, 33]);
 });
 
-test('the count of due occurrences equals a count made one occurrence at a time', () => {
-  const arbitrarySchedule = fc.record({ firstDate: arbitraryDate, interval: fc.constantFrom(...REPEAT_INTERVALS) });
-  fc.assert(
+test('the count of due occurrences equals a count made one occurrence at a time', async () => {
+  const arbitrarySchedule = fc.record({
+    firstDate: arbitraryDate,
+    interval: fc.constantFrom(...REPEAT_INTERVALS),
+  });
+  await fc.assert(
     fc.property(arbitrarySchedule, arbitraryDate, (schedule, today) => {
       let expectedCount = 0;
       while (getOccurrenceDate(schedule, expectedCount) <= today) expectedCount += 1;

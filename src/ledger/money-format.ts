@@ -29,7 +29,10 @@ export function formatAmount(amount: MinorUnits, region: Region): string {
 }
 
 /** "1200.00" or "-250.00": ungrouped ASCII, for an input field or a spreadsheet cell. */
-export function formatPlainAmount(amount: MinorUnits, region: Pick<Region, 'decimalSeparator'>): string {
+export function formatPlainAmount(
+  amount: MinorUnits,
+  region: Pick<Region, 'decimalSeparator'>,
+): string {
   const { whole, fraction } = splitDigits(amount);
   return (amount < 0 ? '-' : '') + whole + region.decimalSeparator + fraction;
 }

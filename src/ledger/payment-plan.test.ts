@@ -3,7 +3,10 @@ import { planCreditMove, planPayment } from './payment-plan';
 
 function createCharge(id, fields = {}) {
   const figures = { id, dueDate: '2025-01-01', amountDueMinor: 500, paidMinor: 0, waived: false };
-  return assessCharge({ ...figures, ...fields }, { today: '2025-03-15', settings: { graceDays: 0 } });
+  return assessCharge(
+    { ...figures, ...fields },
+    { today: '2025-03-15', settings: { graceDays: 0 } },
+  );
 }
 
 const january = createCharge('january');

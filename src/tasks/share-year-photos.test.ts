@@ -52,7 +52,9 @@ test('numbers the photos whose names would be equal', async () => {
 });
 
 test("keeps path characters of a unit's name out of the entry name", async () => {
-  await addExpenseWithPhotos(['a.jpg'], { unitIds: [ledger.addUnit({ name: '../Café 2/B: "?"' })] });
+  await addExpenseWithPhotos(['a.jpg'], {
+    unitIds: [ledger.addUnit({ name: '../Café 2/B: "?"' })],
+  });
 
   await sharePhotos();
 

@@ -29,7 +29,9 @@ export async function shareYearPhotos(
       onProgress((index + 1) / photos.length);
     }
     if (missingCount === photos.length) {
-      throw new UserError("This year's photos are not on this phone. Import a backup that has them.");
+      throw new UserError(
+        "This year's photos are not on this phone. Import a backup that has them.",
+      );
     }
   }
 

@@ -32,7 +32,10 @@ import { PhotoInput } from './photo-input';
 import { useSaveExpense } from './use-save-expense';
 
 const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORY_LABELS);
-const PHOTO_PENDING: SubmitOutcome = { ok: false, message: 'The photo is still being added. Save again in a moment.' };
+const PHOTO_PENDING: SubmitOutcome = {
+  ok: false,
+  message: 'The photo is still being added. Save again in a moment.',
+};
 
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactNode {
   const { unitId, billId } = route.params;
@@ -88,7 +91,9 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
       <Controller
         control={control}
         name="photoFileNames"
-        render={({ field }) => <PhotoInput fileNames={field.value} onChange={field.onChange} importTask={importTask} />}
+        render={({ field }) => (
+          <PhotoInput fileNames={field.value} onChange={field.onChange} importTask={importTask} />
+        )}
       />
       <ExpenseOptions form={form} unit={unit} units={units} canRepeat={bill === undefined} />
     </FormScreen>

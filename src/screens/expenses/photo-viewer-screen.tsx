@@ -19,9 +19,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
       <HeaderButtons side="left">
         <HeaderTextButton label="Close" onPress={navigation.goBack} />
       </HeaderButtons>
-      {uri && pixelSize ? (
-        <ZoomableImage uri={uri} pixelSize={pixelSize} label="Receipt" />
-      ) : null}
+      {uri && pixelSize ? <ZoomableImage uri={uri} pixelSize={pixelSize} label="Receipt" /> : null}
       {(uri === null || pixelSize === null) && (
         <EmptyState
           icon={ImageIcon}

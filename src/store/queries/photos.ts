@@ -36,7 +36,10 @@ export function listReferencedPhotoNames({ store }: QueryContext): string[] {
 }
 
 /** Oldest first. The photo of a shared bill is listed once for each unit, with that unit's share. */
-export function listYearPhotos({ store, settings }: QueryContext, startYear: number): ReceiptPhoto[] {
+export function listYearPhotos(
+  { store, settings }: QueryContext,
+  startYear: number,
+): ReceiptPhoto[] {
   const { start, end } = getTaxYear(startYear, settings);
   return selectByDate(store).all({ start, end });
 }
