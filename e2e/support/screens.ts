@@ -17,7 +17,7 @@ export const fillField = (page: Page, label: string, value: string) =>
 export const chooseOption = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).click();
 
-export const goBack = (page: Page) => tapButton(page, /back$/);
+export const goBack = (page: Page) => page.getByRole('link', { name: /back$/ }).click();
 
 /** From the Dashboard to the new unit's Unit Detail. */
 export async function addUnit(page: Page, { name = 'Flat 1', rent = '1000' } = {}) {
