@@ -20,6 +20,7 @@ const OPTION_NAMES: Record<QuestionTopic, string> = {
   decimalMark: 'decimal',
   amountColumns: 'amounts',
   direction: 'direction',
+  amountUnit: 'unit',
 };
 
 async function main(): Promise<void> {
@@ -38,7 +39,11 @@ function parseCommandLine(): { filePath: string; answers: LayoutAnswers } {
     ),
   });
   const [fileArgument] = positionals;
-  if (fileArgument === undefined || positionals.length > 1) throw new Error(USAGE);
+  const isDateOrderValid =
+    values.dates === undefined || /^(?:day|month|year)-first$/.test(String(values.dates));
+  if (fileArgument === undefined || positionals.length > 1 || !isDateOrderValid) {
+    throw new Error(USAGE);
+  }
   return {
     // npm runs scripts in the project root and records the user's directory in INIT_CWD.
     filePath: resolve(process.env.INIT_CWD ?? '.', fileArgument),

@@ -29,7 +29,13 @@ export interface Statement {
   warnings: string[];
 }
 
-export const QUESTION_TOPICS = ['dateOrder', 'decimalMark', 'amountColumns', 'direction'] as const;
+export const QUESTION_TOPICS = [
+  'dateOrder',
+  'decimalMark',
+  'amountColumns',
+  'direction',
+  'amountUnit',
+] as const;
 export type QuestionTopic = (typeof QUESTION_TOPICS)[number];
 
 /** The `answer` of the chosen option, by topic. */

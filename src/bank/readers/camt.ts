@@ -4,7 +4,11 @@ import type { IsoDate } from '../../ledger/dates';
 import { sumAmounts } from '../../ledger/money';
 import type { BankTransaction } from '../statement';
 import { selectNodes, selectText, splitElements, type MarkupFragment } from './markup';
-import { createTruncatedFileError, describeInvalidField } from './refusals';
+import {
+  createTruncatedFileError,
+  describeInvalidField,
+  UNKNOWN_DIRECTION_CAUSE,
+} from './refusals';
 import type { RecordResult, StatementSource } from './statement-source';
 import { applySign, parseBankAmount } from './values/amount';
 import { createDateParser } from './values/date';
@@ -19,8 +23,6 @@ const parser = new XMLParser({
   ignoreAttributes: false,
   // Otherwise references lose their leading zeros and amounts pass through floats.
   parseTagValue: false,
-  // Also decodes numeric character references.
-  htmlEntities: true,
   maxNestedTags: MAX_NESTING_DEPTH,
 });
 
@@ -57,7 +59,7 @@ function readEntry(
   if (!amount) return [{ lineNumber, cause: describeInvalidField('amount', amountText) }];
   const indicator = selectText(entry, 'CdtDbtInd');
   if (indicator !== 'CRDT' && indicator !== 'DBIT') {
-    return [{ lineNumber, cause: describeInvalidField('direction', indicator) }];
+    return [{ lineNumber, cause: UNKNOWN_DIRECTION_CAUSE }];
   }
 
   // A reversal's indicator gives the actual direction, but its parties keep their original roles.

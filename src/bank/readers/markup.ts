@@ -6,6 +6,8 @@ export interface MarkupFragment {
   content: string;
 }
 
+const CHARACTER_REFERENCE = /&(?:apos|quot|#\d{1,5}|#x[\da-f]{1,4});/gi;
+
 /**
  * Cuts out every element named `tagName`, so that a long file is parsed in batches and a damaged
  * record costs only itself. An element without an end tag runs to the next one of its name.
@@ -42,8 +44,17 @@ export function selectText(root: unknown, ...path: string[]): string {
     const child = getChild(node, name);
     node = Array.isArray(child) ? child[0] : child;
   }
-  const text = getChild(node, '#text') ?? node;
-  return typeof text === 'string' ? text.trim() : '';
+  const text = typeof node === 'object' ? getChild(node, '#text') : node;
+  return typeof text === 'string' ? decodeReferences(text.trim()) : '';
+}
+
+/** The parsers leave numeric references, and ofx-js also `&apos;` and `&quot;`. */
+function decodeReferences(text: string): string {
+  if (!text.includes('&')) return text;
+  return text.replace(CHARACTER_REFERENCE, (reference) => {
+    if (reference[1] === '#') return String.fromCharCode(Number(`0${reference.slice(2, -1)}`));
+    return reference.toLowerCase() === '&apos;' ? "'" : '"';
+  });
 }
 
 function getChild(node: unknown, name: string): unknown {

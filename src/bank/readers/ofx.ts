@@ -12,13 +12,14 @@ interface OfxRecord extends MarkupFragment {
   currency: string | null;
 }
 
-const USED_FIELD = /<(?:TRNTYPE|DTPOSTED|TRNAMT|NAME|EXTDNAME|MEMO)> ?[^< ][^<]{0,2000}/g;
+const USED_FIELD = /<(?:DTPOSTED|TRNAMT|NAME|EXTDNAME|MEMO)>[^<]*/g;
+const MAX_FIELD_COUNT = 20;
+const PENDING_TYPE = /<TRNTYPE>\s*HOLD/;
 const CDATA_SECTION = /<!\[CDATA\[(.{0,500}?)]]>/g;
 const STRAY_ANGLE_BRACKET = /<(?!\/?[A-Z][A-Z\d._]{0,40} ?\/?>|!--)/g;
 const DEFAULT_CURRENCY = /<CURDEF>\s*([A-Z]{3})/;
 /** Unlike ORIGCURRENCY, CURRENCY means that the amount has not been converted. */
 const RECORD_CURRENCY = /<CURRENCY>[^]{0,100}?<CURSYM>\s*([A-Z]{3})/;
-const CHARACTER_REFERENCE = /&(?:apos|quot|#\d{1,5}|#x[\da-f]{1,4});/gi;
 const INVESTMENT_WARNING = 'Investment trades and income in this file were left out.';
 
 export function openOfx(sourceText: string): StatementSource {
@@ -72,24 +73,28 @@ function listAmountEvidence(text: string): string[] {
 }
 
 /**
- * Keeps only the non-empty fields that are used. ofx-js throws on an empty SGML element and on
- * CDATA, recurses without a limit, and takes exponential time in the length of a tag name.
+ * Reduces a record to well-formed XML of the used fields. Given SGML, ofx-js throws on an empty
+ * element and on CDATA, recurses without a limit, and takes exponential time in a tag's length.
  */
 function sanitizeRecord({ content }: OfxRecord): string {
-  const fields = collapseWhitespace(content)
+  const fields = content
     .replace(CDATA_SECTION, (_section, data: string) => data.replaceAll('<', '&lt;'))
     .replace(STRAY_ANGLE_BRACKET, '&lt;')
     .match(USED_FIELD);
-  return `<STMTTRN>${fields?.join('') ?? ''}</STMTTRN>`;
+  return `<STMTTRN>${fields?.slice(0, MAX_FIELD_COUNT).map(appendEndTag).join('') ?? ''}</STMTTRN>`;
+}
+
+function appendEndTag(field: string): string {
+  return `${field}</${field.slice(1, field.indexOf('>'))}>`;
 }
 
 function readRecord(
-  { lineNumber, currency }: OfxRecord,
+  { lineNumber, content, currency }: OfxRecord,
   node: unknown,
   parseDate: (text: string) => IsoDate | null,
   decimalMark: DecimalMark,
 ): RecordResult {
-  if (selectText(node, 'TRNTYPE') === 'HOLD') return null;
+  if (PENDING_TYPE.test(content)) return null;
 
   const dateText = selectText(node, 'DTPOSTED');
   const date = parseDate(/^\d{8}/.exec(dateText)?.[0] ?? dateText);
@@ -98,21 +103,13 @@ function readRecord(
   const amount = parseBankAmount(amountText, decimalMark);
   if (!amount) return { lineNumber, cause: describeInvalidField('amount', amountText) };
 
-  const name = decodeReferences(selectText(node, 'EXTDNAME') || selectText(node, 'NAME'));
-  const description = joinDescription([name, decodeReferences(selectText(node, 'MEMO'))]);
+  const name = selectText(node, 'EXTDNAME') || selectText(node, 'NAME');
+  const description = joinDescription([name, selectText(node, 'MEMO')]);
   return {
     date,
     amountMinor: amount.amountMinor,
     description,
-    counterparty: name || null,
+    counterparty: collapseWhitespace(name) || null,
     currency,
   };
-}
-
-/** ofx-js decodes only `&lt;`, `&gt;` and `&amp;`. */
-function decodeReferences(text: string): string {
-  return text.replace(CHARACTER_REFERENCE, (reference) => {
-    if (reference[1] === '#') return String.fromCharCode(Number(`0${reference.slice(2, -1)}`));
-    return reference.toLowerCase() === '&apos;' ? "'" : '"';
-  });
 }

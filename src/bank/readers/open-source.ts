@@ -1,11 +1,10 @@
 import { ensureString } from 'ensure-string';
 
-import { UserError } from '../../ledger/user-error';
 import { openCamt } from './camt';
 import { openCsv } from './csv/open-csv';
 import { openOfx } from './ofx';
 import { openQif } from './qif';
-import { createWrongFormatError } from './refusals';
+import { createTooLargeError, createWrongFormatError } from './refusals';
 import type { StatementSource } from './statement-source';
 
 const MAX_STATEMENT_BYTES = 10 * 1024 * 1024;
@@ -24,16 +23,14 @@ const UNSUPPORTED_FORMATS: readonly [signature: RegExp, cause: string][] = [
     /^.PNG\r|^ÿØÿ|^GIF8[79]a|^RIFF.{1,4}WEBP|^\0.{3}ftyp|^II\*\0|^MM\0\*/s,
     'This file is a picture.',
   ],
-  [/[\0-\x08][^]*?[\0-\x08][^\0]/, 'This file does not hold readable text.'],
+  [/(?:[\x01-\x08][^\x01-\x08]*){3}|(?:[^\0]\0){8}/, 'This file does not hold readable text.'],
   [/^<(?:!doctype html|html|head|meta|table)\b/i, 'This file is a web page.'],
   [/^:60[FM]:[CD]\d{6}/m, 'This file is an MT940 statement, which the app cannot read.'],
 ];
 
 /** Exported so that a caller can refuse a file before loading it into memory. */
 export function assertStatementSize(byteCount: number): void {
-  if (byteCount > MAX_STATEMENT_BYTES) {
-    throw new UserError('This file is over 10 MB. Download a statement for fewer months instead.');
-  }
+  if (byteCount > MAX_STATEMENT_BYTES) throw createTooLargeError('is over 10 MB');
 }
 
 /** Detects the format from the content, since banks name their files freely. */

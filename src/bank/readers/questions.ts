@@ -8,6 +8,7 @@ const PROMPTS: Record<QuestionTopic, string> = {
   dateOrder: 'Which way round are the dates in this file?',
   decimalMark: 'How are the amounts in this file written?',
   amountColumns: 'Which column holds the amounts?',
+  amountUnit: 'Are the amounts in this file in cents or pence?',
   direction: 'Which way does the money go?',
 };
 

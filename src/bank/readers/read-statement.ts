@@ -16,6 +16,7 @@ export async function readStatement(
   bytes: Uint8Array,
   options: ReadOptions = {},
 ): Promise<ReadResult> {
+  await options.onProgress?.(0);
   const source = openSource(bytes);
   const { layoutSignature } = source;
   const answers = { ...options.getRememberedAnswers?.(layoutSignature), ...options.answers };

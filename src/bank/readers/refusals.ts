@@ -3,10 +3,17 @@ import type { UnreadableRow } from '../statement';
 
 const MAX_QUOTED_LENGTH = 40;
 
+export const UNKNOWN_DIRECTION_CAUSE = 'Nothing shows whether it is money in or money out.';
+
 export function createWrongFormatError(cause: string): UserError {
   return new UserError(
     `${cause} Download the transactions from your bank as CSV, OFX, QIF or CAMT.053 instead.`,
   );
+}
+
+/** `predicate` completes the sentence "This file …". */
+export function createTooLargeError(predicate: string): UserError {
+  return new UserError(`This file ${predicate}. Download a statement for fewer months instead.`);
 }
 
 export function createTruncatedFileError(): UserError {
@@ -24,7 +31,7 @@ export function createNoTransactionsError(firstUnreadableRow?: UnreadableRow): U
 }
 
 /** The `cause` of a row whose `field` holds the unparseable `text`. */
-export function describeInvalidField(field: 'date' | 'amount' | 'direction', text: string): string {
+export function describeInvalidField(field: 'date' | 'amount', text: string): string {
   if (text === '') return `The ${field} is missing.`;
   return `The ${field} “${text.slice(0, MAX_QUOTED_LENGTH)}” could not be read.`;
 }

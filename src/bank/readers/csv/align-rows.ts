@@ -33,7 +33,9 @@ export function alignRows({ headers, rows }: Table): AlignedTable {
   const alignedRows = rows.map((row): AlignedRow => {
     const { cells } = row;
     if (cells.length < typicalCellCount) {
-      return { ...row, isMisaligned: isAmountText(cells[textIndex] ?? '') };
+      // Without headers, a row of half the usual length is something else, such as a balance.
+      const isStub = headers.length === 0 && cells.length * 2 <= typicalCellCount;
+      return { ...row, isMisaligned: isStub || isAmountText(cells[textIndex] ?? '') };
     }
     const surplusCount = cells.length - columnCount;
     if (surplusCount <= 0 && !exceedsHeaders) return row;

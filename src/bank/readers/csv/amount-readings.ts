@@ -1,15 +1,14 @@
-import { describeInvalidField } from '../refusals';
+import { describeInvalidField, UNKNOWN_DIRECTION_CAUSE } from '../refusals';
 import type { Sign } from '../values/amount';
 import { isNegative, isPositive, type CellValue, type NumberColumn } from './number-columns';
-import { describeColumn, type Column } from './profile-columns';
-import { parseDirectionMarker } from './vocabulary';
+import { describeColumn } from './profile-columns';
 
 /** Signed minor units, or why the row has none. */
 export type RowAmount = number | { cause: string };
 
 /** One way to get a signed amount out of each row. */
 export interface AmountReading {
-  /** What gives the direction: the value's sign, a marker column, or which column is filled. */
+  /** What gives the direction: the value's sign, a marker in the row, or which column is filled. */
   kind: 'signed' | 'marked' | 'split';
   label: string;
   columns: NumberColumn[];
@@ -24,8 +23,7 @@ export function readSigned(...columns: NumberColumn[]): AmountReading {
   return { kind: 'signed', label: columns.map(describeColumn).join(' or '), columns, amounts };
 }
 
-export function readMarked(column: NumberColumn, markerColumn: Column): AmountReading {
-  const signs = markerColumn.cells.map(parseDirectionMarker);
+export function readMarked(column: NumberColumn, signs: readonly (Sign | null)[]): AmountReading {
   const debitSign = getUsualSign(column.values.filter((_, index) => signs[index] === -1));
   const creditSign = getUsualSign(column.values.filter((_, index) => signs[index] === 1));
 
@@ -33,7 +31,7 @@ export function readMarked(column: NumberColumn, markerColumn: Column): AmountRe
     if (typeof value !== 'number') return toRowAmount(value);
     if (signs[index] === 1) return value * creditSign;
     if (signs[index] === -1) return -value * debitSign;
-    return { cause: describeInvalidField('direction', markerColumn.cells[index] ?? '') };
+    return { cause: UNKNOWN_DIRECTION_CAUSE };
   });
   return { kind: 'marked', label: describeColumn(column), columns: [column], amounts };
 }
@@ -54,15 +52,23 @@ export function readSplit(debitColumn: NumberColumn, creditColumn: NumberColumn)
 
 export function subtractFees(reading: AmountReading, feeColumn: NumberColumn): AmountReading {
   const feeSign = getUsualSign(feeColumn.values);
-  const amounts = reading.amounts.map((amount, index) => {
-    const fee = feeColumn.values[index];
-    return typeof amount === 'number' && typeof fee === 'number' ? amount - fee * feeSign : amount;
+  return mapAmounts(reading, (amount, rowIndex) => {
+    const fee = feeColumn.values[rowIndex];
+    return typeof fee === 'number' ? amount - fee * feeSign : amount;
   });
-  return { ...reading, amounts };
 }
 
 export function negateReading(reading: AmountReading): AmountReading {
-  const amounts = reading.amounts.map((amount) => (typeof amount === 'number' ? -amount : amount));
+  return mapAmounts(reading, (amount) => -amount);
+}
+
+export function mapAmounts(
+  reading: AmountReading,
+  transform: (amount: number, rowIndex: number) => number,
+): AmountReading {
+  const amounts = reading.amounts.map((amount, rowIndex) =>
+    typeof amount === 'number' ? transform(amount, rowIndex) : amount,
+  );
   return { ...reading, amounts };
 }
 
@@ -74,7 +80,7 @@ export function findFilledColumn(
 }
 
 /** Banks write debits with or without a minus. A value with the unusual sign is a reversal. */
-export function getUsualSign(values: readonly CellValue[]): Sign {
+function getUsualSign(values: readonly CellValue[]): Sign {
   return values.filter(isNegative).length > values.filter(isPositive).length ? -1 : 1;
 }
 

@@ -2,13 +2,20 @@ import { isAmountText } from '../values/amount';
 import { isDateText } from '../values/date';
 import type { AlignedTable } from './align-rows';
 import { getHeaderRole, type HeaderRole } from './header-roles';
-import { hasDateAndAmount } from './parse-rows';
-import { BALANCE_LABEL, PENDING_DESCRIPTION, SUMMARY_LABEL, UNBOOKED_STATUS } from './vocabulary';
+import { hasDateAndAmount, hasOnlyText } from './row-content';
+import {
+  BALANCE_LABEL,
+  BARE_BALANCE_LABEL,
+  PENDING_DESCRIPTION,
+  SUMMARY_LABEL,
+  UNBOOKED_STATUS,
+} from './vocabulary';
 
 const STATUS_ROLES: readonly HeaderRole[] = ['status', 'bookingDate', 'date'];
+const NUMERIC_CELL = /^[-+£$€]*\d[-\d/.,: ]*$/;
 const PARTY_ROLES: readonly HeaderRole[] = ['payer', 'payee', 'counterparty'];
-/** Every label that `isLabelledRow` looks for contains one of these, and few transactions do. */
-const LABEL_KEYWORD = /balance|forward|saldo|solde|kontostand|tota|sum|yhteens|pending/i;
+/** Every label that `isSummaryRow` looks for contains one of these, and few transactions do. */
+const LABEL_KEYWORD = /balance|forward|saldo|solde|kontostand|tota|sum|yhteens|turnover/i;
 
 /** Removes the rows that are known not to be transactions: notes, totals, balances, pending rows. */
 export function removeNonTransactions(table: AlignedTable): AlignedTable {
@@ -18,23 +25,29 @@ export function removeNonTransactions(table: AlignedTable): AlignedTable {
 
   const rows = table.rows.filter(({ cells }) => {
     if (statusIndexes.some((index) => UNBOOKED_STATUS.test(cells[index] ?? ''))) return false;
-    if (isNote(cells)) return false;
-    return !(LABEL_KEYWORD.test(cells.join(' ')) && isLabelledRow(cells, partyIndexes));
+    if (cells.some((cell) => PENDING_DESCRIPTION.test(cell))) return false;
+    if (isNote(cells, table.typicalCellCount)) return false;
+    return !(LABEL_KEYWORD.test(cells.join(' ')) && isSummaryRow(cells, partyIndexes));
   });
   return { ...table, rows };
 }
 
 /** A title, a footnote or a wrapped description: a row that has neither a date nor an amount. */
-function isNote(cells: readonly string[]): boolean {
-  return !cells.some((cell) => /^\d+[-/.]\d/.test(cell) || isAmountText(cell) || isDateText(cell));
+function isNote(cells: readonly string[], typicalCellCount: number): boolean {
+  if (cells.some((cell) => NUMERIC_CELL.test(cell))) return false;
+  // Digits in two cells of a full row may be a date and an amount that are both damaged.
+  const mayBeDamaged =
+    cells.length >= typicalCellCount && cells.filter((cell) => /\d/.test(cell)).length > 1;
+  return !mayBeDamaged && hasOnlyText(cells);
 }
 
-function isLabelledRow(cells: readonly string[], partyIndexes: readonly number[]): boolean {
-  if (cells.some((cell) => PENDING_DESCRIPTION.test(cell))) return true;
-
+function isSummaryRow(cells: readonly string[], partyIndexes: readonly number[]): boolean {
   const labelIndex = cells.findIndex((cell) => BALANCE_LABEL.test(cell));
   // A tenant may well give "Closing balance" as the reference of a real payment.
   if (labelIndex >= 0) return partyIndexes.every((index) => index === labelIndex || !cells[index]);
+
+  const textCells = cells.filter((cell) => /[a-z]{4}/i.test(cell) && !isDateText(cell));
+  if (textCells.length === 1 && BARE_BALANCE_LABEL.test(textCells[0] ?? '')) return true;
 
   const hasDamagedValue = cells.some(
     (cell) => /^\d/.test(cell) && !isAmountText(cell) && !isDateText(cell),

@@ -1,8 +1,7 @@
 import { createWrongFormatError } from '../refusals';
-import { isAmountText } from '../values/amount';
-import { isDateText } from '../values/date';
 import { getHeaderRole, normalizeHeader, type HeaderRole } from './header-roles';
-import { hasDateAndAmount, type Row } from './parse-rows';
+import type { Row } from './parse-rows';
+import { hasDateAndAmount, hasOnlyText } from './row-content';
 import { SUMMARY_LABEL } from './vocabulary';
 
 export interface Table {
@@ -17,8 +16,7 @@ const MAX_PREAMBLE_ROW_COUNT = 200;
 const MAX_DATED_PREAMBLE_ROW_COUNT = 3;
 const DATE_ROLES: readonly HeaderRole[] = ['bookingDate', 'date', 'secondaryDate'];
 const AMOUNT_ROLES: readonly HeaderRole[] = ['amount', 'debit', 'credit', 'direction'];
-const PENDING_TITLE = /^(?:pending|scheduled|uncleared) transactions|^vorgemerkte ums/i;
-const POSTED_TITLE = /^(?:posted|completed|cleared) transactions|^gebuchte ums/i;
+const PENDING_TITLE = /^(?:(?:pending|scheduled|uncleared) transactions|vorgemerkte ums\S+):?$/i;
 
 /** One table for each distinct header row: a file may list several accounts, or repeat its header. */
 export function findTables(rows: readonly Row[]): Table[] {
@@ -52,11 +50,12 @@ export function describeHeaders(headers: readonly string[]): string {
 function removePendingSections(rows: readonly Row[]): Row[] {
   let titleIndex: number | null = null;
   return rows.filter((row, index) => {
-    const firstCell = row.cells[0] ?? '';
-    if (PENDING_TITLE.test(firstCell) && !row.cells.slice(1).some(Boolean)) titleIndex = index;
-    if (titleIndex === null) return true;
-    if (POSTED_TITLE.test(firstCell) || (index > titleIndex + 1 && isHeaderRow(row))) {
-      titleIndex = null;
+    if (PENDING_TITLE.test(row.cells[0] ?? '') && countFilledCells(row) === 1) {
+      titleIndex = index;
+    } else if (titleIndex !== null && hasOnlyText(row.cells)) {
+      const isSectionHeader = index === titleIndex + 1 && isHeaderRow(row);
+      if (!isSectionHeader) titleIndex = null;
+      return true;
     }
     return titleIndex === null;
   });
@@ -92,10 +91,6 @@ function findUnlabelledTable(rows: Row[]): Table[] {
 
 function isTransactionLike({ cells }: Row): boolean {
   return hasDateAndAmount(cells) && !SUMMARY_LABEL.test(cells[0] ?? '');
-}
-
-function hasOnlyText(cells: readonly string[]): boolean {
-  return !cells.some((cell) => isAmountText(cell) || isDateText(cell));
 }
 
 function countFilledCells({ cells }: Row): number {

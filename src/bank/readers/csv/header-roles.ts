@@ -1,4 +1,4 @@
-import { foldText } from '../values/text';
+import { foldText, joinPatterns } from '../values/text';
 
 export type HeaderRole =
   | 'bookingDate'
@@ -22,66 +22,95 @@ export type HeaderRole =
 
 const MAX_HEADER_LENGTH = 80;
 
-const DATE =
-  /\b(?:dates?|dt|data|fecha|f|dato|day|timestamp|datetime|pvm)\b|dat(?:e|um)\b|paiva|[sn]dag\b|stag\b/;
-const BOOKING =
-  /post|book|complet|settle|clear|process|entry|buchung|boek|compta|contab|kirjaus|bokf|bogf|lanc/;
-const SECONDARY =
-  /val[eou]|wert|rente|arvo|interest|start|effective|creat|due|statement|\bfrom|\bto\b/;
-const DEBIT =
-  /\b(?:debit(?:s|ed|o|os)?|debet|dr|withdrawals?|out|outflow|outgoings?|spent|expenses?|soll|af|ausgang|ausgaben?|belastung|lastschrift|cargos?|debe|addebit[io]|uscite|dare|uttag|ut|retraits?|depenses?)\b/;
-const CREDIT =
-  /\b(?:credit(?:s|ed|o|os)?|kredit|cr|deposits?|lodgements?|inflow|incoming|income|received|receipts|haben|bij|eingang|einnahmen?|gutschrift|abonos?|haber|ingresos?|accredit[io]|entrate|avere|insattning|inn|depots?|recettes?)\b|(?:^|(?:paid|money|funds|cash|payments?) )in\b|amount in$/;
-const AMOUNT =
-  /amount|\b(?:amt|value|sum|net|netto|gross|brutto|total|umsatz|valor|iznos|kwota|castka|suma)\b|betrag|bedrag|montant|import[eo]\b|\bmonto|cantidad|maara\b|summa\b|belopp|bel[oø][bp]/;
-const PAYER =
-  /\b(?:payer|sender|debtor|remitter)\b|^from$|auftraggeber|pflichtige|maksaja|ordenante|ordinante|emetteur/;
-const PAYEE =
-  /\b(?:payee|recipient|creditor|beneficia\w+)\b|^to$|empf\S{1,2}nger|beg\S{1,2}nstigte|saaja/;
-const IDENTIFIER =
-  /\b(?:id|no|nr|num|code|iban|bban|bic|blz|bsb|swift|cheque|check)\b|number|nummer|numero|#|account|konto|rekening|compte|cuenta|\btili/;
-const FOREIGN =
-  /foreign|original|\borig\b|\blocal|exchange|\brate\b|\bfx\b|ursprung|fremd|kurs|koers|oorspr|instructed|origine/;
+const DATE = joinPatterns(
+  /\b(?:dates?|dt|data|fecha|f|dato|day|timestamp|datetime|pvm)\b/,
+  /dat(?:e|um)\b|paiva|[sn]dag\b|stag\b/,
+);
+const BOOKING = joinPatterns(
+  /post|book|complet|settle|clear|process|entry|buchung|abschluss|boek|voltooi/,
+  /compta|contab|lanc|conclus|\bfin|kirjaus|bo[kg]f/,
+);
+const SECONDARY = joinPatterns(
+  /val[eou]|interest|start|effective|creat|due|statement|\bfrom|\bto\b/,
+  /wert|rente|arvo|debut|begin|ini[cz]io|mandat/,
+);
+const DEBIT = joinPatterns(
+  /\b(?:debit(?:s|ed|os?)?|dr|withdrawals?|out|outflow|outgoings?|spent|expenses?)\b/,
+  /\b(?:soll|ausgang|ausgaben?|belastung|lastschrift|debet|af|uttag|ut)\b/,
+  /\b(?:retraits?|depenses?|cargos?|debe|addebit[io]|uscite|dare)\b/,
+);
+const CREDIT = joinPatterns(
+  /\b(?:credit(?:s|ed|os?)?|cr|deposits?|lodgements?|inflow|incoming|income|received|receipts)\b/,
+  /(?:^|(?:paid|money|funds|cash|payments?) )in\b|amount in$/,
+  /\b(?:haben|eingang|einnahmen?|gutschrift|kredit|bij|insattning|inn)\b/,
+  /\b(?:depots?|recettes?|abonos?|haber|ingresos?|accredit[io]|entrate|avere)\b/,
+);
+const AMOUNT = joinPatterns(
+  /amount|\b(?:amt|value|sum|net|netto|gross|brutto|total|umsatz|valor|iznos|suma)\b/,
+  /betrag|bedrag|montant|import[eo]\b|\bmonto|cantidad|maara\b|summa\b|bel[oø][bp]/,
+);
+const DESCRIPTION = joinPatterns(
+  /detail|memo|narrat|particular|refer|message|remark|comment|text|purpose|zweck|mededeling/,
+  /toelichting|libell|communication|concepto|observaci|causale|viesti|selit|otsikko/,
+  /\b(?:notes?|desc|vwz|info|subject|title|label)\b|^(?:transactions?|operations?|movimiento)$/,
+);
+const PAYER = joinPatterns(
+  /\b(?:payer|sender|debtor|remitter)\b|^from$/,
+  /auftraggeber|pflichtige|maksaja|ord[ei]nante|emetteur/,
+);
+/** `\S{1,2}` matches an umlaut that is folded, transliterated or lost to an encoding error. */
+const PAYEE = /\b(?:payee|recipient|creditor|beneficia\w+)\b|^to$|empf\S{1,2}nger|nstigte|saaja/;
+const NAME = /name\b|\b(?:naam|nom|nombre|nome|nimi)\b/;
+const OTHER_PARTY = /party|partner|merchant|handelaar|gegen|tegenpartij|contr[eo]part|\btiers/;
+const IDENTIFIER = joinPatterns(
+  /\b(?:id|no|nr|num|code|iban|bban|bic|blz|bsb|swift|cheque|check)\b/,
+  /number|nummer|numero|#|account|konto|rekening|compte|cuenta|\btili/,
+);
+/** Words for a figure other than the one that moved the balance. */
+const SIDE_FIGURE = joinPatterns(
+  /foreign|\borig(?:\b|inal|ine)|\blocal|exchange|instructed|ursprung|fremd|kurs|koers|oorspr/,
+  /\b(?:rate|fx|francs|tax|vat|gst|mwst|btw|tva|tip|limit|points|card|round ?up)\b|auslagen/,
+);
+const METADATA = joinPatterns(
+  /[ck]ategor|address|adres|city|country|produ[ick]t|prodotto|kaarthouder/,
+  /\b(?:time|zip|tags?|emoji|bank|filter)\b/,
+);
 
 /** The first rule whose patterns all match the normalised header gives its role. */
 const RULES: readonly [HeaderRole, ...RegExp[]][] = [
+  ['status', /^balance impact$/],
   ['balance', /balance|\bbal\b|saldo|solde|kontostand/],
   ['bookingDate', DATE, BOOKING],
   ['secondaryDate', DATE, SECONDARY],
   ['date', DATE],
-  ['bookingDate', /^(?:buchung|posted|booked|completed|finished|settled)(?: on| at)?$/],
-  ['secondaryDate', /^wert$|wertstellung/],
-  ['ignored', FOREIGN],
+  ['bookingDate', /^(?:buchung|posted|booked|completed|finished|settled|processed)(?: on| at)?$/],
+  ['secondaryDate', /wertstellung/],
+  // "Amount incl. VAT" is read only where the file has no better column.
+  ['unknown', SIDE_FIGURE, AMOUNT],
+  ['ignored', SIDE_FIGURE],
   ['direction', DEBIT, CREDIT],
   ['direction', /^(?:d ?c|c ?d|s h|sign|sens|signo|segno)$|direction|indicator/],
   ['status', /status|^state$|statut|^etat|^estado|^stato/],
+  ['description', /descri|schreibung|omschrijving/],
   [
     'type',
     /\btype?\b|\btipo\b|(?:umsatz|buchungs|\b)art\b|soort|laji|tyyppi|^vorgang$|subcategory/,
   ],
   ['fee', /^(?:total |amount )?(?:fees?|gebuhr(?:en)?|frais|kosten|comision|commissioni|costo)\b/],
-  ['ignored', /\b(?:tax|vat|gst|mwst|btw|tva|tip|limit|points|card|round ?up)\b|auslagen/],
+  ['ignored', /(?:debit|credit|deposit) (?:account|ref|id|no|number|slip)/],
   ['debit', DEBIT],
   ['credit', CREDIT],
   ['amount', AMOUNT],
   ['currency', /currency|\bccy\b|w\S{1,2}hrung|devise|\bmunt|moneda|moeda|divisa|valuu?tt?a/],
   ['amount', /^(?:usd|gbp|eur|cad|aud)$/],
+  ['counterparty', OTHER_PARTY, NAME],
   ['ignored', IDENTIFIER],
   ['counterparty', PAYER, PAYEE],
-  [
-    'description',
-    /descri|detail|memo|narrat|particular|refer|\bnotes?\b|message|remark|comment|text|zweck|schreibung|omschrijving|mededeling|libell|communication|concepto|causale|viesti|selit|purpose/,
-  ],
-  [
-    'ignored',
-    /categor|kategor|address|adres|city|country|\b(?:time|zip|tags?|emoji|product|bank)\b/,
-  ],
+  ['description', DESCRIPTION],
+  ['ignored', METADATA],
   ['payer', PAYER],
   ['payee', PAYEE],
-  [
-    'counterparty',
-    /\b(?:name|naam|nom|nombre|nome|merchant)\b|counter ?party|tegenpartij|contrepartie/,
-  ],
+  ['counterparty', joinPatterns(OTHER_PARTY, NAME)],
 ];
 
 /** Lower-case words without accents or punctuation: `RunningBal.` becomes `running bal`. */
@@ -92,7 +121,7 @@ export function normalizeHeader(header: string): string {
     .trim();
 }
 
-/** What the header word suggests. The column's content has the last word. */
+/** What the header word suggests. Callers check it against the column's content. */
 export function getHeaderRole(header: string): HeaderRole {
   const words = normalizeHeader(header);
   if (words === '') return 'unknown';

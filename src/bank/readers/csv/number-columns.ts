@@ -1,5 +1,5 @@
 import type { Choose } from '../statement-source';
-import { isAmountText, listDecimalMarks, parseBankAmount } from '../values/amount';
+import { listDecimalMarks, parseBankAmount } from '../values/amount';
 import type { HeaderRole } from './header-roles';
 import { isBlankCell, type Column } from './profile-columns';
 import { takeSample } from './statistics';
@@ -43,7 +43,9 @@ export function isNegative(value: unknown): boolean {
 function isLabelledMoney({ role, contentType, cells }: Column): boolean {
   if (role === 'direction') return contentType === 'number';
   if (!MONEY_ROLES.includes(role) || contentType === 'date') return false;
-  return contentType === 'empty' || takeSample(cells.filter(Boolean)).some(isAmountText);
+  return (
+    contentType === 'empty' || takeSample(cells.filter(Boolean)).some((cell) => /\d/.test(cell))
+  );
 }
 
 function isUnlabelledMoney({ role, contentType, cells }: Column): boolean {

@@ -20,14 +20,16 @@ export function openCsv(text: string): StatementSource {
   if (!firstTable)
     throw createWrongFormatError('No row of this file has both a date and an amount.');
 
-  const lastTable = tables.find(({ rows }) => rows.at(-1) === allRows.at(-1));
+  const lastTable = tables.find(
+    ({ rows }) => rows.at(-1)?.lineNumber === allRows.at(-1)?.lineNumber,
+  );
   if (lastTable && !text.endsWith('\n') && isLastRowTruncated(lastTable.rows)) {
     throw createTruncatedFileError();
   }
 
   const dateColumns = tables
     .flatMap((table) => table.columns)
-    .filter((column) => column.contentType === 'date');
+    .filter((column) => column.contentType === 'date' && column.role !== 'ignored');
   const fileDateTexts = listTitleDates(allRows, firstTable.rows[0]).concat(
     ...dateColumns.map((column) => column.cells),
   );

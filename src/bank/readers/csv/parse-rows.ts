@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 
-import { createTruncatedFileError, createWrongFormatError } from '../refusals';
-import { isAmountText } from '../values/amount';
-import { isDateText } from '../values/date';
+import { createTooLargeError, createTruncatedFileError, createWrongFormatError } from '../refusals';
 import { countLineBreaks } from '../values/text';
+import { hasDateAndAmount } from './row-content';
 
 export interface Row {
   lineNumber: number;
@@ -11,6 +10,7 @@ export interface Row {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_LINE_COUNT = 300_000;
 const MAX_COLUMN_COUNT = 200;
 const DETECTION_LENGTH = 32_768;
 const DETECTION_ROW_COUNT = 60;
@@ -19,6 +19,7 @@ const QUOTED_CELL = /^=?"([^"]*)"$|^'([^']*)'$/;
 
 /** Splits `text` into rows of trimmed cells, without the blank rows. */
 export function parseRows(text: string): Row[] {
+  if (countLineBreaks(text) > MAX_LINE_COUNT) throw createTooLargeError('has too many lines');
   const delimiter = detectDelimiter(text.slice(0, DETECTION_LENGTH));
   const rows: Row[] = [];
   let lineNumber = 1;
@@ -31,12 +32,6 @@ export function parseRows(text: string): Row[] {
     lineNumber += 1 + countLineBreaks(rowText);
   }
   return rows;
-}
-
-/** Whether `cells` hold a date and, in another cell, an amount. */
-export function hasDateAndAmount(cells: readonly string[]): boolean {
-  const dateIndex = cells.findIndex(isDateText);
-  return dateIndex >= 0 && cells.some((cell, index) => index !== dateIndex && isAmountText(cell));
 }
 
 /** Papa's own detection counts fields only, which title rows and decimal commas mislead. */
@@ -57,20 +52,36 @@ function detectDelimiter(sample: string): string {
 function parseCells(text: string, delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   if (errors.length === 0) return data;
-
-  const hasUnclosedQuote = errors.some((error) => error.code === 'MissingQuotes');
-  if (hasUnclosedQuote && errors.length === 1 && !text.endsWith('\n')) {
+  if (errors.every((error) => error.code === 'MissingQuotes') && !text.endsWith('\n')) {
     throw createTruncatedFileError();
   }
-  // A malformed quote can absorb the rows after it. Parsing line by line confines the damage.
-  const malformedRows = [...new Set(errors.map(({ row }) => data[row ?? 0] ?? []))];
-  if (!malformedRows.flat().some((cell) => cell.includes('\n'))) return data;
-  return text.split('\n').map((line) => parseLine(line, delimiter));
+  return parseWithMalformedQuotes(text, delimiter);
 }
 
-function parseLine(line: string, delimiter: string): string[] {
+/** A malformed quote absorbs the cells and rows after it, so such a row is redone line by line. */
+function parseWithMalformedQuotes(text: string, delimiter: string): string[][] {
+  const rows: string[][] = [];
+  let rowStartIndex = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta }) {
+      if (errors.length === 0) {
+        rows.push(data);
+      } else {
+        const lines = text.slice(rowStartIndex, meta.cursor).replace(/\n$/, '').split('\n');
+        for (const line of lines) rows.push(parseMalformedLine(line, delimiter));
+      }
+      rowStartIndex = meta.cursor;
+    },
+  });
+  return rows;
+}
+
+function parseMalformedLine(line: string, delimiter: string): string[] {
   if (line.includes('"')) {
-    const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });
+    const innerQuote = new RegExp(`([^${delimiter}])"(?=[^${delimiter}])`, 'g');
+    const { data, errors } = Papa.parse<string[]>(line.replace(innerQuote, "$1'"), { delimiter });
     if (data[0] && errors.length === 0) return data[0];
   }
   return line.replaceAll('"', '').split(delimiter);

@@ -1,3 +1,4 @@
+import { createTooLargeError } from '../refusals';
 import { isAmountText } from '../values/amount';
 import { parseCurrency } from '../values/currency';
 import { isDateText } from '../values/date';
@@ -17,6 +18,8 @@ export interface Column {
   cells: string[];
 }
 
+/** Short rows under a wide header would otherwise expand far beyond the file's size. */
+const MAX_CELL_COUNT = 4_000_000;
 /** Leaves room for damaged cells and footer text. */
 const MIN_TYPE_SHARE = 0.5;
 const MIN_MARKER_SHARE = 0.8;
@@ -29,7 +32,9 @@ const DATE_ROLE_PRIORITY: readonly HeaderRole[] = [
 const PLACEHOLDER = /^(?:[£$€]? ?[-–—]*|n\/?a|null|none)$/i;
 
 export function profileColumns({ headers, rows, typicalCellCount }: AlignedTable): Column[] {
-  return Array.from({ length: Math.max(headers.length, typicalCellCount) }, (_, index) => {
+  const columnCount = Math.max(headers.length, typicalCellCount);
+  if (columnCount * rows.length > MAX_CELL_COUNT) throw createTooLargeError('has too many cells');
+  return Array.from({ length: columnCount }, (_, index) => {
     const header = headers[index] ?? '';
     const cells = rows.map((row) => (row.isMisaligned ? '' : (row.cells[index] ?? '')));
     // Sampling after the filter finds the only deposit in a long column of blanks.
@@ -42,7 +47,12 @@ export function findBookingDateColumn(columns: readonly Column[]): Column | unde
   const holdsDates = ({ role, contentType, cells }: Column): boolean =>
     contentType === 'date' || (role !== 'unknown' && takeSample(cells).some(isDateText));
   const rankedColumns = DATE_ROLE_PRIORITY.flatMap((role) => filterByRole(columns, role));
-  return rankedColumns.find(holdsDates) ?? columns.find((column) => column.contentType === 'date');
+  const dateColumns = rankedColumns.filter(holdsDates);
+  return (
+    dateColumns.find((column) => !isSortCode(column)) ??
+    dateColumns[0] ??
+    columns.find((column) => column.contentType === 'date')
+  );
 }
 
 export function filterByRole<Item extends Column>(
@@ -59,6 +69,14 @@ export function describeColumn({ header, index }: Column): string {
 
 export function isBlankCell(cell: string): boolean {
   return cell === '' || PLACEHOLDER.test(cell);
+}
+
+/** A UK sort code such as 20-11-22 reads as a date. */
+function isSortCode({ role, cells }: Column): boolean {
+  return (
+    role === 'unknown' &&
+    cells.every((cell) => cell === cells[0] && /^'?\d\d-\d\d-\d\d$/.test(cell))
+  );
 }
 
 function detectContentType(sample: readonly string[]): ContentType {

@@ -1,8 +1,7 @@
-import type { IsoDate } from '../../../ledger/dates';
 import { describeInvalidField } from '../refusals';
 import type { Choose, RecordResult } from '../statement-source';
 import { applySign } from '../values/amount';
-import { createDateParser } from '../values/date';
+import { createDateParser, removeTime } from '../values/date';
 import { listDateOrders } from '../values/date-order';
 import type { AlignedRow } from './align-rows';
 import { parseNumberColumns } from './number-columns';
@@ -10,13 +9,8 @@ import { filterByRole, findBookingDateColumn, type Column } from './profile-colu
 import { resolveDirection } from './resolve-direction';
 import { createCurrencyReader } from './row-currency';
 import { createTextReader } from './row-text';
-import {
-  createBalanceChecker,
-  isReconciled,
-  type BalanceCheck,
-  type RowOrder,
-} from './running-balance';
-import { selectAmountReading } from './select-amounts';
+import { createRunningBalance, isReconciled, type BalanceCheck } from './running-balance';
+import { resolveAmountUnit, selectAmountReading } from './select-amounts';
 
 export interface TableReader {
   warnings: string[];
@@ -32,22 +26,22 @@ export function createTableReader(
   fileDateTexts: readonly string[],
   choose: Choose,
 ): TableReader {
-  const dateTexts = findBookingDateColumn(columns)?.cells;
+  const dateTexts = findBookingDateColumn(columns)?.cells.map(removeTime);
   if (!dateTexts) return createFailingReader('No column holds dates with a day, month and year.');
   const dateOrder = choose('dateOrder', listDateOrders(dateTexts, fileDateTexts));
   const dates = dateTexts.map(createDateParser(dateOrder));
 
   const numberColumns = parseNumberColumns(columns, choose);
-  const balanceColumns = filterByRole(numberColumns, 'balance', 'unknown');
-  const checkBalance = createBalanceChecker(balanceColumns, listRowOrders(dates));
-  const selectedReading = selectAmountReading(columns, numberColumns, checkBalance, choose);
+  const balance = createRunningBalance(filterByRole(numberColumns, 'balance', 'unknown'), dates);
+  const selectedReading = selectAmountReading(columns, numberColumns, balance, choose);
   if (!selectedReading) return createFailingReader('No column holds amounts.');
-  const reading = resolveDirection(selectedReading, columns, checkBalance, choose);
+  const directedReading = resolveDirection(selectedReading, columns, balance, choose);
+  const reading = resolveAmountUnit(directedReading, choose);
 
   const readText = createTextReader(columns);
   const readCurrency = createCurrencyReader(columns, reading);
   return {
-    warnings: describeBalanceGaps(checkBalance(reading), rows),
+    warnings: describeBalanceGaps(balance.checkAll(directedReading), rows),
     readRow({ lineNumber, isMisaligned }, rowIndex) {
       if (isMisaligned) return { lineNumber, cause: MISALIGNED_CAUSE };
       const date = dates[rowIndex];
@@ -73,18 +67,11 @@ function createFailingReader(cause: string): TableReader {
   };
 }
 
-function listRowOrders(dates: readonly (IsoDate | null)[]): RowOrder[] {
-  const firstDate = dates.find(Boolean);
-  const lastDate = dates.findLast(Boolean);
-  if (!firstDate || !lastDate || firstDate === lastDate) return ['oldest-first', 'newest-first'];
-  return [firstDate < lastDate ? 'oldest-first' : 'newest-first'];
-}
-
 function describeBalanceGaps(check: BalanceCheck, rows: readonly AlignedRow[]): string[] {
   const row = rows[check.mismatchIndexes[0] ?? -1];
   if (!row || !isReconciled(check)) return [];
   return [
     `The balance on line ${row.lineNumber} does not follow from the amounts. ` +
-      'The file may be missing transactions.',
+      'The file may be missing transactions, or hold more than one account.',
   ];
 }

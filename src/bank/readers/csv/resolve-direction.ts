@@ -1,44 +1,49 @@
-import type { Choose } from '../statement-source';
+import type { Choice, Choose } from '../statement-source';
 import type { Sign } from '../values/amount';
-import { negateReading, type AmountReading } from './amount-readings';
+import { negateReading, readMarked, type AmountReading } from './amount-readings';
 import { isNegative, isPositive } from './number-columns';
 import { describeColumn, type Column } from './profile-columns';
-import { isReconciled, type CheckBalance } from './running-balance';
+import { hasBothSigns } from './row-signs';
+import { isReconciled, type RunningBalance } from './running-balance';
 import { getShare, takeSample } from './statistics';
 import { CARD_CREDIT, CARD_HEADER, CARD_REPAYMENT, INCOME, SPENDING } from './vocabulary';
 
+interface SampleRow {
+  text: string;
+  magnitudeMinor: number;
+}
+
 interface DirectionEvidence {
-  /** Samples of the text of the rows that the reading makes positive and negative. */
-  positiveTexts: string[];
-  negativeTexts: string[];
+  /** Samples of the rows that the reading makes positive and negative. */
+  positiveRows: SampleRow[];
+  negativeRows: SampleRow[];
   isMostlyPositive: boolean;
   /** 1 where the running balance follows the reading, -1 where it follows its negation. */
   balanceSign: Sign | null;
   hasCardHeader: boolean;
 }
 
-const MIN_INCOME_SHARE = 1 / 3;
+const MIN_INCOME_WORD_SHARE = 1 / 3;
+/** Nearly all rents reach this amount, and most card purchases do not. */
+const MIN_RENT_MINOR = 15_000;
+const MIN_RENT_SIZED_SHARE = 0.75;
 
 /** Card issuers write purchases as positive, and unlabelled columns come in either order. */
 export function resolveDirection(
   reading: AmountReading,
   columns: readonly Column[],
-  checkBalance: CheckBalance,
+  balance: RunningBalance,
   choose: Choose,
 ): AmountReading {
   if (isDirectionExplicit(reading)) return reading;
+  const balanceReading = readUnsignedByBalance(reading, balance);
+  if (balanceReading) return balanceReading;
 
-  const evidence = collectEvidence(reading, columns, checkBalance);
+  const evidence = collectEvidence(reading, columns, balance);
   const sign =
     reading.kind === 'split' ? inferSplitSign(reading, evidence) : inferSignedSign(evidence);
-  if (sign !== null) return sign === 1 ? reading : negateReading(reading);
-
-  const [, creditColumn] = reading.kind === 'split' ? reading.columns : [];
-  const subject = creditColumn ? `${describeColumn(creditColumn)} is` : 'Positive amounts are';
-  return choose('direction', [
-    { answer: 'in', label: `${subject} money in`, value: reading },
-    { answer: 'out', label: `${subject} money out`, value: negateReading(reading) },
-  ]);
+  if (sign === null) return choose('direction', listDirectionChoices(reading));
+  return sign === 1 ? reading : negateReading(reading);
 }
 
 function isDirectionExplicit({ kind, columns }: AmountReading): boolean {
@@ -46,67 +51,102 @@ function isDirectionExplicit({ kind, columns }: AmountReading): boolean {
   return kind === 'marked';
 }
 
+function readUnsignedByBalance(
+  reading: AmountReading,
+  balance: RunningBalance,
+): AmountReading | null {
+  const [column, secondColumn] = reading.columns;
+  if (!column || secondColumn || column.values.some(isNegative)) return null;
+  const signs = balance
+    .listRowSigns(reading)
+    .find((rowSigns) => hasBothSigns(rowSigns) && getShare(rowSigns, Boolean) > 0.5);
+  return signs ? readMarked(column, signs) : null;
+}
+
+/** The answers differ by kind, so that one remembered for a pair never applies to one column. */
+function listDirectionChoices(reading: AmountReading): Choice<AmountReading>[] {
+  const negatedReading = negateReading(reading);
+  if (reading.kind !== 'split') {
+    return [
+      { answer: 'in', label: 'Positive amounts are money in', value: reading },
+      { answer: 'out', label: 'Positive amounts are money out', value: negatedReading },
+    ];
+  }
+  const [firstName = ''] = reading.columns.map(describeColumn);
+  return [
+    { answer: 'out-first', label: `${firstName} is money out`, value: reading },
+    { answer: 'in-first', label: `${firstName} is money in`, value: negatedReading },
+  ];
+}
+
 function inferSplitSign({ columns }: AmountReading, evidence: DirectionEvidence): Sign | null {
+  const [isFirstNegative, isSecondNegative] = columns.map(
+    ({ values }) => values.some(isNegative) && !values.some(isPositive),
+  );
+  if (isFirstNegative && !isSecondNegative) return 1;
   const repaymentSign = findRepaymentSign(evidence);
   if (repaymentSign !== null) return repaymentSign;
   // A card's balance rises with spending, so the balance alone confirms only the usual order.
   if (evidence.balanceSign === 1) return 1;
-  if (evidence.balanceSign === -1 && isIncome(evidence.negativeTexts)) return -1;
-
-  const [isFirstNegative, isSecondNegative] = columns.map(({ values }) => !values.some(isPositive));
-  return isFirstNegative && !isSecondNegative ? 1 : null;
+  return evidence.balanceSign === -1 && isIncome(evidence.negativeRows) ? -1 : null;
 }
 
 function inferSignedSign(evidence: DirectionEvidence): Sign | null {
-  const { positiveTexts, negativeTexts, isMostlyPositive, balanceSign, hasCardHeader } = evidence;
+  const { positiveRows, negativeRows, isMostlyPositive, balanceSign, hasCardHeader } = evidence;
   const repaymentSign = findRepaymentSign(evidence);
   if (repaymentSign === 1) return 1;
   // A bank account's payment to a card may carry the card issuer's wording too.
-  if (repaymentSign === -1 && isMostlyPositive) return isIncome(positiveTexts) ? null : -1;
+  if (repaymentSign === -1 && isMostlyPositive) return isIncome(positiveRows) ? null : -1;
+  if (repaymentSign === -1 && negativeRows.every(mayBeCardCredit)) return null;
 
-  if (balanceSign === -1) return isIncome(positiveTexts) ? 1 : null;
+  if (balanceSign === -1) return negativeRows.length === 0 ? -1 : null;
   if (!isMostlyPositive) return 1;
   if (hasCardHeader) return null;
   if (balanceSign === 1) return 1;
-  if (negativeTexts.length === 0) {
-    return isIncome(positiveTexts) && !positiveTexts.some((text) => SPENDING.test(text)) ? 1 : null;
-  }
-  const mayBeCredits = negativeTexts.every((text) => CARD_CREDIT.test(text) || INCOME.test(text));
-  return mayBeCredits && !isIncome(positiveTexts) ? null : 1;
+  if (negativeRows.length === 0 && positiveRows.some(({ text }) => SPENDING.test(text)))
+    return null;
+  return negativeRows.every(mayBeCardCredit) && !isIncome(positiveRows) ? null : 1;
 }
 
-function findRepaymentSign({ positiveTexts, negativeTexts }: DirectionEvidence): Sign | null {
-  if (positiveTexts.some(isCardRepayment)) return 1;
-  return negativeTexts.some(isCardRepayment) ? -1 : null;
+function findRepaymentSign({ positiveRows, negativeRows }: DirectionEvidence): Sign | null {
+  const isRepayment = ({ text }: SampleRow): boolean => CARD_REPAYMENT.test(text);
+  if (positiveRows.some(isRepayment)) return 1;
+  return negativeRows.some(isRepayment) ? -1 : null;
 }
 
-function isCardRepayment(text: string): boolean {
-  return CARD_REPAYMENT.test(text);
+function mayBeCardCredit({ text }: SampleRow): boolean {
+  return (CARD_CREDIT.test(text) || INCOME.test(text)) && !SPENDING.test(text);
 }
 
-function isIncome(texts: readonly string[]): boolean {
-  return getShare(texts, (text) => INCOME.test(text)) >= MIN_INCOME_SHARE;
+function isIncome(rows: readonly SampleRow[]): boolean {
+  return (
+    getShare(rows, ({ text }) => INCOME.test(text)) >= MIN_INCOME_WORD_SHARE ||
+    getShare(rows, (row) => row.magnitudeMinor >= MIN_RENT_MINOR) >= MIN_RENT_SIZED_SHARE
+  );
 }
 
 function collectEvidence(
   reading: AmountReading,
   columns: readonly Column[],
-  checkBalance: CheckBalance,
+  balance: RunningBalance,
 ): DirectionEvidence {
   const rowIndexes = reading.amounts.map((_, index) => index);
   const positiveIndexes = rowIndexes.filter((index) => isPositive(reading.amounts[index]));
   const negativeIndexes = rowIndexes.filter((index) => isNegative(reading.amounts[index]));
-  const getRowText = (index: number): string => columns.map(({ cells }) => cells[index]).join(' ');
+  const getSampleRow = (index: number): SampleRow => ({
+    text: columns.map(({ cells }) => cells[index]).join(' '),
+    magnitudeMinor: Math.abs(Number(reading.amounts[index])),
+  });
   return {
-    positiveTexts: takeSample(positiveIndexes).map(getRowText),
-    negativeTexts: takeSample(negativeIndexes).map(getRowText),
+    positiveRows: takeSample(positiveIndexes).map(getSampleRow),
+    negativeRows: takeSample(negativeIndexes).map(getSampleRow),
     isMostlyPositive: positiveIndexes.length >= negativeIndexes.length,
-    balanceSign: findBalanceSign(reading, checkBalance),
+    balanceSign: findBalanceSign(reading, balance),
     hasCardHeader: columns.some((column) => CARD_HEADER.test(column.header)),
   };
 }
 
-function findBalanceSign(reading: AmountReading, checkBalance: CheckBalance): Sign | null {
-  if (isReconciled(checkBalance(reading))) return 1;
-  return isReconciled(checkBalance(negateReading(reading))) ? -1 : null;
+function findBalanceSign(reading: AmountReading, balance: RunningBalance): Sign | null {
+  if (isReconciled(balance.checkSample(reading))) return 1;
+  return isReconciled(balance.checkSample(negateReading(reading))) ? -1 : null;
 }

@@ -1,9 +1,12 @@
 import type { BankTransaction } from '../../statement';
 import { collapseWhitespace, joinDescription } from '../values/text';
 import { filterByRole, type Column } from './profile-columns';
+import { parseDirectionMarker } from './vocabulary';
 
 type RowText = Pick<BankTransaction, 'description' | 'counterparty'>;
 
+const MAX_MARKER_LENGTH = 'CREDIT'.length;
+const WORD = /[a-z\u00c0-\uffff]{3}/i;
 const LETTER = /[a-z\u00c0-\uffff]/i;
 
 /**
@@ -15,24 +18,21 @@ export function createTextReader(
 ): (rowIndex: number, isMoneyIn: boolean) => RowText {
   const payerColumns = listPartyColumns(columns, 'payer', 'payee');
   const payeeColumns = listPartyColumns(columns, 'payee', 'payer');
-  const typeColumns = filterByRole(columns, 'type');
-  const descriptionColumns = columns.filter(
-    ({ role, contentType }) =>
-      role === 'description' || (role === 'unknown' && ['text', 'marker'].includes(contentType)),
+  const descriptionColumns = filterByRole(columns, 'description');
+  const fallbackColumns = filterByRole(columns, 'unknown', 'type').filter(
+    ({ contentType }) => contentType === 'text' || contentType === 'marker',
   );
 
   return (rowIndex, isMoneyIn) => {
-    const name = findFilledCell(isMoneyIn ? payerColumns : payeeColumns, rowIndex);
-    const parts = [name];
-    for (const { role, cells } of descriptionColumns) {
-      const cell = cells[rowIndex];
-      if (cell && (role === 'description' || LETTER.test(cell))) parts.push(cell);
+    const [name = ''] = listTextCells(isMoneyIn ? payerColumns : payeeColumns, rowIndex);
+    let description = joinDescription([name].concat(listTextCells(descriptionColumns, rowIndex)));
+    if (!WORD.test(description)) {
+      const otherCells = listTextCells(fallbackColumns, rowIndex).filter((cell) =>
+        LETTER.test(cell),
+      );
+      description = joinDescription([description].concat(otherCells));
     }
-    return {
-      description:
-        joinDescription(parts) || collapseWhitespace(findFilledCell(typeColumns, rowIndex)),
-      counterparty: name === '' ? null : collapseWhitespace(name),
-    };
+    return { description, counterparty: name === '' ? null : collapseWhitespace(name) };
   };
 }
 
@@ -49,6 +49,11 @@ function listPartyColumns(
   return twoWayColumns.length > 1 ? twoWayColumns.slice(1) : partyColumns;
 }
 
-function findFilledCell(columns: readonly Column[], rowIndex: number): string {
-  return columns.find((column) => column.cells[rowIndex])?.cells[rowIndex] ?? '';
+/** The row's non-empty cells in `columns`, without direction markers. */
+function listTextCells(columns: readonly Column[], rowIndex: number): string[] {
+  return columns.map((column) => column.cells[rowIndex] ?? '').filter(isText);
+}
+
+function isText(cell: string): boolean {
+  return cell.length > MAX_MARKER_LENGTH || (cell !== '' && parseDirectionMarker(cell) === null);
 }

@@ -1,8 +1,7 @@
-import type { AmountReading } from './amount-readings';
-import type { NumberColumn } from './number-columns';
-import { findMaxima } from './statistics';
-
-export type RowOrder = 'oldest-first' | 'newest-first';
+import type { IsoDate } from '../../../ledger/dates';
+import type { AmountReading, RowAmount } from './amount-readings';
+import type { CellValue, NumberColumn } from './number-columns';
+import type { RowSigns } from './row-signs';
 
 export interface BalanceCheck {
   matchCount: number;
@@ -10,25 +9,49 @@ export interface BalanceCheck {
   mismatchIndexes: number[];
 }
 
-export type CheckBalance = (reading: AmountReading) => BalanceCheck;
+export interface RunningBalance {
+  checkAll: (reading: AmountReading) => BalanceCheck;
+  /** Checks only the first rows, which is enough to compare readings. */
+  checkSample: (reading: AmountReading) => BalanceCheck;
+  /** For each column and row order, the direction in which each row's amount moved the balance. */
+  listRowSigns: (reading: AmountReading) => RowSigns[];
+}
 
-const NO_CHECK: BalanceCheck = { matchCount: 0, mismatchIndexes: [] };
+/** The offset from a row to the one before it in time: -1 in a file that is oldest first. */
+type PreviousRowOffset = -1 | 1;
 
-/** Checks a reading against whichever of `balanceColumns` and `rowOrders` fit it best. */
-export function createBalanceChecker(
+const SAMPLE_ROW_COUNT = 200;
+
+/** Any of `balanceColumns` may be the balance, stated after each amount or before it. */
+export function createRunningBalance(
   balanceColumns: readonly NumberColumn[],
-  rowOrders: readonly RowOrder[],
-): CheckBalance {
-  const cache = new WeakMap<AmountReading, BalanceCheck>();
-  return (reading) => {
-    const cachedCheck = cache.get(reading);
-    if (cachedCheck) return cachedCheck;
-    const checks = balanceColumns
+  dates: readonly (IsoDate | null)[],
+): RunningBalance {
+  const offsets = listPreviousRowOffsets(dates);
+  const listSeries = (reading: AmountReading) =>
+    balanceColumns
       .filter((column) => !reading.columns.includes(column))
-      .flatMap((column) => rowOrders.map((order) => compareBalances(reading, column, order)));
-    const check = findMaxima(checks, ({ matchCount }) => matchCount)[0] ?? NO_CHECK;
-    cache.set(reading, check);
-    return check;
+      .flatMap((column) => offsets.map((offset) => ({ balances: column.values, offset })));
+
+  function findBestCheck(reading: AmountReading, amounts: readonly RowAmount[]): BalanceCheck {
+    let bestCheck: BalanceCheck = { matchCount: 0, mismatchIndexes: [] };
+    for (const isBeforeAmount of [false, true]) {
+      for (const { balances, offset } of listSeries(reading)) {
+        const check = compareBalances(amounts, balances, offset, isBeforeAmount);
+        if (check.matchCount > bestCheck.matchCount) bestCheck = check;
+      }
+      if (isReconciled(bestCheck)) break;
+    }
+    return bestCheck;
+  }
+
+  return {
+    checkAll: (reading) => findBestCheck(reading, reading.amounts),
+    checkSample: (reading) => findBestCheck(reading, reading.amounts.slice(0, SAMPLE_ROW_COUNT)),
+    listRowSigns: (reading) =>
+      listSeries(reading).map(({ balances, offset }) =>
+        deriveSigns(reading.amounts, balances, offset),
+      ),
   };
 }
 
@@ -37,23 +60,36 @@ export function isReconciled({ matchCount, mismatchIndexes }: BalanceCheck): boo
   return matchCount > mismatchIndexes.length;
 }
 
+function listPreviousRowOffsets(dates: readonly (IsoDate | null)[]): PreviousRowOffset[] {
+  const firstDate = dates.find(Boolean);
+  const lastDate = dates.findLast(Boolean);
+  if (!firstDate || !lastDate || firstDate === lastDate) return [-1, 1];
+  return [firstDate < lastDate ? -1 : 1];
+}
+
 /** Some banks give a balance only once a day, so amounts accumulate between balances. */
 function compareBalances(
-  { amounts }: AmountReading,
-  { values: balances }: NumberColumn,
-  order: RowOrder,
+  amounts: readonly RowAmount[],
+  balances: readonly CellValue[],
+  offset: PreviousRowOffset,
+  isBeforeAmount: boolean,
 ): BalanceCheck {
   const check: BalanceCheck = { matchCount: 0, mismatchIndexes: [] };
   let previousBalance: number | null = null;
   let change = 0;
   for (let step = 0; step < amounts.length; step++) {
-    const index = order === 'oldest-first' ? step : amounts.length - 1 - step;
+    const index = offset === -1 ? step : amounts.length - 1 - step;
     const amount = amounts[index];
-    const balance = balances[index];
-    if (typeof amount === 'number') change += amount;
-    if (typeof balance !== 'number') continue;
+    const statedBalance = balances[index];
+    if (typeof amount !== 'number') {
+      previousBalance = null;
+      continue;
+    }
+    change += amount;
+    if (typeof statedBalance !== 'number') continue;
 
-    if (previousBalance !== null && typeof amount === 'number') {
+    const balance = isBeforeAmount ? statedBalance + amount : statedBalance;
+    if (previousBalance !== null) {
       if (balance !== previousBalance + change) check.mismatchIndexes.push(index);
       else if (change !== 0) check.matchCount++;
     }
@@ -61,4 +97,18 @@ function compareBalances(
     change = 0;
   }
   return check;
+}
+
+function deriveSigns(
+  amounts: readonly RowAmount[],
+  balances: readonly CellValue[],
+  offset: PreviousRowOffset,
+): RowSigns {
+  return amounts.map((amount, index) => {
+    const balance = balances[index];
+    const previousBalance = balances[index + offset];
+    if (typeof balance !== 'number' || typeof previousBalance !== 'number') return null;
+    if (Math.abs(balance - previousBalance) !== amount) return null;
+    return balance < previousBalance ? -1 : 1;
+  });
 }

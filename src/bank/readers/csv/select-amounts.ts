@@ -1,171 +1,96 @@
+import { MINOR_UNITS_PER_MAJOR } from '../../../ledger/money';
 import type { Choose } from '../statement-source';
-import {
-  getUsualSign,
-  negateReading,
-  readMarked,
-  readSigned,
-  readSplit,
-  subtractFees,
-  type AmountReading,
-} from './amount-readings';
+import { mapAmounts, negateReading, subtractFees, type AmountReading } from './amount-readings';
+import { listCandidateReadings } from './candidate-readings';
 import { isNegative, isPositive, type NumberColumn } from './number-columns';
 import { filterByRole, type Column } from './profile-columns';
-import { isReconciled, type CheckBalance } from './running-balance';
-import { findMaxima, getShare } from './statistics';
-import { parseDirectionMarker } from './vocabulary';
+import { isReconciled, type RunningBalance } from './running-balance';
+import { findMaxima, getShare, takeSample } from './statistics';
 
-/** The share of rows to which unlabelled columns must give an amount, relative to the best. */
-const MIN_RELATIVE_COVERAGE = 0.8;
+/** The share of rows to which a reading must give an amount, relative to the best reading. */
+const MIN_RELATIVE_COVERAGE = 0.6;
 
 /** Decides which columns hold the amounts: by header, then by running balance, then by asking. */
 export function selectAmountReading(
   columns: readonly Column[],
   numberColumns: readonly NumberColumn[],
-  checkBalance: CheckBalance,
+  balance: RunningBalance,
   choose: Choose,
 ): AmountReading | null {
-  const labelledReadings = listLabelledReadings(columns, numberColumns);
-  const readings =
-    labelledReadings.length > 0 ? labelledReadings : listUnlabelledReadings(columns, numberColumns);
+  const readings = listCandidateReadings(columns, numberColumns);
   if (readings.length === 0) return null;
 
-  const choices = narrowReadings(readings, checkBalance).map((reading) => ({
+  const choices = narrowReadings(readings, balance).map((reading) => ({
     answer: reading.columns.map((column) => column.index + 1).join('+'),
     label: reading.label,
     value: reading,
   }));
   const reading = choose('amountColumns', choices);
   const [feeColumn] = filterByRole(numberColumns, 'fee');
-  return feeColumn ? applyFees(reading, feeColumn, checkBalance) : reading;
+  return feeColumn ? applyFees(reading, feeColumn, balance) : reading;
 }
 
-function listLabelledReadings(
-  columns: readonly Column[],
-  numberColumns: readonly NumberColumn[],
-): AmountReading[] {
-  const [debitColumn] = filterByRole(numberColumns, 'debit');
-  const [creditColumn] = filterByRole(numberColumns, 'credit');
-  if (debitColumn && creditColumn && [debitColumn, creditColumn].some(hasAmounts)) {
-    return [readSplit(debitColumn, creditColumn)];
-  }
+/** Some banks write 850.00 as 85000, which only the size of the numbers betrays. */
+export function resolveAmountUnit(reading: AmountReading, choose: Choose): AmountReading {
+  const cells = reading.columns.flatMap((column) => takeSample(column.cells)).filter(Boolean);
+  const mayBeMinorUnits =
+    cells.every((cell) => /^-?\d+$/.test(cell)) &&
+    (getShare(cells, (cell) => /\d{5}/.test(cell)) > 1 / 3 ||
+      /cent|pence|minor/i.test(reading.label));
+  if (!mayBeMinorUnits) return reading;
 
-  // "Payments" beside "Deposits" is a debit column, whatever its header says.
-  const loneColumn = filterByRole(numberColumns, 'debit', 'credit').find(hasAmounts);
-  const partnerColumn = filterByRole(numberColumns, 'unknown', 'amount', 'fee').find(
-    (column) => loneColumn && hasAmounts(column) && areExclusive([loneColumn, column]),
-  );
-  if (loneColumn && partnerColumn) {
-    return loneColumn.role === 'debit'
-      ? [readSplit(loneColumn, partnerColumn)]
-      : [readSplit(partnerColumn, loneColumn)];
-  }
-
-  const amountColumns = filterByRole(numberColumns, 'amount', 'direction').filter(hasAmounts);
-  if (amountColumns.length === 0) return loneColumn ? [readOneDirection(loneColumn)] : [];
-  if (amountColumns.length > 1 && areExclusive(amountColumns))
-    return [readSigned(...amountColumns)];
-  return amountColumns.map((column) => readSingleColumn(column, columns));
+  const minorReading = mapAmounts(reading, (amount) => Math.round(amount / MINOR_UNITS_PER_MAJOR));
+  return choose('amountUnit', [
+    { answer: 'minor', label: '85000 means 850.00', value: minorReading },
+    { answer: 'major', label: '85000 means 85,000.00', value: reading },
+  ]);
 }
 
-function listUnlabelledReadings(
-  columns: readonly Column[],
-  numberColumns: readonly NumberColumn[],
-): AmountReading[] {
-  const candidates = filterByRole(numberColumns, 'unknown').filter(hasAmounts);
-  const splitReadings = candidates.flatMap((first, index) =>
-    candidates
-      .slice(index + 1)
-      .filter((second) => areExclusive([first, second]))
-      .map((second) => readSplit(first, second)),
-  );
-  const singleReadings = candidates
-    .filter((column) => !splitReadings.some((reading) => reading.columns.includes(column)))
-    .map((column) => readSingleColumn(column, columns));
-  return [...splitReadings, ...singleReadings];
-}
-
-function narrowReadings(allReadings: AmountReading[], checkBalance: CheckBalance): AmountReading[] {
+function narrowReadings(allReadings: AmountReading[], balance: RunningBalance): AmountReading[] {
   if (allReadings.length === 1) return allReadings;
   const minCoverage = Math.max(...allReadings.map(getCoverage)) * MIN_RELATIVE_COVERAGE;
   let readings = allReadings.filter((reading) => getCoverage(reading) >= minCoverage);
 
   readings = findMaxima(readings, (reading) => {
-    const checks = [reading, negateReading(reading)].map(checkBalance).filter(isReconciled);
+    const checks = [reading, negateReading(reading)].map(balance.checkSample).filter(isReconciled);
     return Math.max(0, ...checks.map((check) => check.matchCount));
   });
   // Beside gross and fee columns, the net amount is what reached the account.
   readings = findMaxima(readings, ({ label }) => Number(/\bnet(?:to)?\b/i.test(label)));
-  readings = findMaxima(readings, (reading) => Number(!reading.columns.some(isCounter)));
+  readings = findMaxima(readings, (reading) =>
+    Number(reading.kind === 'split' && hasCents(reading)),
+  );
+  if (readings.some((reading) => hasCents(reading) && reading.amounts.some(isNegative))) {
+    readings = readings.filter((reading) => !reading.columns.some(isCodeColumn));
+  }
 
-  const keys = readings.map((reading) => reading.amounts.join());
+  const keys = readings.map((reading) => reading.amounts.map(Number).join());
   return readings.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);
-}
-
-/** A marker column gives the direction, unless the amounts carry signs that say more. */
-function readSingleColumn(column: NumberColumn, columns: readonly Column[]): AmountReading {
-  const markerColumn =
-    filterByRole(columns, 'direction').find((other) => other.cells.some(parseDirectionMarker)) ??
-    columns.find(isMarkerColumn);
-  if (!markerColumn || markerColumn.index === column.index) return readSigned(column);
-
-  const hasBothSigns = column.values.some(isNegative) && column.values.some(isPositive);
-  const isMarkerComplete = markerColumn.cells.every(parseDirectionMarker);
-  if (hasBothSigns && !(isMarkerComplete && hasBothMarkers(markerColumn)))
-    return readSigned(column);
-  return readMarked(column, markerColumn);
-}
-
-/** A constant single letter may mean anything, such as C for "cleared". */
-function isMarkerColumn(column: Column): boolean {
-  if (column.contentType !== 'marker') return false;
-  if (hasBothMarkers(column)) return true;
-  const isTransactionType = column.role === 'type' && !/account|card/i.test(column.header);
-  return isTransactionType && column.cells.every((cell) => cell.length > 1);
-}
-
-function hasBothMarkers({ cells }: Column): boolean {
-  return [1, -1].every((sign) => cells.some((cell) => parseDirectionMarker(cell) === sign));
-}
-
-function readOneDirection(column: NumberColumn): AmountReading {
-  const reading: AmountReading = { ...readSigned(column), kind: 'split' };
-  const expectedSign = column.role === 'debit' ? -1 : 1;
-  return getUsualSign(column.values) === expectedSign ? reading : negateReading(reading);
 }
 
 /** Only the balance can tell whether the amounts already include the fees. */
 function applyFees(
   reading: AmountReading,
   feeColumn: NumberColumn,
-  checkBalance: CheckBalance,
+  balance: RunningBalance,
 ): AmountReading {
   const netReading = subtractFees(reading, feeColumn);
-  const gain = checkBalance(netReading).matchCount - checkBalance(reading).matchCount;
-  // A fee on the oldest row alone is beyond the balance; directly after the amount, it is extra.
+  const grossCheck = balance.checkAll(reading);
+  const gain = balance.checkAll(netReading).matchCount - grossCheck.matchCount;
+  // The balance cannot check the oldest row. A fee column directly after the amount is extra.
   const followsAmount = reading.columns.some((column) => column.index === feeColumn.index - 1);
-  const isExtraByPosition = gain === 0 && followsAmount && isReconciled(checkBalance(reading));
-  return gain > 0 || isExtraByPosition ? netReading : reading;
+  return gain > 0 || (gain === 0 && followsAmount && isReconciled(grossCheck))
+    ? netReading
+    : reading;
 }
 
-function hasAmounts({ values }: NumberColumn): boolean {
-  return values.some((value) => isPositive(value) || isNegative(value));
+function hasCents({ columns }: AmountReading): boolean {
+  return columns.every(({ cells }) => cells.some((cell) => /[.,]\d/.test(cell)));
 }
 
-function areExclusive(columns: readonly NumberColumn[]): boolean {
-  return (columns[0]?.values ?? []).every(
-    (_, index) => columns.filter((column) => column.values[index]).length <= 1,
-  );
-}
-
-/** A row number or a constant code: unlabelled bare integers that step by at most one. */
-function isCounter({ role, cells }: Column): boolean {
-  return (
-    role === 'unknown' &&
-    cells.every(
-      (cell, index) =>
-        /^\d+$/.test(cell) && Math.abs(Number(cell) - Number(cells[index - 1] ?? cell)) <= 1,
-    )
-  );
+/** Unlabelled, unsigned integers: row numbers, cheque numbers, card digits. */
+function isCodeColumn({ role, cells }: Column): boolean {
+  return role === 'unknown' && !cells.some((cell) => /[-+.,]\d/.test(cell));
 }
 
 function getCoverage({ amounts }: AmountReading): number {

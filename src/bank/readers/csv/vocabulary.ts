@@ -1,20 +1,41 @@
 import type { Sign } from '../values/amount';
-import { foldText } from '../values/text';
+import { foldText, joinPatterns } from '../values/text';
 
-const MONEY_IN_MARKER =
-  /^(?:\+|c|cr|crdt|k|h|in|bij|haben|[ck]redit[o]?|deposit|income|incoming|money in|paid in|received|gutschrift|eingang|einnahme|abono|ingreso|haber|avere|accredito|entrata|entrada)\.?$/;
-const MONEY_OUT_MARKER =
-  /^(?:-|d|dr|db|dbit|s|out|af|soll|deb[ie]to?|withdrawal|expense|outgoing|money out|paid out|sent|lastschrift|belastung|ausgang|ausgabe|cargo|gasto|debe|dare|addebito|uscita|saida)\.?$/;
+const MONEY_IN_MARKER = joinPatterns(
+  /^(?:\+|c|cr|crdt|in|[ck]redito?|deposit|income|incoming|money in|paid in|received)\.?$/,
+  /^(?:k|h|haben|gutschrift|eingang|einnahme|bij|abono|ingreso|haber|avere|accredito|entra[td]a)$/,
+);
+const MONEY_OUT_MARKER = joinPatterns(
+  /^(?:-|d|dr|db|dbit|out|deb[ie]to?|withdrawal|expense|outgoing|money out|paid out|sent)\.?$/,
+  /^(?:s|soll|lastschrift|belastung|ausgang|ausgabe|af|cargo|gasto|debe|dare|addebito|uscita|saida)$/,
+);
 
 /** A status, or a word in place of the booking date, of a row that moved no money. */
-export const UNBOOKED_STATUS =
-  /^(?:pending|processing|authori[sz]|(?:on )?hold|held|unposted|scheduled|declined|denied|rejected|failed|reverted|cancell?ed|void|expired|vorgemerkt|umsatz vorgemerkt|offen|ausstehend|abgelehnt|fehlgeschlagen|en attente|en cours|refus|annul|in behandeling|geweigerd|pendiente|pendente|rechazad|recusad|in sospeso|in attesa|non contabilizzato|rifiutat|varaus|reserv)/i;
+export const UNBOOKED_STATUS = joinPatterns(
+  /^(?:pending|processing|authori[sz]|(?:on )?hold\b|held\b|memo\b|unposted|scheduled)/,
+  /^(?:declined|denied|rejected|failed|reverted|cancell?ed|void|expired)/,
+  /^(?:vorgemerkt|offen$|ausstehend|abgelehnt|fehlgeschlagen|in behandeling|geweigerd)/,
+  /^(?:en attente|en cours|refus|annul|renvoy|pendi?ente|rechazad|recusad)/,
+  /^(?:in sospeso|in attesa|non contabilizzat|autorizzat|rifiutat|varaus|reserv)/,
+);
 
-export const PENDING_DESCRIPTION = /^pending(?:$| ?[-:] | transaction)/i;
+export const PENDING_DESCRIPTION = /^pending(?:$| ?[-:] | transaction)|^umsatz vorgemerkt$/i;
+
+const BALANCE_NAME = joinPatterns(
+  /(?:opening|closing|beginning|starting|ending|previous|daily)(?: ledger| available)? balance/,
+  /(?:ledger|available) balance|(?:balance )?(?:brought|carried) forward/,
+  /balance (?:[bc]\/?f(?:wd)?|forward|as (?:of|at))/,
+  /(?:anfangs|end|schluss|begin|eind|alku|loppu|tages)saldo|(?:alter |neuer )?kontostand/,
+  /(?:ancien|nouveau) solde|solde (?:initial|final|au|pr[ée]c[ée]dent)/,
+  /saldo (?:ini[cz]iale?|finale?|anterior|contabile|do dia)/,
+);
+const OPTIONAL_DATE = /(?: (?:as of|as at|on|am|vom|au|al))?(?:[^a-z]|\b[a-z]{3}\b){0,30}/;
 
 /** Labels that no payee or payment reference is likely to consist of. */
-export const BALANCE_LABEL =
-  /^(?:(?:opening|closing|beginning|starting|ending|previous|daily|ledger|available)(?: ledger| available)? balance|(?:balance )?(?:brought|carried) forward|balance (?:[bc]\/?f(?:wd)?|forward|as (?:of|at))|(?:anfangs|end|schluss|begin|eind|alku|loppu|tages)saldo|(?:alter |neuer )?kontostand|(?:ancien|nouveau) solde|solde (?:initial|final|au|pr[ée]c[ée]dent)|saldo (?:ini[cz]iale?|finale?|anterior|contabile|do dia))(?: (?:as of|as at|on|am|vom|au|al))?(?:[^a-z]|\b[a-z]{3}\b)*$/i;
+export const BALANCE_LABEL = new RegExp(`^(?:${BALANCE_NAME.source})${OPTIONAL_DATE.source}$`, 'i');
+
+/** Marks a balance row only where it is the row's only text. */
+export const BARE_BALANCE_LABEL = /^(?:balance|saldo|solde|turnover|totals):?$/i;
 
 /** Looser than `BALANCE_LABEL`, so it applies only to rows that lack a date or an amount. */
 export const SUMMARY_LABEL =
@@ -34,6 +55,14 @@ export const SPENDING =
   /\b(?:purchase|withdrawal|debit|pos|atm|fee|bill|(?:payment|transfer) to|card payment|lastschrift)\b/i;
 
 export const CARD_HEADER = /card ?(?:member|holder|no\b|number)|purchased by|appears on your/i;
+
+/** Looser than `parseDirectionMarker`: "Direct debit", "ATM withdrawal", "Counter credit". */
+export function parseTransactionType(text: string): Sign | null {
+  if (/credit(?! card)|deposit|refund|interest|receipt|[ _]in$/i.test(text)) return 1;
+  return /debit|withdraw|purchase|sale|fee|che(?:ck|que)|bill|\b(?:pos|atm)\b|[ _]out$/i.test(text)
+    ? -1
+    : null;
+}
 
 export function parseDirectionMarker(text: string): Sign | null {
   const marker = foldText(text);

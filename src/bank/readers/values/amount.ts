@@ -16,6 +16,7 @@ const MAX_TEXT_LENGTH = 40;
 const MAX_INTEGER_PART = 1e12;
 
 const PLAIN_AMOUNT = /^-?\d{1,12}[.,]\d\d$/;
+const EXPONENT_NOTATION = /^-?\d\.(\d+)e([-+]\d\d?)$/i;
 const AFFIXED_NUMBER = /^([^\d.,]{0,9})([.,]?\d(?:[\d.,'’\s]*\d)?)\.?(\D{0,9})$/;
 /** Integer part, plain or in Western or Indian groups, then the optional mark and fraction. */
 const NUMBER = /^(\d*|[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d+))?$/;
@@ -39,13 +40,15 @@ export function parseBankAmount(text: string, decimalMark: DecimalMark): BankAmo
       currency: null,
     };
   }
-  const match = text.length <= MAX_TEXT_LENGTH && AFFIXED_NUMBER.exec(text);
+  const match = text.length <= MAX_TEXT_LENGTH && AFFIXED_NUMBER.exec(expandExponent(text));
   if (!match) return null;
 
-  const magnitude = parseMagnitude(match[2] ?? '', decimalMark);
+  const [, prefix = '', digits = '', suffix = ''] = match;
+  const magnitude = parseMagnitude(digits, decimalMark);
   if (magnitude === null) return null;
 
-  const affixes = `${match[1]} ${match[3]}`.toUpperCase();
+  // An exporter that negates by prefixing a minus writes deposits as `--850.00`.
+  const affixes = `${prefix.replace('--', '')} ${suffix}`.toUpperCase();
   const symbol = affixes.replace(SIGN_TOKENS, '');
   const currency = parseCurrency(symbol);
   if (currency === null && !ANONYMOUS_SYMBOL.test(symbol)) return null;
@@ -77,6 +80,12 @@ export function listDecimalMarks(texts: readonly string[]): Choice<DecimalMark>[
     return [ambiguousText.includes(',') ? DECIMAL_POINT : DECIMAL_COMMA];
   }
   return [DECIMAL_POINT, DECIMAL_COMMA];
+}
+
+/** Expands a spreadsheet's `8.5000E+02`, unless it has been rounded to fewer digits than cents. */
+function expandExponent(text: string): string {
+  const [, fraction, exponent] = EXPONENT_NOTATION.exec(text) ?? [];
+  return fraction && fraction.length >= Number(exponent) + 2 ? String(Number(text)) : text;
 }
 
 function parseMagnitude(digits: string, decimalMark: DecimalMark): number | null {

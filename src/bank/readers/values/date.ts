@@ -23,8 +23,11 @@ const MONTH_NAMES = [
 ];
 
 const TIME_SUFFIX =
-  /(?:(?:t|,? +(?:at |- )?|[-:])\d\d?[:h]\d\d| \d\d?\.\d\d\b)[\d:.,]*\s?(?:[ap]\.?m\.?)? ?[a-z]{0,4} ?(?:[+-][\d:]{2,5})?$|(?:z|\+\d\d:\d\d)$/;
-const WEEKDAY_PREFIX = /^'|^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* +/;
+  /(?:(?:t|,? +(?:at |- )?|[-:])\d\d?[:h]\d\d| \d\d?\.\d\d\b)[\d:.,]*\s?(?:[ap]\.?m\.?)? ?[a-z]{0,4} ?(?:[+-][\d:]{2,5})?$/i;
+/** A zone without a time, or the flag that German banks put on a recent booking. */
+const OTHER_SUFFIX = /(?:z|\+\d\d:\d\d|(?:\.\d{3})?\[.*]| neu)$/;
+/** A spreadsheet's text marker, a time or a weekday. */
+const PREFIX = /^'|^\d\d?:[\d:]+ (?:[ap]m )?|^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* +/;
 const COMPACT_YEAR_FIRST = /^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)(?:[0-2]\d[0-5]\d[0-5]\d)?$/;
 const COMPACT_YEAR_LAST = /^(\d\d)(\d\d)(20\d\d)$/;
 /** Quicken pads with spaces and writes an apostrophe before a year from 2000: `6/ 1' 4`. */
@@ -36,7 +39,10 @@ const NAME_FIRST = /^([a-z]{3,11})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ']+(\d{4}|
 /** Ignores any time and zone. `order` only decides dates whose own form leaves it open. */
 export function parseBankDate(text: string, order: DateOrder): IsoDate | null {
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return null;
-  const dateText = foldText(text).replace(WEEKDAY_PREFIX, '').replace(TIME_SUFFIX, '');
+  const dateText = foldText(text)
+    .replace(PREFIX, '')
+    .replace(TIME_SUFFIX, '')
+    .replace(OTHER_SUFFIX, '');
 
   const numeric =
     NUMERIC.exec(dateText) ?? COMPACT_YEAR_FIRST.exec(dateText) ?? COMPACT_YEAR_LAST.exec(dateText);
@@ -47,6 +53,11 @@ export function parseBankDate(text: string, order: DateOrder): IsoDate | null {
   if (first.length === 4 || order === 'year-first') return buildDate(first, Number(second), third);
   if (order === 'day-first') return buildDate(third, Number(second), first);
   return buildDate(third, Number(first), second);
+}
+
+/** Removing the times first leaves a column with few distinct values to parse. */
+export function removeTime(text: string): string {
+  return text.length > MAX_TEXT_LENGTH ? text : text.replace(TIME_SUFFIX, '');
 }
 
 export function isDateText(text: string): boolean {

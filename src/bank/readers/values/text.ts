@@ -1,10 +1,11 @@
 const MAX_DESCRIPTION_LENGTH = 2000;
-const IRREGULAR_WHITESPACE = /\s\s+|[^\S ]/g;
+const WHITESPACE = /[\s\0-\x1f]+/g;
 const NON_ASCII = /[^ -~]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
+/** Control characters count as whitespace: fixed-width exports pad with NUL. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(IRREGULAR_WHITESPACE, ' ').trim();
+  return text.replace(WHITESPACE, ' ').trim();
 }
 
 /** Lower case without accents: the form in which every vocabulary of the readers is written. */
@@ -23,6 +24,11 @@ export function joinDescription(parts: readonly string[]): string {
     else if (!description.startsWith(part)) description += ` ${part}`;
   }
   return collapseWhitespace(description.slice(0, MAX_DESCRIPTION_LENGTH));
+}
+
+/** One case-insensitive pattern from several, so that a vocabulary can span lines. */
+export function joinPatterns(...patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'i');
 }
 
 export function countLineBreaks(text: string): number {
