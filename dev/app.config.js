@@ -19,5 +19,5 @@ module.exports = {
       (permission) => permission !== 'android.permission.INTERNET',
     ),
   },
-  web: { bundler: 'metro', output: 'single', favicon: release.icon },
+  web: { bundler: 'metro', output: 'single', favicon: require.resolve(release.icon) },
 };
