@@ -40,7 +40,10 @@ export function countPartPeriodDays(
  * The rent for the whole period at `periodStart`. That period's own charge may have been edited,
  * and the tenancy's rent may have changed since.
  */
-export function getFullRent({ tenancy, charges }: Lease, periodStart: IsoDate): MinorUnits {
+export function getFullRent(
+  { tenancy, charges }: Pick<Lease, 'tenancy' | 'charges'>,
+  periodStart: IsoDate,
+): MinorUnits {
   const rentCharges = charges.filter(
     (charge) => isScheduledRent(charge) && charge.amountDueMinor > 0,
   );

@@ -73,7 +73,10 @@ export function getChargedRent({ tenancy, charges }: Lease): MinorUnits {
 }
 
 /** The full rent of the last charge due by `today`. The tenancy's own rent may be ahead of it. */
-export function getCurrentRent(lease: Lease, today: IsoDate): MinorUnits {
+export function getCurrentRent(
+  lease: Pick<Lease, 'tenancy' | 'charges'>,
+  today: IsoDate,
+): MinorUnits {
   const lastDue = lease.charges.findLast(
     (charge) => isScheduledRent(charge) && charge.dueDate <= today,
   );

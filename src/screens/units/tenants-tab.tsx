@@ -3,8 +3,8 @@ import { type ReactNode, useMemo } from 'react';
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
 import type { Currency } from '../../ledger/money';
 import { describeLeaseDates, isCurrentTenancy } from '../../ledger/occupancy';
-import type { Tenancy } from '../../ledger/records';
 import { useToday } from '../../state/settings';
+import type { UnitTenancy } from '../../store/queries/unit-detail';
 import { FloatingButton } from '../../ui/button';
 import { ChevronRightIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -35,8 +35,14 @@ export function TenantsTab({ detail: { unit, tenancies }, header }: UnitTabProps
   );
 }
 
-function TenancyRow({ tenancy, currency }: { tenancy: Tenancy; currency: Currency }): ReactNode {
-  const { id, tenantName, leaseStart, rentMinor, frequency } = tenancy;
+function TenancyRow({
+  tenancy,
+  currency,
+}: {
+  tenancy: UnitTenancy;
+  currency: Currency;
+}): ReactNode {
+  const { id, tenantName, leaseStart, currentRentMinor, frequency } = tenancy;
   const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
   const today = useToday();
@@ -45,7 +51,7 @@ function TenancyRow({ tenancy, currency }: { tenancy: Tenancy; currency: Currenc
   return (
     <ListRow
       title={tenantName}
-      subtitle={`${dates}\n${formatMoney(rentMinor, currency)} ${RENT_PERIOD_SUFFIXES[frequency]}`}
+      subtitle={`${dates}\n${formatMoney(currentRentMinor, currency)} ${RENT_PERIOD_SUFFIXES[frequency]}`}
       trailing={
         isCurrentTenancy(tenancy, today) ? (
           <Text variant="label" tone="success">

@@ -22,11 +22,11 @@ export function UnitSummary({ detail }: { detail: UnitDetail }): ReactNode {
   const [tenancy, ...otherTenancies] = tenancies.filter((candidate) =>
     isCurrentTenancy(candidate, today),
   );
-  const { rentMinor, frequency } =
+  const { currentRentMinor, frequency } =
     tenancy && otherTenancies.length === 0
       ? tenancy
-      : ({ rentMinor: unit.monthlyRentMinor, frequency: 'monthly' } as const);
-  const rent = `${formatAmount(rentMinor)} ${unit.currency} ${RENT_PERIOD_SUFFIXES[frequency]}`;
+      : ({ currentRentMinor: unit.monthlyRentMinor, frequency: 'monthly' } as const);
+  const rent = `${formatAmount(currentRentMinor)} ${unit.currency} ${RENT_PERIOD_SUFFIXES[frequency]}`;
 
   return (
     <>

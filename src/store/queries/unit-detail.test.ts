@@ -1,4 +1,5 @@
 import { createTestLedger } from '../../../test/test-ledger';
+import { changeRent } from '../commands/rent-change';
 import { findUnitDetail } from './unit-detail';
 
 async function getDetail({ today, leaseStart }) {
@@ -26,4 +27,18 @@ test("other years' arrears are stated apart from the selected year's", async () 
     totals: { arrearsMinor: 1000_00 },
     otherYearsArrearsMinor: 2000_00,
   });
+});
+
+test('the current rent ignores a change that is still to come', async () => {
+  const ledger = await createTestLedger({ today: '2025-03-10' });
+  const unitId = ledger.addUnit();
+  const change = {
+    rentMinor: 1050_00,
+    fromDate: '2025-12-01',
+    selectedPeriodStarts: ['2025-12-01'],
+  };
+
+  ledger.run(changeRent, ledger.addTenancy({ unitId }), change);
+
+  expect(ledger.query(findUnitDetail, unitId, 2025).tenancies[0].currentRentMinor).toBe(1000_00);
 });

@@ -8,6 +8,7 @@ import { type MinorUnits, subtractAmounts } from '../../ledger/money';
 import { describeOccupancy } from '../../ledger/occupancy';
 import { getSignedAmount } from '../../ledger/receipt';
 import type { Tenancy, Unit } from '../../ledger/records';
+import { getCurrentRent } from '../../ledger/rent-change';
 import { getTaxYear } from '../../ledger/tax-year';
 import { type Totals, ZERO_TOTALS } from '../../ledger/totals';
 import type { QueryContext } from '../run-query';
@@ -22,11 +23,16 @@ export interface LedgerRow extends SummarizedCharge {
   tenantName: string;
 }
 
+export interface UnitTenancy extends Tenancy {
+  /** Differs from `rentMinor` while a rent change is still to come. */
+  currentRentMinor: MinorUnits;
+}
+
 export interface UnitDetail {
   unit: Unit;
   occupancy: string;
   /** Ordered by lease start. */
-  tenancies: Tenancy[];
+  tenancies: UnitTenancy[];
   totals: Totals;
   /** Arrears on charges due outside the selected tax year. */
   otherYearsArrearsMinor: MinorUnits;
@@ -49,7 +55,10 @@ export function findUnitDetail(
   return {
     unit,
     occupancy: describeOccupancy(tenancies, context.today),
-    tenancies,
+    tenancies: tenancies.map((tenancy) => {
+      const charges = rows.filter((row) => row.tenancyId === tenancy.id);
+      return { ...tenancy, currentRentMinor: getCurrentRent({ tenancy, charges }, context.today) };
+    }),
     totals,
     otherYearsArrearsMinor: subtractAmounts(sumArrears(rows), totals.arrearsMinor),
     ledger: foldLaterCharges(rows, context.today),
