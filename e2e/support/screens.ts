@@ -20,9 +20,10 @@ export const chooseOption = (page: Page, name: string) =>
 export const goBack = (page: Page) => page.getByRole('link', { name: /back$/ }).click();
 
 /** From the Dashboard to the new unit's Unit Detail. */
-export async function addUnit(page: Page, { name = 'Flat 1', rent = '1000' } = {}) {
+export async function addUnit(page: Page, { name = 'Flat 1', rent = '1000', currency } = {}) {
   await tapButton(page, 'Add unit');
   await fillField(page, 'Name', name);
+  if (currency) await chooseOption(page, currency);
   await fillField(page, 'Monthly rent', rent);
   await tapButton(page, 'Save');
 }
