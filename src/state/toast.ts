@@ -3,10 +3,13 @@ import { ref, useSnapshot } from 'valtio';
 
 import type { CommandOutcome } from './command-hook';
 import { type AppState, type Toast, type ToastAction, useRuntime } from './runtime';
+import type { TaskOutcome } from './task-hook';
 
 export interface ToastControls {
   showSuccess: (message: string, actions?: readonly ToastAction[]) => void;
   showError: (message: string) => void;
+  /** Shows the message of a failed task, and nothing for any other outcome. */
+  showFailure: (outcome: TaskOutcome<unknown> | null) => void;
   /** Shows `message` with "Undo" after a successful command, or the error after a failed one. */
   showUndoable: (
     outcome: CommandOutcome<unknown>,
@@ -51,6 +54,9 @@ function createToastControls(state: AppState): ToastControls {
   return {
     showSuccess,
     showError,
+    showFailure: (outcome) => {
+      if (outcome?.ok === false) showError(outcome.message);
+    },
     showUndoable: (outcome, message, extraActions = []) => {
       if (outcome.ok) showSuccess(message, [createUndoAction(outcome.undo), ...extraActions]);
       else showError(outcome.message);

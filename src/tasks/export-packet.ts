@@ -52,9 +52,7 @@ export async function sharePacketPdf(
   { services }: TaskContext,
   { fileUri }: PacketExport,
 ): Promise<'shared' | 'missing'> {
-  // A restored record can hold any path, so only a file in the packet directory counts.
-  const fileNames = await services.files.listFiles(PACKET_DIRECTORY);
-  if (!fileNames.some((name) => `${PACKET_DIRECTORY}/${name}` === fileUri)) return 'missing';
+  if ((await services.files.openFile(fileUri)) === null) return 'missing';
   await services.shareSheet.shareFile(fileUri);
   return 'shared';
 }

@@ -12,17 +12,17 @@ const anyText = fc.string({
   size: 'medium',
 });
 
-test('wrapping loses no visible character', () => {
+test('wrapping loses no visible character', async () => {
   const removeWhitespace = (text) => text.replace(/\s/g, '');
-  fc.assert(
+  await fc.assert(
     fc.property(anyText, fc.integer({ min: 1, max: 300 }), (text, width) => {
       expect(removeWhitespace(wrapText(text, width, style).join(''))).toBe(removeWhitespace(text));
     }),
   );
 });
 
-test('no wrapped line exceeds the width', () => {
-  fc.assert(
+test('no wrapped line exceeds the width', async () => {
+  await fc.assert(
     fc.property(anyText, (text) => {
       const widths = wrapText(text, 150, style).map((line) =>
         estimateTextWidth(line.trimEnd(), style),

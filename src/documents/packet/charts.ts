@@ -22,7 +22,7 @@ const FIGURE_WIDTH = 515;
 const FIGURE_HEIGHT = 124;
 const TITLE_Y = 21;
 const LEGEND_Y = 36;
-const PLOT = { x: 0, y: 40, width: 315, height: 70 };
+const PLOT = { y: 40, width: 315, height: 70 };
 const CATEGORY_CHART_WIDTH = 175;
 const CATEGORY_LABEL_WIDTH = 74;
 const CATEGORY_ROW_HEIGHT = 12;
@@ -68,7 +68,7 @@ function renderMonthlyChart({ months }: CurrencySummary, formatMoney: AmountForm
       renderLabel(formatMoney(maxAmount), 0, LEGEND_Y),
       ...renderLegendEntry('Collected', PLOT.width - 2 * LEGEND_ENTRY_WIDTH),
       ...renderLegendEntry('Expenses', PLOT.width - LEGEND_ENTRY_WIDTH),
-      html`<g transform="translate(${PLOT.x} ${PLOT.y})">${plot}</g>`,
+      html`<g transform="translate(0 ${PLOT.y})">${plot}</g>`,
     ],
   });
 }

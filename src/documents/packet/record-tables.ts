@@ -14,8 +14,21 @@ import { sumAmounts } from '../../ledger/money';
 import type { PacketPayment, PacketUnit } from '../../ledger/packet';
 import { getSignedAmount } from '../../ledger/receipt';
 import type { Tenancy } from '../../ledger/records';
-import { type Cell, createAmountColumns, type Row, type Table } from '../layout/content';
+import {
+  type Cell,
+  type Column,
+  createAmountColumns,
+  type Row,
+  type Table,
+} from '../layout/content';
 import { describePaymentMethod } from '../wording';
+
+const LEDGER_COLUMNS: Column[] = [
+  { heading: 'Period', type: 'text' },
+  { heading: 'Due date', type: 'date' },
+  ...createAmountColumns('Due', 'Paid', 'Balance'),
+  { heading: 'Status', type: 'status' },
+];
 
 export function createLedgerTable(
   { tenancies, charges, totals }: PacketUnit,
@@ -27,7 +40,10 @@ export function createLedgerTable(
     if (tenancyCharges === undefined) return [];
     const chargeRows = tenancyCharges.flatMap((charge) => listChargeRows(charge, tenancy));
     if (tenancies.length === 1) return chargeRows;
-    return [{ variant: 'group', cells: [tenancy.tenantName], lastCellSpan: 6 }, ...chargeRows];
+    return [
+      { variant: 'group', cells: [tenancy.tenantName], lastCellSpan: LEDGER_COLUMNS.length },
+      ...chargeRows,
+    ];
   });
   const paidMinor = sumAmounts(charges, (charge) => charge.paidMinor);
   const balanceMinor = sumAmounts(charges, (charge) => charge.balanceMinor);
@@ -36,12 +52,7 @@ export function createLedgerTable(
     type: 'table',
     title: 'Rent ledger',
     caption: `As of ${formatDate(createdOn)} · Paid includes payments dated in other tax years`,
-    columns: [
-      { heading: 'Period', type: 'text' },
-      { heading: 'Due date', type: 'date' },
-      ...createAmountColumns('Due', 'Paid', 'Balance'),
-      { heading: 'Status', type: 'status' },
-    ],
+    columns: LEDGER_COLUMNS,
     rows: [
       ...rows,
       { variant: 'total', cells: ['Total', '', totals.dueMinor, paidMinor, balanceMinor] },

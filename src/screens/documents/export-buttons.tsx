@@ -13,7 +13,7 @@ export function ExportButtons({ startYear }: { startYear: number }): ReactNode {
   const createPdf = useCreatePacketPdf();
   const shareCsv = useSharePacketCsv();
   const openExport = useOpenExport();
-  const { showError } = useToast();
+  const { showFailure } = useToast();
   const [progress, setProgress] = useState<PacketProgress | null>(null);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
@@ -24,11 +24,6 @@ export function ExportButtons({ startYear }: { startYear: number }): ReactNode {
     setProgress(null);
     if (outcome.ok) await openExport(outcome.result);
     else setFailureMessage(outcome.message);
-  }
-
-  async function exportCsv(): Promise<void> {
-    const outcome = await shareCsv.run(startYear);
-    if (outcome?.ok === false) showError(outcome.message);
   }
 
   return (
@@ -48,7 +43,7 @@ export function ExportButtons({ startYear }: { startYear: number }): ReactNode {
             variant="outline"
             busy={shareCsv.isRunning}
             disabled={createPdf.isRunning}
-            onPress={() => void exportCsv()}
+            onPress={() => void shareCsv.run(startYear).then(showFailure)}
           />
         </Stack>
         <Stack grow>

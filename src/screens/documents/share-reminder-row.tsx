@@ -8,14 +8,13 @@ import { ListRow } from '../../ui/list-row';
 /** For a tenancy that has at least one overdue charge. */
 export function ShareReminderRow({ tenancyId }: { tenancyId: string }): ReactNode {
   const shareReminder = useShareReminder();
-  const { showError } = useToast();
-
-  async function shareOrShowError(): Promise<void> {
-    const outcome = await shareReminder.run(tenancyId);
-    if (outcome?.ok === false) showError(outcome.message);
-  }
+  const { showFailure } = useToast();
 
   return (
-    <ListRow title="Share reminder" icon={ShareIcon} onPress={() => void shareOrShowError()} />
+    <ListRow
+      title="Share reminder"
+      icon={ShareIcon}
+      onPress={() => void shareReminder.run(tenancyId).then(showFailure)}
+    />
   );
 }

@@ -12,8 +12,8 @@ export function useOpenExport(): (packetExport: PacketExport) => Promise<void> {
 
   async function offerRemoval({ id, taxYearLabel }: PacketExport): Promise<void> {
     const isConfirmed = await confirm({
-      title: 'This PDF is not on this phone',
-      message: `A backup holds your records but not the PDFs made from them. To make it again, choose ${taxYearLabel} and tap Create PDF.`,
+      title: 'This PDF is no longer on this phone',
+      message: `Your records are not affected. To make it again, choose ${taxYearLabel} and tap Create PDF.`,
       confirmLabel: 'Remove from list',
       cancelLabel: 'Close',
     });

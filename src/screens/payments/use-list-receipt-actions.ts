@@ -17,21 +17,16 @@ import { useAppNavigation } from '../routes';
 /** What can be done with a receipt on `charge`. Each action applies to all of the receipt's parts. */
 export function useListReceiptActions(charge: Charge): (receipt: Receipt) => SheetAction[] {
   const navigation = useAppNavigation();
-  const { showError, showUndoable } = useToast();
+  const { showFailure, showUndoable } = useToast();
   const deleteReceipt = useDeleteReceipt();
   const setPaymentBounced = useSetPaymentBounced();
   const shareReceipt = useShareReceipt();
-
-  async function shareOrShowError(receiptId: string): Promise<void> {
-    const outcome = await shareReceipt.run(receiptId);
-    if (outcome?.ok === false) showError(outcome.message);
-  }
 
   return ({ receiptId, kind, bounced }) => {
     const share: SheetAction = {
       label: 'Share receipt',
       icon: ShareIcon,
-      onPress: () => void shareOrShowError(receiptId),
+      onPress: () => void shareReceipt.run(receiptId).then(showFailure),
     };
     const edit: SheetAction = {
       label: 'Edit payment',
