@@ -40,13 +40,13 @@ function parseCommandLine(): { filePath: string; answers: LayoutAnswers } {
   });
   const [fileArgument] = positionals;
   const isDateOrderValid =
-    values.dates === undefined || /^(?:day|month|year)-first$/.test(String(values.dates));
+    values.dates === undefined || /^(?:day|month|year)-first$/.test(values.dates);
   if (fileArgument === undefined || positionals.length > 1 || !isDateOrderValid) {
     throw new Error(USAGE);
   }
   return {
     // npm runs scripts in the project root and records the user's directory in INIT_CWD.
-    filePath: resolve(process.env.INIT_CWD ?? '.', fileArgument),
+    filePath: resolve(String(process.env.INIT_CWD ?? '.'), fileArgument),
     answers: Object.fromEntries(
       QUESTION_TOPICS.map((topic) => [topic, values[OPTION_NAMES[topic]]]),
     ),

@@ -3,11 +3,11 @@ import { foldText, joinPatterns } from '../values/text';
 
 const MONEY_IN_MARKER = joinPatterns(
   /^(?:\+|c|cr|crdt|in|[ck]redito?|deposit|income|incoming|money in|paid in|received)\.?$/,
-  /^(?:k|h|haben|gutschrift|eingang|einnahme|bij|abono|ingreso|haber|avere|accredito|entra[td]a)$/,
+  /^(?:k|h|haben|gutschrift|eingang|einnahme|bij|abono|ingreso|haber|avere|accredito|entra[td]a)\.?$/,
 );
 const MONEY_OUT_MARKER = joinPatterns(
   /^(?:-|d|dr|db|dbit|out|deb[ie]to?|withdrawal|expense|outgoing|money out|paid out|sent)\.?$/,
-  /^(?:s|soll|lastschrift|belastung|ausgang|ausgabe|af|cargo|gasto|debe|dare|addebito|uscita|saida)$/,
+  /^(?:s|soll|lastschrift|belastung|ausgang|ausgabe|af|cargo|gasto|debe|dare|addebito|uscita|saida)\.?$/,
 );
 
 /** A status, or a word in place of the booking date, of a row that moved no money. */

@@ -16,7 +16,8 @@ const MAX_TEXT_LENGTH = 40;
 const MAX_INTEGER_PART = 1e12;
 
 const PLAIN_AMOUNT = /^-?\d{1,12}[.,]\d\d$/;
-const EXPONENT_NOTATION = /^-?\d\.(\d+)e([-+]\d\d?)$/i;
+/** A larger exponent is an account number that a spreadsheet has rounded. */
+const EXPONENT_NOTATION = /^-?\d(?:\.\d+)?e[-+]0?[0-6]$/i;
 const AFFIXED_NUMBER = /^([^\d.,]{0,9})([.,]?\d(?:[\d.,'’\s]*\d)?)\.?(\D{0,9})$/;
 /** Integer part, plain or in Western or Indian groups, then the optional mark and fraction. */
 const NUMBER = /^(\d*|[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d+))?$/;
@@ -82,10 +83,8 @@ export function listDecimalMarks(texts: readonly string[]): Choice<DecimalMark>[
   return [DECIMAL_POINT, DECIMAL_COMMA];
 }
 
-/** Expands a spreadsheet's `8.5000E+02`, unless it has been rounded to fewer digits than cents. */
 function expandExponent(text: string): string {
-  const [, fraction, exponent] = EXPONENT_NOTATION.exec(text) ?? [];
-  return fraction && fraction.length >= Number(exponent) + 2 ? String(Number(text)) : text;
+  return EXPONENT_NOTATION.test(text) ? String(Number(text)) : text;
 }
 
 function parseMagnitude(digits: string, decimalMark: DecimalMark): number | null {

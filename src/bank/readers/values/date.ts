@@ -28,7 +28,7 @@ const TIME_SUFFIX =
 const OTHER_SUFFIX = /(?:z|\+\d\d:\d\d|(?:\.\d{3})?\[.*]| neu)$/;
 /** A spreadsheet's text marker, a time or a weekday. */
 const PREFIX = /^'|^\d\d?:[\d:]+ (?:[ap]m )?|^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* +/;
-const COMPACT_YEAR_FIRST = /^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)(?:[0-2]\d[0-5]\d[0-5]\d)?$/;
+const COMPACT_YEAR_FIRST = /^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)(?:[0-2]\d[0-5]\d[0-5]\d)?(?:\.0+)?$/;
 const COMPACT_YEAR_LAST = /^(\d\d)(\d\d)(20\d\d)$/;
 /** Quicken pads with spaces and writes an apostrophe before a year from 2000: `6/ 1' 4`. */
 const NUMERIC = /^(\d{4}|\d\d?)[-/. ] ?(\d\d?)(?:[-/. ] ?(\d{4}|\d\d?)|' ?(\d{4}|\d\d?))\.?$/;
