@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createPhotoPicker } from '../../src/device/photo-picker';
 import type { Services } from '../../src/ports/services';
+import { createDatabases } from './databases';
 import { DateInput } from './date-input';
 import { createFilePicker } from './file-picker';
 import { createFileStorage } from './file-storage';
@@ -17,8 +17,7 @@ export function createBrowserServices(dataDirectoryName: string): Services {
     getCurrentTime: () => new Date(),
     createId: randomUUID,
     region: getBrowserRegion(),
-    // expo-sqlite has no directories on the web, so the directory name is a prefix.
-    databases: { openDatabase: (name) => openDatabaseAsync(`${dataDirectoryName}-${name}`) },
+    databases: createDatabases(dataDirectoryName, files),
     files,
     filePicker: createFilePicker(files),
     photoPicker: createPhotoPicker(objectUrlImageFiles),

@@ -14,6 +14,12 @@ export function createFileStorage(dataDirectoryName: string): FileStorage {
     openFile: (path) => catchNotFound(readFile(resolvePath(path)).then(toReadableFile), null),
     listFiles: (directory) => catchNotFound(listFileNames(resolvePath(directory)), []),
     deleteFile: (path) => catchNotFound(removeFile(resolvePath(path)), undefined),
+    deleteAllExcept: async (fileName) => {
+      const directory = await openDirectory(dataDirectoryName, { create: true });
+      for (const name of await Array.fromAsync(directory.keys())) {
+        if (name !== fileName) await directory.removeEntry(name, { recursive: true });
+      }
+    },
     getImageUri: async (path) => URL.createObjectURL(await readFile(resolvePath(path))),
     clearCache: () => Promise.resolve(),
   };

@@ -13,6 +13,11 @@ export function createNodeFileStorage(dataDirectory: string): FileStorage {
       existsSync(resolvePath(path)) ? openNodeFile(resolvePath(path)) : null,
     listFiles: (directory) => listFileNames(resolvePath(directory)),
     deleteFile: (path) => rm(resolvePath(path), { force: true }),
+    deleteAllExcept: async (fileName) => {
+      for (const name of await readdir(dataDirectory)) {
+        if (name !== fileName) await rm(resolvePath(name), { recursive: true });
+      }
+    },
     getImageUri: (path) => Promise.resolve(pathToFileURL(resolvePath(path)).href),
     clearCache: () => Promise.resolve(),
   };

@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 
 import type { DatabaseConnection } from '../../src/ports/database';
@@ -8,18 +12,36 @@ import type { DatabaseConnection } from '../../src/ports/database';
  */
 export function openNodeConnection(path = ':memory:'): DatabaseConnection {
   const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  const getAllSync = (source: string, params: SQLInputValue[] = []): unknown[] =>
+    database.prepare(source).all(...params);
   const connection = {
     prepareSync: (source: string) => prepareStatement(database, source),
     execSync: (source: string) => {
       database.exec(source);
     },
-    getAllSync: (source: string, params: SQLInputValue[] = []) =>
-      database.prepare(source).all(...params),
+    getAllSync,
+    getAllAsync: (source: string) => Promise.try(() => getAllSync(source)),
+    // With a rollback journal, the file holds the whole database between two transactions.
+    serializeSync: () => readFileSync(path),
     closeSync: () => {
       database.close();
     },
   };
   return connection as unknown as DatabaseConnection;
+}
+
+/** Opens `image` as a temporary file, since `node:sqlite` can deserialize only from Node 24.16. */
+export function openNodeImage(image: Uint8Array): DatabaseConnection {
+  const path = join(tmpdir(), `rent-ledger-image-${randomUUID()}.db`);
+  writeFileSync(path, image);
+  const connection = openNodeConnection(path);
+  return {
+    ...connection,
+    closeSync: () => {
+      connection.closeSync();
+      rmSync(path);
+    },
+  };
 }
 
 function prepareStatement(database: DatabaseSync, source: string): object {

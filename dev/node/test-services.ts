@@ -5,8 +5,8 @@ import { join } from 'node:path';
 
 import type { PrintJob } from '../../src/ports/printer';
 import type { Services } from '../../src/ports/services';
+import { createNodeDatabases } from './databases';
 import { createNodeFileStorage } from './file-storage';
-import { openNodeConnection } from './sqlite-connection';
 
 export interface TestServices extends Services {
   /** The absolute path of the directory that holds the databases and files. */
@@ -47,9 +47,7 @@ export function createTestServices({
     getCurrentTime: () => new Date(`${today}T12:00`),
     createId: randomUUID,
     region: { countryCode: 'GB', currencyCode: 'GBP', decimalSeparator: '.' },
-    databases: {
-      openDatabase: (name) => Promise.try(() => openNodeConnection(join(dataDirectory, name))),
-    },
+    databases: createNodeDatabases(dataDirectory, files),
     files,
     filePicker: {
       pickFile: () => Promise.resolve(null),

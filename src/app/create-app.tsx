@@ -1,33 +1,37 @@
-import { type ComponentType, type ReactNode, Suspense, use } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { Services } from '../ports/services';
-import { refreshLedger } from '../state/day-change';
-import { createRuntime, type Runtime } from '../state/runtime';
-import { openLedger } from '../tasks/open-ledger';
+import { RecoveryScreen } from '../screens/recovery/recovery-screen';
+import { type Session, startSession, useSessionPhase } from '../state/session';
+import { QuestionProvider } from '../ui/overlays/question';
 import { AppFrame } from './app-frame';
 import { LedgerApp } from './ledger-app';
 
 /** Returns the root component. */
 export function createApp(services: Services): ComponentType {
-  const runtimePromise = startRuntime(services);
-
-  function Ledger(): ReactNode {
-    return <LedgerApp runtime={use(runtimePromise)} />;
-  }
+  const session = startSession(services);
 
   return function App() {
     return (
       <AppFrame>
-        <Suspense>
-          <Ledger />
-        </Suspense>
+        <SessionContent session={session} />
       </AppFrame>
     );
   };
 }
 
-async function startRuntime(services: Services): Promise<Runtime> {
-  const runtime = createRuntime(services, await openLedger(services));
-  refreshLedger(runtime);
-  return runtime;
+function SessionContent({ session }: { session: Session }): ReactNode {
+  const phase = useSessionPhase(session);
+  switch (phase.status) {
+    case 'opening':
+      return null;
+    case 'open':
+      return <LedgerApp key={phase.runtimeId} runtime={phase.runtime} />;
+    case 'failed':
+      return (
+        <QuestionProvider>
+          <RecoveryScreen session={session} problem={phase.problem} />
+        </QuestionProvider>
+      );
+  }
 }

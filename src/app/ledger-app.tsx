@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
+import { CrashScreen } from '../screens/recovery/crash-screen';
 import { useDayChange } from '../state/day-change';
 import { useFlagRefresh } from '../state/flags';
 import { type Runtime, RuntimeContext, useRuntime } from '../state/runtime';
 import { useToday } from '../state/settings';
+import { useStorageMaintenance } from '../state/storage-maintenance';
 import { useCurrentToast, useToast } from '../state/toast';
 import { ToastProvider } from '../ui/overlays/toast';
 import { UiProvider } from '../ui/ui-provider';
@@ -14,7 +17,12 @@ export function LedgerApp({ runtime }: { runtime: Runtime }): ReactNode {
   return (
     <RuntimeContext value={runtime}>
       <LedgerProviders>
-        <Navigator />
+        <ErrorBoundary
+          fallbackRender={(props) => <CrashScreen {...props} />}
+          onError={runtime.session.reportError}
+        >
+          <Navigator />
+        </ErrorBoundary>
       </LedgerProviders>
     </RuntimeContext>
   );
@@ -26,6 +34,7 @@ function LedgerProviders({ children }: { children: ReactNode }): ReactNode {
   const toast = useCurrentToast();
   const { dismissToast } = useToast();
   useDayChange();
+  useStorageMaintenance();
   useFlagRefresh();
 
   return (

@@ -17,6 +17,7 @@ import { RepeatingExpenseFormScreen } from '../screens/expenses/repeating-expens
 import { PaymentEntryScreen } from '../screens/payments/payment-entry-screen';
 import { RefundFormScreen } from '../screens/payments/refund-form-screen';
 import type { RouteParams } from '../screens/routes';
+import { SafetyCopiesScreen } from '../screens/safety/safety-copies-screen';
 import { SettingsScreen } from '../screens/settings/settings-screen';
 import { TaxYearStartScreen } from '../screens/settings/tax-year-start-screen';
 import { DepositFormScreen } from '../screens/tenancies/deposit-form-screen';
@@ -62,6 +63,7 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="LearnedFromStatements" getComponent={() => LearnedScreen} />
           <Stack.Screen name="TenancyDetail" getComponent={() => TenancyDetailScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="SafetyCopies" getComponent={() => SafetyCopiesScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>
           <Stack.Screen name="PaymentEntry" getComponent={() => PaymentEntryScreen} />

@@ -1,4 +1,4 @@
-import { type DateRange, getDateParts, type IsoDate } from './dates';
+import { type DateRange, getDateParts, getLocalDate, type IsoDate } from './dates';
 
 export const MONTH_NAMES = [
   'January',
@@ -40,6 +40,11 @@ export function formatDayAndMonth(date: IsoDate): string {
 /** "15 Mar 2025" */
 export function formatDate(date: IsoDate): string {
   return `${formatDayAndMonth(date)} ${getDateParts(date).year}`;
+}
+
+/** "15 Mar 2025, 09:05", in local time. */
+export function formatDateAndTime(instant: Date): string {
+  return `${formatDate(getLocalDate(instant))}, ${instant.toTimeString().slice(0, 'HH:mm'.length)}`;
 }
 
 /** "6 Apr 2026 to 5 Apr 2027" */

@@ -18,6 +18,8 @@ export interface FileStorage {
   listFiles(directory: string): Promise<string[]>;
   /** Does nothing when the file does not exist. */
   deleteFile(path: string): Promise<void>;
+  /** Deletes every file and subdirectory of the data directory, except the file `fileName`. */
+  deleteAllExcept(fileName: string): Promise<void>;
   /** A URI that an `Image` can display. */
   getImageUri(path: string): Promise<string>;
   /** Removes the copies that pickers and the printer leave in the system's cache directory. */

@@ -43,6 +43,7 @@ export type RouteParams = {
 
   Settings: undefined;
   TaxYearStartForm: undefined;
+  SafetyCopies: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -3,9 +3,10 @@ import { recordBackup } from '../store/change-dates';
 import { readSnapshot } from '../store/snapshot';
 import { saveBackupToDirectory, shareBackup } from '../tasks/export-backup';
 import { pickBackup, type PickedBackup, restoreBackup } from '../tasks/import-backup';
+import { runWithSafetyCopy } from '../tasks/safety-copies';
 import type { ProgressListener } from '../tasks/task-context';
 import { publishLedgerChange, SAVE_FAILED_MESSAGE } from './command-hook';
-import { refreshLedger } from './day-change';
+import { publishLedgerReplacement } from './day-change';
 import type { Runtime } from './runtime';
 import { createTaskHook } from './task-hook';
 
@@ -63,8 +64,6 @@ async function replaceLedger(
   backup: PickedBackup,
   onProgress: ProgressListener,
 ): Promise<void> {
-  await restoreBackup(runtime, backup, onProgress);
-  runtime.state.selectedStartYear = null;
-  refreshLedger(runtime);
-  publishLedgerChange(runtime);
+  await runWithSafetyCopy(runtime, 'restore', () => restoreBackup(runtime, backup, onProgress));
+  publishLedgerReplacement(runtime);
 }

@@ -20,6 +20,7 @@ export function executeCommand<Args extends unknown[], Result>(
   try {
     committed = runCommand<Args, Result>(runtime.store, command, ...args);
   } catch (error) {
+    runtime.session.reportError(error);
     return toFailure(error, SAVE_FAILED_MESSAGE);
   }
 
@@ -32,6 +33,7 @@ export function executeCommand<Args extends unknown[], Result>(
 export function publishLedgerChange(runtime: Runtime): void {
   // The toast holds the only Undo, and an Undo is invalid once another write has followed it.
   runtime.state.toast = null;
+  runtime.state.changeCount += 1;
   invalidateQueries(runtime);
 }
 

@@ -4,11 +4,11 @@ import { proxy, ref } from 'valtio';
 import type { IsoDate } from '../ledger/dates';
 import type { Flags } from '../ledger/flags';
 import type { Settings } from '../ledger/records';
-import type { Services } from '../ports/services';
 import { readCachedFlags } from '../store/flag-cache';
 import { createQueryContext } from '../store/run-query';
 import type { Store } from '../store/store';
 import type { TaskContext } from '../tasks/task-context';
+import type { Session } from './session';
 
 /** What every query depends on. A new object replaces it whenever screens must read again. */
 export interface LedgerRevision {
@@ -34,24 +34,31 @@ export interface AppState {
   toast: Toast | null;
   flags: Flags;
   isCreatingPdf: boolean;
+  /** The number of writes to ledger records since the database was opened. */
+  changeCount: number;
+  /** Increases whenever the list of safety copies may have changed in the background. */
+  safetyCopyRevision: number;
 }
 
 export interface Runtime extends TaskContext {
   /** A valtio proxy. */
   state: AppState;
+  session: Session;
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
-export function createRuntime(services: Services, store: Store): Runtime {
+export function createRuntime(session: Session, store: Store): Runtime {
   const state = proxy<AppState>({
     revision: readRevision(store),
     selectedStartYear: null,
     toast: null,
     flags: ref(readCachedFlags(store)),
     isCreatingPdf: false,
+    changeCount: 0,
+    safetyCopyRevision: 0,
   });
-  return { services, store, state };
+  return { services: session.services, store, state, session };
 }
 
 export function useRuntime(): Runtime {

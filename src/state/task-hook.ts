@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { type Failure, toFailure } from './failure';
 import { type Runtime, useRuntime } from './runtime';
+import type { Session } from './session';
 
 export type TaskOutcome<Result> = { ok: true; result: Result } | Failure;
 
@@ -18,26 +19,37 @@ export function createTaskHook<Args extends unknown[], Result>(
 ): () => TaskRunner<Args, Result> {
   return function useTask() {
     const runtime = useRuntime();
-    const [isRunning, setIsRunning] = useState(false);
-    // Two taps can arrive before the next render, so the guard cannot rely on state.
-    const isRunningRef = useRef(false);
-
-    const run = useCallback(
-      async (...args: Args): Promise<TaskOutcome<Result> | null> => {
-        if (isRunningRef.current) return null;
-        isRunningRef.current = true;
-        setIsRunning(true);
-        try {
-          return { ok: true, result: await task(runtime, ...args) };
-        } catch (error) {
-          return toFailure(error, failureMessage);
-        } finally {
-          isRunningRef.current = false;
-          setIsRunning(false);
-        }
-      },
-      [runtime],
-    );
-    return { run, isRunning };
+    const boundTask = useCallback((...args: Args) => task(runtime, ...args), [runtime]);
+    return useTaskRunner(runtime.session, boundTask, failureMessage);
   };
+}
+
+/** The part of `createTaskHook` that needs no open ledger. */
+export function useTaskRunner<Args extends unknown[], Result>(
+  session: Session,
+  task: (...args: Args) => Promise<Result>,
+  failureMessage: string,
+): TaskRunner<Args, Result> {
+  const [isRunning, setIsRunning] = useState(false);
+  // Two taps can arrive before the next render, so the guard cannot rely on state.
+  const isRunningRef = useRef(false);
+
+  const run = useCallback(
+    async (...args: Args): Promise<TaskOutcome<Result> | null> => {
+      if (isRunningRef.current) return null;
+      isRunningRef.current = true;
+      setIsRunning(true);
+      try {
+        return { ok: true, result: await task(...args) };
+      } catch (error) {
+        session.reportError(error);
+        return toFailure(error, failureMessage);
+      } finally {
+        isRunningRef.current = false;
+        setIsRunning(false);
+      }
+    },
+    [session, task, failureMessage],
+  );
+  return { run, isRunning };
 }

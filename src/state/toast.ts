@@ -28,7 +28,7 @@ export function useCurrentToast(): Toast | null {
   return useSnapshot(useRuntime().state).toast;
 }
 
-function createToastControls(state: AppState): ToastControls {
+export function createToastControls(state: AppState): ToastControls {
   const showSuccess: ToastControls['showSuccess'] = (message, actions = []) => {
     state.toast = ref<Toast>({ message, tone: 'success', actions });
   };

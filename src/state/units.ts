@@ -1,10 +1,4 @@
-import {
-  archiveUnit,
-  createUnit,
-  deleteUnit,
-  unarchiveUnit,
-  updateUnit,
-} from '../store/commands/units';
+import { archiveUnit, createUnit, unarchiveUnit, updateUnit } from '../store/commands/units';
 import { findUnitDetail } from '../store/queries/unit-detail';
 import { listOpenLeases } from '../store/queries/tenancies';
 import { countUnitRecords, findUnit, isCurrencyLocked, listUnits } from '../store/queries/units';
@@ -27,4 +21,3 @@ export const useCreateUnit = createCommandHook(createUnit);
 export const useUpdateUnit = createCommandHook(updateUnit);
 export const useArchiveUnit = createCommandHook(archiveUnit);
 export const useUnarchiveUnit = createCommandHook(unarchiveUnit);
-export const useDeleteUnit = createCommandHook(deleteUnit);

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { type Flags, resolveFlags } from '../ledger/flags';
+import { verifyStructureOnce } from './integrity';
 import { cachedFlags } from './schema';
 import { prepareOnce, type Store } from './store';
 import { runTransaction } from './transaction';
@@ -32,6 +33,7 @@ export function readCachedFlags(store: Store): Flags {
 /** Not a command: flags are not ledger records, so caching them is neither undone nor backed up. */
 export function writeCachedFlags(store: Store, flags: Flags): void {
   const fetchedAt = store.getCurrentTime().toISOString();
+  verifyStructureOnce(store);
   runTransaction(store, () => {
     for (const [key, value] of Object.entries<unknown>({ ...flags }))
       upsertFlag(store).run({ key, value, fetchedAt });

@@ -8,11 +8,12 @@ import {
   type RecordTypes,
 } from '../ledger/snapshot';
 import { markBackedUp, recordChangeDate } from './change-dates';
+import { verifyStructureOnce } from './integrity';
 import { getSettings } from './queries/settings';
 import { settings, SETTINGS_ROW_ID } from './schema';
 import { LIST_TABLES } from './snapshot-tables';
 import type { Store } from './store';
-import { insertRow, prepareOncePerTable, type TableWithId, updateRow } from './table-statements';
+import { deleteRow, insertRow, prepareOncePerTable, type TableWithId } from './table-statements';
 import { runTransaction } from './transaction';
 
 /** Keeps one result below 1 MiB, even when every row has a note of the maximum length. */
@@ -46,13 +47,16 @@ export function replaceSnapshot(
   snapshot: LedgerSnapshot,
   backupCreatedAt?: string,
 ): void {
+  verifyStructureOnce(store);
   runTransaction(store, () => {
     for (const name of [...LIST_NAMES].reverse()) deleteAllRows(store, LIST_TABLES[name]).run();
     for (const name of LIST_NAMES) {
       const table: TableWithId = LIST_TABLES[name];
       for (const record of snapshot[name]) insertRow(store, table, { ...record });
     }
-    updateRow(store, settings, { ...snapshot.settings, id: SETTINGS_ROW_ID });
+    // During a recovery the row does not exist yet.
+    deleteRow(store, settings, SETTINGS_ROW_ID);
+    insertRow(store, settings, { ...snapshot.settings, id: SETTINGS_ROW_ID });
     recordChangeDate(store);
     if (backupCreatedAt !== undefined) markBackedUp(store, backupCreatedAt);
   });

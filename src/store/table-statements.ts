@@ -1,6 +1,7 @@
 import { eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { verifyStructureOnce } from './integrity';
 import { prepareOnce, type Store } from './store';
 
 export type TableWithId = SQLiteTable & { id: AnySQLiteColumn };
@@ -51,6 +52,7 @@ export function insertRow<Table extends TableWithId>(
   table: Table,
   row: RowOf<Table>,
 ): void {
+  verifyStructureOnce(store);
   insertStatements(store, table).run(row);
 }
 
@@ -59,10 +61,12 @@ export function updateRow<Table extends TableWithId>(
   table: Table,
   row: RowOf<Table>,
 ): void {
+  verifyStructureOnce(store);
   updateStatements(store, table).run(row);
 }
 
 export function deleteRow(store: Store, table: TableWithId, id: string): void {
+  verifyStructureOnce(store);
   deleteStatements(store, table).run({ id });
 }
 

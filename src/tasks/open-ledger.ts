@@ -1,13 +1,50 @@
 import { getDefaultSettings } from '../ledger/default-settings';
 import type { Services } from '../ports/services';
-import { migrateStore } from '../store/migrate';
-import { createStore, type Store } from '../store/store';
+import { DatabaseError } from '../store/database-error';
+import {
+  applyMigrations,
+  enableForeignKeys,
+  getSchemaStatus,
+  hasSettings,
+  migrateStore,
+} from '../store/migrate';
+import type { Store } from '../store/store';
+import { verifyIfMarkedAsDamaged } from './damage-marker';
+import { completeRequestedDeletion } from './delete-all-data';
+import { closeStore, openStore } from './ledger-database';
+import { runWithSafetyCopy } from './safety-copies';
+import { listCopies } from './safety-copy-files';
+import type { TaskContext } from './task-context';
 
-const DATABASE_NAME = 'ledger.db';
-
+/** After a rejection the file is closed and unchanged; `getDatabaseProblem` classifies the error. */
 export async function openLedger(services: Services): Promise<Store> {
-  const connection = await services.databases.openDatabase(DATABASE_NAME);
-  const store = createStore(connection, services);
+  await completeRequestedDeletion(services);
+  const store = await openStore(services);
+  try {
+    await prepareLedger({ services, store });
+    return store;
+  } catch (error) {
+    await closeStore(store);
+    throw error;
+  }
+}
+
+async function prepareLedger(context: TaskContext): Promise<void> {
+  const { store } = context;
+  const schemaStatus = getSchemaStatus(store);
+  if (schemaStatus === 'outdated') {
+    // Making the copy also migrates it in memory, so a failing migration never reaches the file.
+    await runWithSafetyCopy(context, 'migration', () => applyMigrations(store));
+  }
+  if (schemaStatus === 'empty' || !hasSettings(store)) await createLedger(context);
+  await verifyIfMarkedAsDamaged(context);
+  enableForeignKeys(store);
+}
+
+async function createLedger({ services, store }: TaskContext): Promise<void> {
+  const { length: copyCount } = await listCopies(services.files);
+  if (copyCount > 0) {
+    throw new DatabaseError('missing', `The database is empty, but ${copyCount} copies exist`);
+  }
   await migrateStore(store, getDefaultSettings(services.region));
-  return store;
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { formatDate } from '../../ledger/date-format';
 import { getLocalDate } from '../../ledger/dates';
 import { formatCount } from '../../ledger/labels';
+import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
 import { type ImportPreview, useReplaceLedger } from '../../state/backup';
 import { useToast } from '../../state/toast';
 import { Button } from '../../ui/button';
@@ -40,7 +41,7 @@ export function ImportDialog({ preview, onDismissed }: ImportDialogProps): React
   return (
     <Dialog
       title="Import this backup?"
-      message={`${describeBackup(backup.createdAt)} replaces all the records and settings on this phone.`}
+      message={`${describeBackup(backup.createdAt)} replaces all the records and settings on this phone. ${SAFETY_COPY_NOTE}`}
       visible={isVisible}
       onClose={() => {
         if (!replaceTask.isRunning) setIsVisible(false);

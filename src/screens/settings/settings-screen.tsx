@@ -6,6 +6,7 @@ import { ScreenTitle } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { BackupSection } from '../backup/backup-section';
 import { BankSettings } from '../bank/bank-settings';
+import { SafetySection } from '../safety/safety-section';
 import { LedgerSettings } from './ledger-settings';
 
 export function SettingsScreen(): ReactNode {
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
       <LedgerSettings />
       <BankSettings />
       <BackupSection />
+      <SafetySection />
       <Text variant="caption" tone="muted">
         {DISCLAIMER}
       </Text>

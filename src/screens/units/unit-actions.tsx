@@ -2,13 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { formatCount } from '../../ledger/labels';
 import type { Tenancy, Unit } from '../../ledger/records';
+import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
+import { useDeleteUnit } from '../../state/deletion';
 import { useToast } from '../../state/toast';
-import {
-  useArchiveUnit,
-  useDeleteUnit,
-  useUnarchiveUnit,
-  useUnitRecordCounts,
-} from '../../state/units';
+import { useArchiveUnit, useUnarchiveUnit, useUnitRecordCounts } from '../../state/units';
 import type { UnitRecordCounts } from '../../store/queries/units';
 import { IconButton } from '../../ui/button';
 import { HeaderButtons } from '../../ui/header-buttons';
@@ -32,7 +29,7 @@ export function UnitActions({
   const recordCounts = useUnitRecordCounts(unit.id);
   const archiveUnit = useArchiveUnit();
   const unarchiveUnit = useUnarchiveUnit();
-  const deleteUnit = useDeleteUnit();
+  const deleteTask = useDeleteUnit();
   const askQuestion = useAskQuestion();
   const { showError, showSuccess, showUndoable } = useToast();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -52,11 +49,12 @@ export function UnitActions({
       choices: unit.archived ? [DELETE_CHOICE] : [ARCHIVE_CHOICE, DELETE_CHOICE],
     });
     if (choice === 'archive') startArchiving();
-    if (choice === 'delete') deleteAndLeave();
+    if (choice === 'delete') await deleteAndLeave();
   }
 
-  function deleteAndLeave(): void {
-    const outcome = deleteUnit(unit.id);
+  async function deleteAndLeave(): Promise<void> {
+    const outcome = await deleteTask.run(unit.id);
+    if (outcome === null) return;
     if (!outcome.ok) {
       showError(outcome.message);
       return;
@@ -109,6 +107,6 @@ function describeDeletion({
   return (
     `This also deletes ${formatCount(tenancyCount, 'tenant')}, ${formatCount(chargeCount, 'charge')}, ` +
     `${formatCount(paymentCount, 'payment')} and ${formatCount(expenseCount, 'expense')}. ` +
-    'An archived unit keeps its records for your tax packets.'
+    `An archived unit keeps its records for your tax packets.\n\n${SAFETY_COPY_NOTE}`
   );
 }

@@ -1,0 +1,75 @@
+import { useCallback } from 'react';
+
+import type { SafetyCopy } from '../ledger/safety-copies';
+import type { Services } from '../ports/services';
+import { pickBackup, type PickedBackup } from '../tasks/import-backup';
+import {
+  recoverFromBackup,
+  recoverFromSafetyCopy,
+  shareCopyFile,
+  shareDatabaseFile,
+  startEmptyLedger,
+} from '../tasks/recover-ledger';
+import { type CopyListing, useCopyListing } from './safety-copies';
+import type { Session } from './session';
+import { type TaskOutcome, useTaskRunner } from './task-hook';
+import { createToastControls } from './toast';
+
+type RecoveryTask = (services: Services) => Promise<void>;
+export type RecoveryOutcome = Promise<TaskOutcome<void> | null>;
+
+/** The actions of the recovery screen. While one is running, the others do nothing. */
+export interface Recovery {
+  copies: CopyListing;
+  isRunning: boolean;
+  retryOpening: () => RecoveryOutcome;
+  restoreCopy: (copy: SafetyCopy) => RecoveryOutcome;
+  importBackup: (confirmBackup: (backup: PickedBackup) => Promise<boolean>) => RecoveryOutcome;
+  startEmptyLedger: () => RecoveryOutcome;
+  shareDatabase: () => RecoveryOutcome;
+  shareCopy: (copy: SafetyCopy) => RecoveryOutcome;
+}
+
+export function useRecovery(session: Session): Recovery {
+  const { run, isRunning } = useTaskRunner(
+    session,
+    useCallback((task: RecoveryTask) => task(session.services), [session]),
+    "That didn't work. Check that the phone has free space, then try again.",
+  );
+
+  async function reopenLedger(message?: string): Promise<void> {
+    const runtime = await session.restart();
+    if (runtime && message) createToastControls(runtime.state).showSuccess(message);
+  }
+
+  return {
+    // A failed recovery may have added the quarantined database to the list.
+    copies: useCopyListing(session.services.files, isRunning),
+    isRunning,
+    retryOpening: () => run(() => reopenLedger()),
+    restoreCopy: (copy) =>
+      run(async (services) => {
+        await recoverFromSafetyCopy(services, copy);
+        await reopenLedger('Safety copy restored');
+      }),
+    importBackup: (confirmBackup) =>
+      run(async (services) => {
+        const backup = await pickBackup(services);
+        if (backup === null) return;
+        try {
+          if (!(await confirmBackup(backup))) return;
+          await recoverFromBackup(services, backup);
+        } finally {
+          await backup.release();
+        }
+        await reopenLedger('Backup imported');
+      }),
+    startEmptyLedger: () =>
+      run(async (services) => {
+        await startEmptyLedger(services);
+        await reopenLedger();
+      }),
+    shareDatabase: () => run(shareDatabaseFile),
+    shareCopy: (copy) => run((services) => shareCopyFile(services, copy)),
+  };
+}

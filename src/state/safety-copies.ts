@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+
+import type { SafetyCopy } from '../ledger/safety-copies';
+import type { FileStorage } from '../ports/files';
+import { shareCopyFile } from '../tasks/recover-ledger';
+import { restoreSafetyCopy } from '../tasks/safety-copies';
+import { listCopiesWithCounts, type ListedCopy } from '../tasks/safety-copy-files';
+import { publishLedgerReplacement } from './day-change';
+import { toFailure } from './failure';
+import { type Runtime, useRuntime } from './runtime';
+import { createTaskHook, type TaskOutcome } from './task-hook';
+import { useFocusedState } from './use-focused-state';
+
+const RESTORE_FAILED_MESSAGE =
+  "Couldn't restore your records. Check that the phone has free space, then try again.";
+const SHARE_FAILED_MESSAGE =
+  "Couldn't share the file. Check that the phone has free space, then try again.";
+
+/** Null until the first listing completes. */
+export type CopyListing = TaskOutcome<ListedCopy[]> | null;
+
+export const useRestoreSafetyCopy = createTaskHook(async (runtime: Runtime, copy: SafetyCopy) => {
+  await restoreSafetyCopy(runtime, copy);
+  publishLedgerReplacement(runtime);
+}, RESTORE_FAILED_MESSAGE);
+
+export const useShareCopyFile = createTaskHook(
+  ({ services }: Runtime, copy: SafetyCopy) => shareCopyFile(services, copy),
+  SHARE_FAILED_MESSAGE,
+);
+
+export function useSafetyCopies(): CopyListing {
+  return useCopyListing(useRuntime().services.files, useFocusedState('safetyCopyRevision'));
+}
+
+/** Lists the copies again whenever `revision` changes. */
+export function useCopyListing(files: FileStorage, revision: unknown): CopyListing {
+  const [listing, setListing] = useState<CopyListing>(null);
+  useEffect(() => {
+    listCopiesWithCounts(files).then(
+      (result) => setListing({ ok: true, result }),
+      (error: unknown) => setListing(toFailure(error, "Couldn't list the safety copies.")),
+    );
+  }, [files, revision]);
+  return listing;
+}

@@ -1,0 +1,20 @@
+import type { Services } from '../ports/services';
+import { DATABASE_NAME } from './ledger-database';
+
+/** An empty file that exists from the user's confirmation until everything else is deleted. */
+const MARKER_FILE_NAME = 'deletion-requested';
+
+/** Has the next `openLedger` delete everything, so that an interrupted deletion is resumed. */
+export function requestDeletion({ files }: Services): Promise<void> {
+  return files.writeFile(MARKER_FILE_NAME, []);
+}
+
+/** The database must be closed. Deleting its file leaves no rows in free pages or a journal. */
+export async function completeRequestedDeletion({ databases, files }: Services): Promise<void> {
+  if ((await files.openFile(MARKER_FILE_NAME)) === null) return;
+
+  await databases.deleteDatabaseFile(DATABASE_NAME);
+  await files.deleteAllExcept(MARKER_FILE_NAME);
+  await files.clearCache();
+  await files.deleteFile(MARKER_FILE_NAME);
+}

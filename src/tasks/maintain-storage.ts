@@ -1,0 +1,44 @@
+import { getLocalDate } from '../ledger/dates';
+import { selectRetainedCopies } from '../ledger/safety-copies';
+import { findChangeDates } from '../store/change-dates';
+import { verifyStructureOnce } from '../store/integrity';
+import { storageMutex } from './ledger-database';
+import { deleteUnusedPhotos } from './photos';
+import { createSafetyCopy } from './safety-copies';
+import { deleteCopiesExcept, listCopies, readManifest } from './safety-copy-files';
+import type { TaskContext } from './task-context';
+
+interface MaintenanceOptions {
+  /** Replaces the daily copy of the latest day with changes, if that day already has one. */
+  shouldUpdateDailyCopy?: boolean;
+}
+
+/** Makes the daily copy if one is due, then deletes expired copies and unreferenced photos. */
+export function maintainStorage(
+  context: TaskContext,
+  { shouldUpdateDailyCopy = false }: MaintenanceOptions = {},
+): Promise<void> {
+  return storageMutex.runExclusive(async () => {
+    verifyStructureOnce(context.store);
+    const changeDate = findChangeDates(context.store)?.latest;
+    const copies = await listCopies(context.services.files);
+    const hasDailyCopy = copies.some((copy) => copy.changeDate === changeDate);
+    if (changeDate !== undefined && (shouldUpdateDailyCopy || !hasDailyCopy)) {
+      await createSafetyCopy(context, 'daily');
+    }
+    await deleteExpiredFiles(context);
+  });
+}
+
+async function deleteExpiredFiles(context: TaskContext): Promise<void> {
+  const { files, getCurrentTime } = context.services;
+  const copies = selectRetainedCopies(await listCopies(files), getLocalDate(getCurrentTime()));
+  await deleteCopiesExcept(files, copies);
+
+  const manifests = await Promise.all(copies.map((copy) => readManifest(files, copy)));
+  // A copy without a manifest may refer to any photo.
+  if (manifests.every((manifest) => manifest !== null)) {
+    const photoFileNames = manifests.flatMap((manifest) => manifest.photoFileNames);
+    await deleteUnusedPhotos(context, photoFileNames);
+  }
+}
