@@ -19,7 +19,7 @@ export function createDeviceServices(dataDirectory: Directory): Services {
     getCurrentTime: () => new Date(),
     createId: randomUUID,
     region: getDeviceRegion(),
-    databases: createDatabases(dataDirectory),
+    databases: createDatabases(dataDirectory, files),
     files,
     filePicker: createFilePicker(dataDirectory),
     photoPicker: createPhotoPicker(cachedImageFiles),

@@ -53,3 +53,8 @@ export async function writeChunks(
 export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
+
+/** Turns an exception of a synchronous native call into a rejection. */
+export function runAsync<Result>(operation: () => Result): Promise<Result> {
+  return Promise.resolve().then(operation);
+}

@@ -84,6 +84,14 @@ test('deleteFile ignores a missing file', async () => {
   await expect(files.deleteFile('missing.txt')).resolves.toBeUndefined();
 });
 
+test('deleteAllExcept also deletes subdirectories', async () => {
+  for (const path of ['kept', 'a.db', 'photos/a.jpg']) writeTestFile(dataDirectory, path, '');
+
+  await files.deleteAllExcept('kept');
+
+  expect(listFilePaths(dataDirectory)).toEqual(['kept']);
+});
+
 describe('clearCache', () => {
   test('removes the copies of the pickers and the printer', async () => {
     for (const path of ['DocumentPicker/a.csv', 'ImagePicker/b.jpg', 'Print/c.pdf']) {

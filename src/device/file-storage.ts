@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStorage } from '../ports/files';
-import { deleteIfExists, toReadableFile, writeChunks } from './file-io';
+import { deleteIfExists, runAsync, toReadableFile, writeChunks } from './file-io';
 
 /** Where the native modules leave their copies, inside the system's cache directory. */
 const MODULE_CACHE_DIRECTORIES = [
@@ -38,6 +38,13 @@ export function createFileStorage(dataDirectory: Directory): FileStorage {
       }),
     listFiles: (path) => runAsync(() => listFileNames(new Directory(dataDirectory, path))),
     deleteFile: (path) => runAsync(() => deleteIfExists(new File(dataDirectory, path))),
+    // The directory itself stays: it carries the attribute that keeps it out of iCloud.
+    deleteAllExcept: (fileName) =>
+      runAsync(() => {
+        for (const entry of dataDirectory.list()) {
+          if (entry.name !== fileName) entry.delete();
+        }
+      }),
     getImageUri: (path) => runAsync(() => new File(dataDirectory, path).uri),
     clearCache: () =>
       runAsync(() => {
@@ -55,9 +62,4 @@ function listFileNames(directory: Directory): string[] {
     .list()
     .filter((entry) => entry instanceof File)
     .map((file) => file.name);
-}
-
-/** Turns an exception of a synchronous native call into a rejection. */
-function runAsync<Result>(operation: () => Result): Promise<Result> {
-  return Promise.resolve().then(operation);
 }

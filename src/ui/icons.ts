@@ -16,7 +16,7 @@ export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as FolderIcon } from 'lucide-react-native/icons/folder';
-export { default as HistoryIcon } from 'lucide-react-native/icons/history';
+export { default as HistoryIcon } from 'lucide-react-native/icons/rotate-ccw-clock';
 export { default as HouseIcon } from 'lucide-react-native/icons/house';
 export { default as ImageIcon } from 'lucide-react-native/icons/image';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';

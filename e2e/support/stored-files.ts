@@ -1,0 +1,35 @@
+import { expect, type Page } from '@playwright/test';
+
+/** The header that expo-sqlite puts before a database in the browser's private file system. */
+const POOL_HEADER_BYTES = 4096;
+
+/** Leaves the app, then overwrites 4,096 bytes of its database from `offset`. */
+export async function damageDatabase(page: Page, offset: number) {
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
+  // The app's worker releases its file locks shortly after the page has gone.
+  await expect(() => page.evaluate(overwriteDatabase, POOL_HEADER_BYTES + offset)).toPass();
+}
+
+/** Searches the raw bytes of every file in the browser's private file system. */
+export function listFilesContaining(page: Page, text: string): Promise<string[]> {
+  return page.evaluate(async (searchText) => {
+    async function* searchDirectory(directory) {
+      for await (const entry of directory.values()) {
+        if (entry.kind === 'directory') yield* searchDirectory(entry);
+        else if ((await (await entry.getFile()).text()).includes(searchText)) yield entry.name;
+      }
+    }
+    return Array.fromAsync(searchDirectory(await navigator.storage.getDirectory()));
+  }, text);
+}
+
+async function overwriteDatabase(position: number) {
+  const root = await navigator.storage.getDirectory();
+  for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+    if ((await handle.getFile()).size <= position) continue;
+    const writable = await handle.createWritable({ keepExistingData: true });
+    await writable.write({ type: 'write', position, data: 'DAMAGED!'.repeat(512) });
+    await writable.close();
+  }
+}
