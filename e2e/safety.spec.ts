@@ -65,7 +65,9 @@ test('a unit is not deleted when its safety copy cannot be written', async ({ pa
   await expect(getHeading(page, UNIT_NAME)).toBeVisible();
 });
 
-test('a damaged ledger is recovered from the daily copy, and its file is kept', async ({ page }) => {
+test('a damaged ledger is recovered from the daily copy, and its file is kept', async ({
+  page,
+}) => {
   await waitForDailyCopy(page);
   await damageDatabase(page, UNREAD_PAGE_OFFSET);
   await openApp(page);
@@ -75,7 +77,9 @@ test('a damaged ledger is recovered from the daily copy, and its file is kept', 
   await pressInDialog(page, 'Restore');
 
   await expect(getButton(page, UNIT_NAME)).toBeVisible();
-  expect(await listFilesContaining(page, 'DAMAGED!')).toEqual([expect.stringContaining('quarantine')]);
+  expect(await listFilesContaining(page, 'DAMAGED!')).toEqual([
+    expect.stringContaining('quarantine'),
+  ]);
 });
 
 test('a damaged ledger is recovered from a backup file', async ({ page }) => {
@@ -125,7 +129,9 @@ test('a crash in a screen offers a way back', async ({ page }) => {
   await expect(getButton(page, UNIT_NAME)).toBeVisible();
 });
 
-test('"Delete all data" needs the typed word, and leaves no byte of the records', async ({ page }) => {
+test('"Delete all data" needs the typed word, and leaves no byte of the records', async ({
+  page,
+}) => {
   await waitForDailyCopy(page);
   expect(await listFilesContaining(page, UNIT_NAME)).toHaveLength(2);
   await reloadApp(page);

@@ -49,7 +49,9 @@ export async function tryOpenLedger(services) {
 /** Passes the root page of a table or index to `editPage`, then writes it back. */
 export function editRootPage(databasePath, name, editPage) {
   const connection = openNodeConnection(databasePath);
-  const [{ rootpage }] = connection.getAllSync('SELECT * FROM sqlite_master WHERE name = ?', [name]);
+  const [{ rootpage }] = connection.getAllSync('SELECT * FROM sqlite_master WHERE name = ?', [
+    name,
+  ]);
   connection.closeSync();
 
   const bytes = readFileSync(databasePath);
@@ -76,5 +78,9 @@ export function interruptAfter(services, callCount) {
       get: (target, name) =>
         remainingCount-- > 0 ? target[name] : () => Promise.reject(new Error('Interrupted')),
     });
-  return { ...services, files: limitCalls(services.files), databases: limitCalls(services.databases) };
+  return {
+    ...services,
+    files: limitCalls(services.files),
+    databases: limitCalls(services.databases),
+  };
 }

@@ -6,7 +6,7 @@ import {
 } from '../store/commands/deposits';
 import { setLeaseEnd } from '../store/commands/lease-end';
 import { changeRent } from '../store/commands/rent-change';
-import { createTenancy, deleteTenancy, updateTenancy } from '../store/commands/tenancies';
+import { createTenancy, updateTenancy } from '../store/commands/tenancies';
 import { findDeposit, findLease, listUnitTenancies } from '../store/queries/tenancies';
 import { createCommandHook } from './command-hook';
 import { createQueryHook } from './query-hook';
@@ -19,7 +19,6 @@ export const useDeposit = createQueryHook(findDeposit);
 
 export const useCreateTenancy = createCommandHook(createTenancy);
 export const useUpdateTenancy = createCommandHook(updateTenancy);
-export const useDeleteTenancy = createCommandHook(deleteTenancy);
 export const useSetLeaseEnd = createCommandHook(setLeaseEnd);
 export const useChangeRent = createCommandHook(changeRent);
 

@@ -2,7 +2,12 @@ import { readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'nod
 
 import { openNodeConnection } from '../../dev/node/sqlite-connection';
 import { createTestServices } from '../../dev/node/test-services';
-import { addMigration, createStoredLedger, editRootPage, tryOpenLedger } from '../../test/stored-ledger';
+import {
+  addMigration,
+  createStoredLedger,
+  editRootPage,
+  tryOpenLedger,
+} from '../../test/stored-ledger';
 import { recordBackup } from '../store/change-dates';
 import { catchUpLedger } from '../store/commands/catch-up';
 import { updateSettings } from '../store/commands/settings';
@@ -81,7 +86,11 @@ describe('a database that cannot be opened', () => {
     ['truncated', 'damaged', (path) => truncateSync(path, statSync(path).size / 2)],
     ['emptied', 'missing', (path) => truncateSync(path, 0)],
     ['without a version', 'damaged', () => executeSql('DROP TABLE __drizzle_migrations')],
-    ['newer', 'newer-release', () => executeSql('UPDATE __drizzle_migrations SET created_at = created_at + 1')],
+    [
+      'newer',
+      'newer-release',
+      () => executeSql('UPDATE __drizzle_migrations SET created_at = created_at + 1'),
+    ],
   ])('%s: is reported as %s and left unchanged', async (_name, problem, changeFile) => {
     changeFile(ledger.databasePath);
 

@@ -7,7 +7,12 @@ import { applyMigrations } from '../store/migrate';
 import { closeStore, openStore } from './ledger-database';
 import { maintainStorage } from './maintain-storage';
 import { openLedger } from './open-ledger';
-import { recoverFromBackup, recoverFromSafetyCopy, shareDatabaseFile, startEmptyLedger } from './recover-ledger';
+import {
+  recoverFromBackup,
+  recoverFromSafetyCopy,
+  shareDatabaseFile,
+  startEmptyLedger,
+} from './recover-ledger';
 import { getImagePath } from './safety-copy-files';
 
 /** A truncated database. Its only safety copy predates an expense with a photo. */
@@ -94,7 +99,10 @@ test('an interruption at any storage call leads back to recovery', async () => {
     const { services, copy } = await createDamagedLedger();
 
     const recovery = recoverFromSafetyCopy(interruptAfter(services, callCount), copy);
-    isComplete = await recovery.then(() => true, () => false);
+    isComplete = await recovery.then(
+      () => true,
+      () => false,
+    );
 
     const { problem } = await tryOpenLedger(services);
     expect(isComplete ? [undefined] : ['damaged', 'missing']).toContain(problem);

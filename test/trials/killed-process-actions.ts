@@ -11,7 +11,11 @@ import { readSnapshot } from '../../src/store/snapshot';
 import { readDatabaseImage } from '../../src/tasks/database-image';
 import { pickBackup, restoreBackup } from '../../src/tasks/import-backup';
 import { maintainStorage } from '../../src/tasks/maintain-storage';
-import { readSafetyCopy, restoreSafetyCopy, runWithSafetyCopy } from '../../src/tasks/safety-copies';
+import {
+  readSafetyCopy,
+  restoreSafetyCopy,
+  runWithSafetyCopy,
+} from '../../src/tasks/safety-copies';
 import { listCopies } from '../../src/tasks/safety-copy-files';
 import { createBillFields } from '../test-ledger';
 
@@ -23,7 +27,12 @@ export const ACTION_PLANNERS = {
     await services.files.writeFile(getPhotoPath(photoName), [Buffer.from(photoName)]);
     const shape = { seed: random.nextInteger(1, 1e6), unitCount: 1, yearCount: 1 };
     const write = (target) =>
-      runCommand({ ...target, createId: createIdSequence(id) }, addUnitWithHistory, shape, photoName);
+      runCommand(
+        { ...target, createId: createIdSequence(id) },
+        addUnitWithHistory,
+        shape,
+        photoName,
+      );
     return { run: () => write(store), expected: await predictSnapshot({ services, store }, write) };
   },
   'daily copy': async (context) => ({
@@ -56,7 +65,10 @@ export const ACTION_PLANNERS = {
 
 /** A digest of every field of every record, whatever the order of the keys. */
 export function digestSnapshot({ settings, ...lists }) {
-  const sortKeys = (object) => Object.keys(object).sort().map((key) => [key, object[key]]);
+  const sortKeys = (object) =>
+    Object.keys(object)
+      .sort()
+      .map((key) => [key, object[key]]);
   return hash('sha1', JSON.stringify(sortKeys(lists).map(([, records]) => records.map(sortKeys))));
 }
 

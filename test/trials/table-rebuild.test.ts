@@ -20,7 +20,9 @@ const SHAPE = selectTrialSize({
 const snapshotPaths = globSync(join(__dirname, '../../src/store/migrations/meta/*_snapshot.json'));
 const readSchema = () => JSON.parse(readFileSync(snapshotPaths.sort().at(-1), 'utf8'));
 
-const foreignKeys = Object.values(readSchema().tables).flatMap((table) => Object.values(table.foreignKeys));
+const foreignKeys = Object.values(readSchema().tables).flatMap((table) =>
+  Object.values(table.foreignKeys),
+);
 const PARENT_TABLES = [...new Set(foreignKeys.map((foreignKey) => foreignKey.tableTo))];
 
 /** SQLite cannot add a constraint to a table, so drizzle-kit copies, drops and renames it. */
@@ -61,5 +63,10 @@ test('deletes cascade again after a rebuild', async () => {
 
   store.connection.execSync('DELETE FROM units');
 
-  expect(dumpTables(store)).toMatchObject({ tenancies: [], charges: [], payments: [], expenses: [] });
+  expect(dumpTables(store)).toMatchObject({
+    tenancies: [],
+    charges: [],
+    payments: [],
+    expenses: [],
+  });
 });

@@ -3,8 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { formatCount } from '../../ledger/labels';
 import type { Lease } from '../../ledger/lease';
 import { groupIntoReceipts } from '../../ledger/receipt';
+import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
+import { useDeleteTenancy } from '../../state/deletion';
 import { useExtendTenancy } from '../../state/renewals';
-import { useDeleteTenancy, useDeposit } from '../../state/tenancies';
+import { useDeposit } from '../../state/tenancies';
 import { useToast } from '../../state/toast';
 import { IconButton } from '../../ui/button';
 import { HeaderButtons } from '../../ui/header-buttons';
@@ -70,12 +72,13 @@ function useConfirmDeletion(lease: Lease): () => Promise<void> {
   const { id: tenancyId, tenantName, leaseEnd } = lease.tenancy;
   const navigation = useAppNavigation();
   const hasDeposit = useDeposit(tenancyId) !== undefined;
-  const deleteTenancy = useDeleteTenancy();
+  const deleteTask = useDeleteTenancy();
   const askQuestion = useAskQuestion();
   const { showError, showSuccess } = useToast();
 
-  function deleteAndLeave(): void {
-    const outcome = deleteTenancy(tenancyId);
+  async function deleteAndLeave(): Promise<void> {
+    const outcome = await deleteTask.run(tenancyId);
+    if (outcome === null) return;
     if (outcome.ok) {
       navigation.goBack();
       showSuccess('Tenancy deleted');
@@ -91,7 +94,7 @@ function useConfirmDeletion(lease: Lease): () => Promise<void> {
       choices: leaseEnd === null ? [END_CHOICE, DELETE_CHOICE] : [DELETE_CHOICE],
     });
     if (choice === 'end') navigation.navigate('LeaseEndForm', { tenancyId });
-    if (choice === 'delete') deleteAndLeave();
+    if (choice === 'delete') await deleteAndLeave();
   };
 }
 
@@ -99,7 +102,7 @@ function describeDeletion({ charges, payments }: Lease, hasDeposit: boolean): st
   const chargeCount = formatCount(charges.length, 'charge');
   const paymentCount = formatCount(groupIntoReceipts(payments).length, 'payment');
   return (
-    `This also deletes ${hasDeposit ? 'the deposit, ' : ''}${chargeCount} and ${paymentCount}, ` +
-    "and can't be undone. A tenancy that has ended keeps its records for your tax packets."
+    `This also deletes ${hasDeposit ? 'the deposit, ' : ''}${chargeCount} and ${paymentCount}. ` +
+    `A tenancy that has ended keeps its records for your tax packets.\n\n${SAFETY_COPY_NOTE}`
   );
 }
