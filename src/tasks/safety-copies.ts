@@ -4,7 +4,7 @@ import { UserError } from '../ledger/user-error';
 import type { Services } from '../ports/services';
 import { findChangeDates } from '../store/change-dates';
 import { type DatabaseProblem, getDatabaseProblem } from '../store/database-error';
-import { listPhotoFileNames } from '../store/queries/photos';
+import { listReferencedPhotoNames } from '../store/queries/photos';
 import { countRecords } from '../store/queries/record-counts';
 import { getSettings } from '../store/queries/settings';
 import { runQuery } from '../store/run-query';
@@ -50,7 +50,7 @@ export async function createSafetyCopy(
   const { latestChangeDate, ...manifest } = await readDatabaseImage(services, image, (copy) => ({
     latestChangeDate: findChangeDates(copy)?.latest ?? null,
     counts: countRecords(copy),
-    photoFileNames: runQuery(copy, listPhotoFileNames),
+    photoFileNames: runQuery(copy, listReferencedPhotoNames),
   }));
   await writeCopy(services, {
     reason,

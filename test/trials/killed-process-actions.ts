@@ -4,6 +4,7 @@ import { generateLedger } from '../../dev/sample-data/generate-ledger';
 import { createPhotoFileName, getPhotoPath } from '../../src/ledger/photo-files';
 import { createBill } from '../../src/store/commands/expenses';
 import { deleteUnit } from '../../src/store/commands/units';
+import { enableForeignKeys } from '../../src/store/migrate';
 import { listUnits } from '../../src/store/queries/units';
 import { runCommand } from '../../src/store/run-command';
 import { runQuery } from '../../src/store/run-query';
@@ -76,6 +77,7 @@ export function digestSnapshot({ settings, ...lists }) {
 async function predictSnapshot({ services, store }, write) {
   const image = await services.databases.serializeDatabase(store.connection);
   return readDatabaseImage(services, image, (copy) => {
+    enableForeignKeys(copy);
     write(copy);
     return readSnapshot(copy);
   });

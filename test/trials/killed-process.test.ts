@@ -25,22 +25,23 @@ const START_DATE = '2025-03-15';
 /** Enough for safety copies to expire within a few launches. */
 const DAYS_BETWEEN_LAUNCHES = 11;
 
-/** Lets `action` complete once, then kills the child at a random point of its next run. */
-async function runUntilKilled(scriptPath, options, action, random) {
+const lastDurationsMs = new Map();
+
+/** Kills the child at `durationFraction` of the time that `action` last took. Returns its log. */
+async function runUntilKilled(scriptPath, options, { action, durationFraction }) {
   const child = spawn(process.execPath, [scriptPath, JSON.stringify(options)], {
     env: process.env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
-  const durationFraction = random.nextInteger(0, 100) / 100;
   const events = [];
-  let killTimer;
   for await (const line of createInterface({ input: child.stdout })) {
-    events.push(JSON.parse(line));
-    const [, firstConfirmation, secondStart] = events.filter((event) => event.action === action);
-    if (secondStart !== undefined) {
-      const delayMs = firstConfirmation.durationMs * durationFraction;
-      killTimer ??= setTimeout(() => child.kill('SIGKILL'), delayMs);
+    const event = JSON.parse(line);
+    events.push(event);
+    if (event.type === 'confirmed') {
+      lastDurationsMs.set(event.action, event.durationMs);
+    } else if (event.action === action && lastDurationsMs.has(action)) {
+      setTimeout(() => child.kill('SIGKILL'), lastDurationsMs.get(action) * durationFraction);
     }
   }
   expect(await exit).toEqual([null, 'SIGKILL']);
@@ -75,9 +76,10 @@ test(`no confirmed write is lost and no action is half done after ${KILL_COUNT} 
   const ledger = await createStoredLedger({ today: START_DATE });
   const { services } = ledger;
   ledger.run(generateLedger, { seed: TRIAL_SEED, unitCount: 5, yearCount: 3 });
+  const confirmedDigests = [digestSnapshot(readSnapshot(ledger.store))];
   ledger.close();
 
-  const confirmedDigests = [];
+  const copySnapshots = [];
   const kills = [];
   for (let launchIndex = 0; kills.length < KILL_COUNT; launchIndex += 1) {
     const options = {
@@ -86,8 +88,10 @@ test(`no confirmed write is lost and no action is half done after ${KILL_COUNT} 
       today: addDays(START_DATE, launchIndex * DAYS_BETWEEN_LAUNCHES),
       seed: random.nextInteger(1, 1e6),
     };
-    const targetAction = ACTIONS[kills.length % ACTIONS.length];
-    const events = await runUntilKilled(scriptPath, options, targetAction, random);
+    const events = await runUntilKilled(scriptPath, options, {
+      action: ACTIONS[kills.length % ACTIONS.length],
+      durationFraction: random.nextInteger(0, 100) / 100,
+    });
     const lastEvent = events.at(-1);
     const hasJournal = existsSync(`${ledger.databasePath}-journal`);
     if (lastEvent.type === 'started') kills.push({ action: lastEvent.action, hasJournal });
@@ -96,8 +100,10 @@ test(`no confirmed write is lost and no action is half done after ${KILL_COUNT} 
 
     const snapshot = await readIntactLedger(services);
     await expectCompleteState(ledger, snapshot, [confirmedDigests.at(-1), lastEvent.digest]);
+    confirmedDigests.push(digestSnapshot(snapshot));
     for (const copy of await ledger.listCopies()) {
-      await expectCompleteState(ledger, await readSafetyCopy(services, copy), confirmedDigests);
+      copySnapshots[copy.sequenceNumber] ??= await readSafetyCopy(services, copy);
+      await expectCompleteState(ledger, copySnapshots[copy.sequenceNumber], confirmedDigests);
     }
   }
 
