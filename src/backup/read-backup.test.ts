@@ -142,6 +142,11 @@ describe('a zip', () => {
     await expect(readContent(zip)).rejects.toThrow(`"${PHOTO_PATH}" in the zip is damaged`);
   });
 
+  test('with an empty photo is refused', async () => {
+    const zip = createZip({ [PHOTO_PATH]: new Uint8Array() });
+    await expect(readContent(zip)).rejects.toThrow('is damaged');
+  });
+
   test('that is truncated is refused', async () => {
     await expect(readContent(createZip().subarray(0, -30))).rejects.toThrow('cut short or damaged');
   });

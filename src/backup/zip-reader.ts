@@ -59,6 +59,8 @@ async function unpackEntry(file: ReadableFile, entry: ZipEntry): Promise<Uint8Ar
   const packed = toBytes(await readView(file, dataOffset, entry.packedBytes));
   const content =
     entry.compressionMethod === STORED ? packed : inflateBounded(packed, entry.unpackedBytes);
+  // Zeroed sizes and checksum describe a valid empty file, so a backup never holds one.
+  if (content.length === 0) throw new RangeError(`Entry "${entry.name}" is empty`);
   if (computeChecksum(content) !== entry.checksum) {
     throw new RangeError(`CRC-32 mismatch in "${entry.name}"`);
   }

@@ -25,6 +25,12 @@ test('a lost photo file does not prevent the backup', async () => {
   expect(Object.keys(unzipSync(await phone.exportBackup()))).toEqual(['backup.json']);
 });
 
+test('a backup made despite an empty photo file can be imported', async () => {
+  const phone = await createFilledPhone();
+  await phone.writePhoto(PHOTO_NAME, new Uint8Array());
+  await expect(phone.importBackup(await phone.exportBackup())).resolves.toBeUndefined();
+});
+
 test('sharing alone does not count as a backup', async () => {
   const phone = await createTestPhone();
   await shareBackup(phone);

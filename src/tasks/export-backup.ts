@@ -76,7 +76,7 @@ async function* openZipInputs(
   for (const [index, path] of photoFileNames.map(getPhotoPath).entries()) {
     const photo = await files.openFile(path);
     // A lost photo must not prevent a backup of everything else. The import reports it.
-    if (photo !== null) yield { name: path, chunks: photo.readChunks() };
+    if (photo !== null && photo.sizeBytes > 0) yield { name: path, chunks: photo.readChunks() };
     onProgress?.((index + 1) / photoFileNames.length);
   }
 }

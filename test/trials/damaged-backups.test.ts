@@ -16,7 +16,7 @@ jest.setTimeout(TRIAL_TIMEOUT_MS);
 // Four kinds of damage make 10,000 backups at full size.
 const BACKUPS_PER_KIND = selectTrialSize({ quick: 50, full: 2500 });
 const BOUNDARY_VALUES = [
-  ...[undefined, null, true, false, [], {}, 0, -1, 0.5, 29, 3600, 999_999_999, 1e21],
+  ...[null, true, false, [], {}, 0, -1, 0.5, 29, 3600, 999_999_999, 1e21],
   ...['', ' ', '\0', '\ud800', 'x'.repeat(501), '../a.jpg', '__proto__', 'constructor'],
   ...['2025-02-30', '1899-12-31', '2020-02-29', '2199-12-31', 'weekly', 'ended', 'closing_rent'],
 ];
@@ -57,6 +57,7 @@ function damageRecord(bytes) {
   const applyDamage = random.pickItem([
     () => Object.assign(record, { [key]: random.pickItem(BOUNDARY_VALUES) }),
     () => Object.assign(record, { [key]: random.pickItem(list)[key] }),
+    () => delete record[key],
     () => list.splice(list.indexOf(record), 1),
     () => list.push({ ...record, id: random.pickItem([record.id, 'copy']) }),
   ]);
