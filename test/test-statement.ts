@@ -6,7 +6,14 @@ export function createTransaction(date, amountMinor, description, fields = {}) {
 }
 
 export function createExpenseAssignment(unitIds, fields = {}) {
-  return { type: 'expense', unitIds, category: 'insurance', interestMinor: null, replacesOccurrence: true, ...fields };
+  return {
+    type: 'expense',
+    unitIds,
+    category: 'insurance',
+    interestMinor: null,
+    replacesOccurrence: true,
+    ...fields,
+  };
 }
 
 /**
@@ -21,7 +28,8 @@ export function reviewTransactions(ledger, transactions, assignLine = () => unde
   const decisions = new Map();
   for (const reviewLine of buildReview(decisions).lines) {
     const assignment = assignLine(reviewLine);
-    if (assignment !== undefined) decisions.set(reviewLine.line.key, { assignment, isTicked: true });
+    if (assignment !== undefined)
+      decisions.set(reviewLine.line.key, { assignment, isTicked: true });
   }
   return buildReview(decisions);
 }

@@ -43,7 +43,9 @@ const GIVEN_NAMES = splitList(
   'John Jane James Priya Jonas Aoife Tom Chloé Daniel Danielle Wei Eleni Søren Amir Maria Mark ' +
     'Grace Oluwaseun Zoë Hannah Luca Noor Ben Sofia',
 );
-const SURNAMES = splitList("Smith Shah Müller Okafor O'Brien Konstantinopoulos García Li Lloyd-Jones May");
+const SURNAMES = splitList(
+  "Smith Shah Müller Okafor O'Brien Konstantinopoulos García Li Lloyd-Jones May",
+);
 const RELATIVE_NAMES = splitList(
   'Helen Robert Margaret Ravi Ursula Victor Yvonne Keith Irene Frank Carol Xavier Judith Peter ' +
     'Nigel Doris Arthur Sheila Gordon Tessa',
@@ -55,24 +57,35 @@ const PRIVATE_PAYERS = ['ACME PAYROLL', 'SAVINGS TRANSFER', 'SMITH MOTORS REFUND
  * Monthly statements for 20 tenants with equal rents and shared surnames, some paid for by a
  * relative or a housing office, with part payments, lump sums and private lines.
  */
-export function generateStatements({ seed, start, monthCount }: StatementOptions): GeneratedStatements {
+export function generateStatements({
+  seed,
+  start,
+  monthCount,
+}: StatementOptions): GeneratedStatements {
   const random = createRandom(seed);
   const firstNameIndex = random.nextInteger(0, GIVEN_NAMES.length - TENANT_COUNT);
-  const payers = GIVEN_NAMES.slice(firstNameIndex, firstNameIndex + TENANT_COUNT).map((givenName, index) =>
-    createPayer(random, givenName, RELATIVE_NAMES[index] ?? ''),
+  const payers = GIVEN_NAMES.slice(firstNameIndex, firstNameIndex + TENANT_COUNT).map(
+    (givenName, index) => createPayer(random, givenName, RELATIVE_NAMES[index] ?? ''),
   );
   const hasCounterparty = random.nextBoolean(0.5);
 
   const statements = Array.from({ length: monthCount }, (_, monthIndex) => {
     const dueDate = addMonths(start, monthIndex);
     return [
-      ...payers.flatMap((payer, tenantIndex) => generateRentLines(random, payer, tenantIndex, dueDate)),
-      ...Array.from({ length: PRIVATE_LINES_PER_MONTH }, () => generatePrivateLine(random, dueDate)),
+      ...payers.flatMap((payer, tenantIndex) =>
+        generateRentLines(random, payer, tenantIndex, dueDate),
+      ),
+      ...Array.from({ length: PRIVATE_LINES_PER_MONTH }, () =>
+        generatePrivateLine(random, dueDate),
+      ),
     ]
       .map((line) => (hasCounterparty ? line : { ...line, counterparty: null }))
       .sort((first, second) => compareDates(first.date, second.date));
   });
-  return { tenants: payers.map(({ tenantName, rentMinor }) => ({ tenantName, rentMinor })), statements };
+  return {
+    tenants: payers.map(({ tenantName, rentMinor }) => ({ tenantName, rentMinor })),
+    statements,
+  };
 }
 
 function createPayer(random: Random, givenName: string, relativeName: string): Payer {
@@ -87,16 +100,38 @@ function createPayer(random: Random, givenName: string, relativeName: string): P
     [transliterateName(`${relativeName} ${random.pickItem([surname, ...SURNAMES])}`)],
     ['CITY HOUSING OFFICE', `CLAIM ${random.nextInteger(100_000, 999_999)}`],
   ]);
-  return { tenantName, rentMinor: toMinorUnits(random.pickItem(RENTS_MINOR)), payerName, reference, owedMinor: 0 };
+  return {
+    tenantName,
+    rentMinor: toMinorUnits(random.pickItem(RENTS_MINOR)),
+    payerName,
+    reference,
+    owedMinor: 0,
+  };
 }
 
-function generateRentLines(random: Random, payer: Payer, tenantIndex: number, dueDate: IsoDate): GeneratedTransaction[] {
+function generateRentLines(
+  random: Random,
+  payer: Payer,
+  tenantIndex: number,
+  dueDate: IsoDate,
+): GeneratedTransaction[] {
   payer.owedMinor += payer.rentMinor;
   const firstDate = addDays(dueDate, random.nextInteger(-3, 6));
   return listPaidAmounts(random, payer).map((amountMinor, index) => {
     payer.owedMinor -= amountMinor;
-    const memo = random.pickItem(['', 'RENT', `Rent ${formatShortMonth(dueDate)}`, `${formatShortMonth(dueDate)} rent`]);
-    const line = createLine(random, addDays(firstDate, index * 10), amountMinor, payer.payerName, `${payer.reference} ${memo}`);
+    const memo = random.pickItem([
+      '',
+      'RENT',
+      `Rent ${formatShortMonth(dueDate)}`,
+      `${formatShortMonth(dueDate)} rent`,
+    ]);
+    const line = createLine(
+      random,
+      addDays(firstDate, index * 10),
+      amountMinor,
+      payer.payerName,
+      `${payer.reference} ${memo}`,
+    );
     return { ...line, tenantIndex };
   });
 }
@@ -111,19 +146,42 @@ function listPaidAmounts(random: Random, { rentMinor, owedMinor }: Payer): numbe
 
 function generatePrivateLine(random: Random, monthStart: IsoDate): GeneratedTransaction {
   const date = addDays(monthStart, random.nextInteger(0, 24));
-  const amountMinor = random.nextBoolean(0.1) ? random.pickItem(RENTS_MINOR) : random.nextInteger(1_00, 300_00);
+  const amountMinor = random.nextBoolean(0.1)
+    ? random.pickItem(RENTS_MINOR)
+    : random.nextInteger(1_00, 300_00);
   return random.nextBoolean(0.15)
     ? createLine(random, date, amountMinor, random.pickItem(PRIVATE_PAYERS), '')
     : createLine(random, date, -amountMinor, random.pickItem(SHOPS), 'CARD 4417');
 }
 
-function createLine(random: Random, date: IsoDate, amountMinor: number, counterparty: string, memo: string): GeneratedTransaction {
-  const description = `${counterparty} ${memo} REF ${random.nextInteger(1e7, 1e8)}`.replace(/ +/g, ' ');
-  return { date, amountMinor: toMinorUnits(amountMinor), description, counterparty, currency: null, tenantIndex: null };
+function createLine(
+  random: Random,
+  date: IsoDate,
+  amountMinor: number,
+  counterparty: string,
+  memo: string,
+): GeneratedTransaction {
+  const description = `${counterparty} ${memo} REF ${random.nextInteger(1e7, 1e8)}`.replace(
+    / +/g,
+    ' ',
+  );
+  return {
+    date,
+    amountMinor: toMinorUnits(amountMinor),
+    description,
+    counterparty,
+    currency: null,
+    tenantIndex: null,
+  };
 }
 
 function transliterateName(name: string): string {
-  return name.replace('ü', 'ue').replace('ø', 'oe').normalize('NFD').replace(/[^\w -]/g, '').toUpperCase();
+  return name
+    .replace('ü', 'ue')
+    .replace('ø', 'oe')
+    .normalize('NFD')
+    .replace(/[^\w -]/g, '')
+    .toUpperCase();
 }
 
 function splitList(text: string): string[] {

@@ -34,7 +34,10 @@ function importWithExpenses(transactions, fields) {
 }
 
 function listExpenseAmounts() {
-  return ledger.query(listUnitExpenses, unitId, 2025).map(({ date, amountMinor }) => [date, amountMinor]).reverse();
+  return ledger
+    .query(listUnitExpenses, unitId, 2025)
+    .map(({ date, amountMinor }) => [date, amountMinor])
+    .reverse();
 }
 
 test('a payment is dated by its line and pays the oldest charge first', () => {
@@ -81,7 +84,9 @@ test('the review names who has still not paid', () => {
     createTransaction('2025-02-01', 2000_00, 'PRIYA SHAH'),
     createTransaction('2025-02-01', 1000_00, 'TOM OKAFOR'),
   ]);
-  expect(unpaidTenancies).toMatchObject([{ tenancy: { tenantName: 'Tom Okafor' }, balanceMinor: 1000_00 }]);
+  expect(unpaidTenancies).toMatchObject([
+    { tenancy: { tenantName: 'Tom Okafor' }, balanceMinor: 1000_00 },
+  ]);
 });
 
 test('deleting a unit deletes its payers and payees', () => {
@@ -95,7 +100,10 @@ describe('a line assigned as a deposit', () => {
 
   test("becomes the tenancy's deposit", () => {
     importTransactions(ledger, [RENT], assignDeposit);
-    expect(ledger.query(findDeposit, tenancyId)).toMatchObject({ amountMinor: 1000_00, receivedOn: RENT.date });
+    expect(ledger.query(findDeposit, tenancyId)).toMatchObject({
+      amountMinor: 1000_00,
+      receivedOn: RENT.date,
+    });
   });
 
   test('is not offered again', () => {
@@ -105,7 +113,9 @@ describe('a line assigned as a deposit', () => {
 
   test('is refused as a second deposit, and then nothing is saved', () => {
     const tables = ledger.dumpTables();
-    expect(() => importTransactions(ledger, [RENT, RENT], assignDeposit)).toThrow('only one deposit');
+    expect(() => importTransactions(ledger, [RENT, RENT], assignDeposit)).toThrow(
+      'only one deposit',
+    );
     expect(ledger.dumpTables()).toEqual(tables);
   });
 });
@@ -120,7 +130,9 @@ describe('a mortgage payment', () => {
 
   test('is not offered again, although its record has another amount', () => {
     importWithExpenses([mortgage], { category: 'mortgage_interest', interestMinor: 280_00 });
-    expect(listStatuses(ledger, [{ ...mortgage, description: 'DD HALIFAX PLC' }])).toEqual(['imported']);
+    expect(listStatuses(ledger, [{ ...mortgage, description: 'DD HALIFAX PLC' }])).toEqual([
+      'imported',
+    ]);
   });
 
   test('records nothing without the interest part', () => {
@@ -131,7 +143,12 @@ describe('a mortgage payment', () => {
 
 describe('an expense that also repeats', () => {
   function addMonthlyPremium(date, amountMinor = 30_00) {
-    const fields = createBillFields({ unitIds: [unitId], category: 'insurance', date, amountMinor });
+    const fields = createBillFields({
+      unitIds: [unitId],
+      category: 'insurance',
+      date,
+      amountMinor,
+    });
     ledger.run(createRepeatingBill, fields, 'monthly');
   }
 
@@ -143,29 +160,44 @@ describe('an expense that also repeats', () => {
   test('takes the place of a generated occurrence', () => {
     addMonthlyPremium('2025-01-20');
     importWithExpenses([PREMIUM]);
-    expect(listExpenseAmounts()).toEqual([['2025-01-20', 30_00], ['2025-02-26', 32_00]]);
+    expect(listExpenseAmounts()).toEqual([
+      ['2025-01-20', 30_00],
+      ['2025-02-26', 32_00],
+    ]);
   });
 
   test('takes the place of an occurrence that is still to come', () => {
     addMonthlyPremium('2025-03-01');
     importWithExpenses([PREMIUM]);
     advanceTo('2025-04-01');
-    expect(listExpenseAmounts()).toEqual([['2025-02-26', 32_00], ['2025-04-01', 30_00]]);
+    expect(listExpenseAmounts()).toEqual([
+      ['2025-02-26', 32_00],
+      ['2025-04-01', 30_00],
+    ]);
   });
 
   test('takes the place of the occurrence that is closest in amount', () => {
     addMonthlyPremium('2025-02-20');
     addMonthlyPremium('2025-02-25', 200_00);
     importWithExpenses([PREMIUM]);
-    expect(listExpenseAmounts()).toEqual([['2025-02-25', 200_00], ['2025-02-26', 32_00]]);
+    expect(listExpenseAmounts()).toEqual([
+      ['2025-02-25', 200_00],
+      ['2025-02-26', 32_00],
+    ]);
   });
 
   test('leaves an occurrence that another line is linked to', () => {
     addMonthlyPremium('2025-02-20');
-    importTransactions(ledger, [createTransaction('2025-02-21', -30_00, 'AXA'), PREMIUM], ({ verdict }) =>
-      verdict.status === 'recorded' ? undefined : createExpenseAssignment([unitId]),
+    importTransactions(
+      ledger,
+      [createTransaction('2025-02-21', -30_00, 'AXA'), PREMIUM],
+      ({ verdict }) =>
+        verdict.status === 'recorded' ? undefined : createExpenseAssignment([unitId]),
     );
-    expect(listExpenseAmounts()).toEqual([['2025-02-20', 30_00], ['2025-02-26', 32_00]]);
+    expect(listExpenseAmounts()).toEqual([
+      ['2025-02-20', 30_00],
+      ['2025-02-26', 32_00],
+    ]);
   });
 
   test('stays a separate bill in later months once the user has said so', () => {
@@ -173,6 +205,8 @@ describe('an expense that also repeats', () => {
     importWithExpenses([PREMIUM], { replacesOccurrence: false });
     advanceTo('2025-03-27');
     importTransactions(ledger, [{ ...PREMIUM, date: '2025-03-26' }]);
-    expect(listExpenseAmounts().map(([, amountMinor]) => amountMinor)).toEqual([30_00, 32_00, 30_00, 32_00]);
+    expect(listExpenseAmounts().map(([, amountMinor]) => amountMinor)).toEqual([
+      30_00, 32_00, 30_00, 32_00,
+    ]);
   });
 });

@@ -13,7 +13,8 @@ async function importYear(seed) {
   const tenancyIds = tenants.map((tenant) => ledger.addTenancy(tenant));
 
   const outcomes = statements.flatMap((transactions, monthIndex) => {
-    const findTenantIndex = (line) => transactions.find(({ description }) => description === line.description).tenantIndex;
+    const findTenantIndex = (line) =>
+      transactions.find(({ description }) => description === line.description).tenantIndex;
     const review = importTransactions(ledger, transactions, ({ line }) => {
       const tenancyId = tenancyIds[findTenantIndex(line)];
       return tenancyId === undefined ? null : { type: 'rent', tenancyId };
@@ -41,7 +42,9 @@ describe.each(SEEDS)('a generated year for 20 tenancies, seed %i', (seed) => {
   });
 
   test('from the second month, at least 95% of full rents are ticked', () => {
-    const fullRents = year.outcomes.filter(({ monthIndex, isFullRent }) => monthIndex > 0 && isFullRent);
+    const fullRents = year.outcomes.filter(
+      ({ monthIndex, isFullRent }) => monthIndex > 0 && isFullRent,
+    );
     const tickedCount = fullRents.filter(({ isTicked }) => isTicked).length;
     expect(tickedCount / fullRents.length).toBeGreaterThanOrEqual(0.95);
   });
@@ -49,7 +52,9 @@ describe.each(SEEDS)('a generated year for 20 tenancies, seed %i', (seed) => {
   test('the ledger holds exactly the rent that was paid', () => {
     const charges = year.tenancyIds.flatMap((tenancyId) => year.ledger.listCharges(tenancyId));
     const rents = year.transactions.filter(({ tenantIndex }) => tenantIndex !== null);
-    expect(sumAmounts(charges, (charge) => charge.paidMinor)).toBe(sumAmounts(rents, (rent) => rent.amountMinor));
+    expect(sumAmounts(charges, (charge) => charge.paidMinor)).toBe(
+      sumAmounts(rents, (rent) => rent.amountMinor),
+    );
   });
 
   test('the whole year in another wording is already imported', () => {

@@ -91,7 +91,9 @@ describe('a housing office that pays for two tenants', () => {
 
   test('asks which tenancy without either', () => {
     confirmRent('CITY HOUSING CLAIM 882301', otherTenancyId, { date: '2025-02-01' });
-    expect(getVerdict(ledger, '2025-03-01', 1000_00, 'CITY HOUSING CLAIM').status).toBe('ambiguous');
+    expect(getVerdict(ledger, '2025-03-01', 1000_00, 'CITY HOUSING CLAIM').status).toBe(
+      'ambiguous',
+    );
   });
 });
 
@@ -112,7 +114,9 @@ describe('a name that two tenants share', () => {
 describe('a line that was already recorded', () => {
   const transactions = [createTransaction('2025-01-01', 1000_00, 'HELEN CARTER')];
 
-  beforeEach(() => { ledger.addPayment(ledger.listCharges(tenancyId)[0]); });
+  beforeEach(() => {
+    ledger.addPayment(ledger.listCharges(tenancyId)[0]);
+  });
 
   test('teaches its payer', () => {
     importTransactions(ledger, transactions);
@@ -130,9 +134,12 @@ test('a line with any description can be confirmed, and is then imported', () =>
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme', maxLength: 700, size: 'max' }), (description) => {
       confirmRent(description);
-      expect(getVerdict(ledger, '2025-01-01', 1000_00, description)).toMatchObject({ status: 'imported', isSameText: true });
+      expect(getVerdict(ledger, '2025-01-01', 1000_00, description)).toMatchObject({
+        status: 'imported',
+        isSameText: true,
+      });
       ledger.undoLastCommand();
     }),
-    { numRuns: 30 },
+    { numRuns: 30, endOnFailure: true },
   );
 });

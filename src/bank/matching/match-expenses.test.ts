@@ -1,5 +1,10 @@
 import { createTestLedger } from '../../../test/test-ledger';
-import { createExpenseAssignment, createTransaction, getVerdict, importTransactions } from '../../../test/test-statement';
+import {
+  createExpenseAssignment,
+  createTransaction,
+  getVerdict,
+  importTransactions,
+} from '../../../test/test-statement';
 import { archiveUnit } from '../../store/commands/units';
 
 let ledger;
@@ -10,7 +15,12 @@ beforeEach(async () => {
   unitId = ledger.addUnit();
 });
 
-function confirmExpense(description, amountMinor, assignment = createExpenseAssignment([unitId]), date = '2025-01-05') {
+function confirmExpense(
+  description,
+  amountMinor,
+  assignment = createExpenseAssignment([unitId]),
+  date = '2025-01-05',
+) {
   importTransactions(ledger, [createTransaction(date, amountMinor, description)], () => assignment);
 }
 

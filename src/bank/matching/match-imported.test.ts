@@ -49,7 +49,12 @@ test('deleting the record frees its line', () => {
 
 test("editing the record's date and amount keeps its line imported", () => {
   const [payment] = ledger.query(listTenancyPayments, tenancyId);
-  ledger.run(updatePayment, payment.receiptId, { ...payment, amountMinor: 900_00, paidOn: '2025-11-30', excess: 'credit' });
+  ledger.run(updatePayment, payment.receiptId, {
+    ...payment,
+    amountMinor: 900_00,
+    paidOn: '2025-11-30',
+    excess: 'credit',
+  });
   expect(listStatuses(ledger, [FEBRUARY_RENT])).toEqual(['imported']);
 });
 

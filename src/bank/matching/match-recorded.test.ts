@@ -1,5 +1,10 @@
 import { createTestLedger } from '../../../test/test-ledger';
-import { createTransaction, getVerdict, importTransactions, listStatuses } from '../../../test/test-statement';
+import {
+  createTransaction,
+  getVerdict,
+  importTransactions,
+  listStatuses,
+} from '../../../test/test-statement';
 import { saveDeposit } from '../../store/commands/deposits';
 import { setPaymentBounced } from '../../store/commands/payments';
 import { recordRefund } from '../../store/commands/refunds';
@@ -52,18 +57,26 @@ test('the last charge of a tenancy is not the nearest one to a line months later
 
 test('a spread payment counts whole', () => {
   ledger.addPayment(january, { amountMinor: 3000_00, paidOn: '2025-03-01', excess: 'spread' });
-  const transactions = [1000_00, 3000_00].map((amountMinor) => createTransaction('2025-03-01', amountMinor, 'PRIYA SHAH'));
+  const transactions = [1000_00, 3000_00].map((amountMinor) =>
+    createTransaction('2025-03-01', amountMinor, 'PRIYA SHAH'),
+  );
   expect(listStatuses(ledger, transactions)).toEqual(['suggested', 'recorded']);
 });
 
 test('a shared expense counts whole', () => {
   ledger.addExpense({ unitIds: [january.unitId, ledger.addUnit()], amountMinor: 250_00 });
-  const transactions = [-125_00, -250_00].map((amountMinor) => createTransaction('2025-01-15', amountMinor, 'ROOFER'));
+  const transactions = [-125_00, -250_00].map((amountMinor) =>
+    createTransaction('2025-01-15', amountMinor, 'ROOFER'),
+  );
   expect(listStatuses(ledger, transactions)).toEqual(['unmatched', 'recorded']);
 });
 
 test('a deposit equal to the rent is not ticked as rent', () => {
-  ledger.run(saveDeposit, tenancyId, { amountMinor: 1000_00, receivedOn: '2024-12-28', heldAt: null });
+  ledger.run(saveDeposit, tenancyId, {
+    amountMinor: 1000_00,
+    receivedOn: '2024-12-28',
+    heldAt: null,
+  });
   expect(getVerdict(ledger, '2024-12-27', 1000_00, 'PRIYA SHAH').record.type).toBe('deposit');
 });
 
@@ -82,7 +95,9 @@ test("a line with another tenant's name is not that payment", () => {
 
 test('a record answers only the nearest line', () => {
   ledger.addPayment(january, { paidOn: '2025-01-05' });
-  const transactions = ['2025-01-01', '2025-01-04'].map((date) => createTransaction(date, 1000_00, 'PRIYA SHAH'));
+  const transactions = ['2025-01-01', '2025-01-04'].map((date) =>
+    createTransaction(date, 1000_00, 'PRIYA SHAH'),
+  );
   expect(listStatuses(ledger, transactions)).toEqual(['suggested', 'recorded']);
 });
 

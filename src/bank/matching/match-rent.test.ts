@@ -1,5 +1,10 @@
 import { createTestLedger } from '../../../test/test-ledger';
-import { createTransaction, getVerdict, listStatuses, listVerdicts } from '../../../test/test-statement';
+import {
+  createTransaction,
+  getVerdict,
+  listStatuses,
+  listVerdicts,
+} from '../../../test/test-statement';
 
 let ledger;
 let tenancyId;
@@ -53,7 +58,9 @@ describe("a line with one tenant's name", () => {
   });
 
   test('is matched in date order when the file is newest first', () => {
-    const transactions = ['2025-02-01', '2025-01-01'].map((date) => createTransaction(date, 1000_00, 'JOHN SMITH'));
+    const transactions = ['2025-02-01', '2025-01-01'].map((date) =>
+      createTransaction(date, 1000_00, 'JOHN SMITH'),
+    );
     expect(listStatuses(ledger, transactions)).toEqual(['ticked', 'ticked']);
   });
 
@@ -92,7 +99,10 @@ describe('a line from an unknown payer', () => {
 
   test('asks which tenancy where the amount fits several', () => {
     const tenancyIds = [tenancyId, addTenant('Tom Okafor')];
-    expect(getVerdict(ledger, '2025-01-01', 1000_00, 'HELEN CARTER')).toEqual({ status: 'ambiguous', tenancyIds });
+    expect(getVerdict(ledger, '2025-01-01', 1000_00, 'HELEN CARTER')).toEqual({
+      status: 'ambiguous',
+      tenancyIds,
+    });
   });
 
   test('is suggested for the tenancy that no named line pays', () => {
@@ -128,7 +138,10 @@ describe('a line from an unknown payer', () => {
 describe('a line with a name that two tenants share', () => {
   test('asks which tenancy where the amount fits both', () => {
     const tenancyIds = [tenancyId, addTenant('Jane Smith')];
-    expect(getVerdict(ledger, '2025-01-01', 1000_00, 'J SMITH')).toEqual({ status: 'ambiguous', tenancyIds });
+    expect(getVerdict(ledger, '2025-01-01', 1000_00, 'J SMITH')).toEqual({
+      status: 'ambiguous',
+      tenancyIds,
+    });
   });
 
   test('is only suggested where the amount fits one', () => {
@@ -145,6 +158,9 @@ describe('a line with a name that two tenants share', () => {
       createTransaction('2025-01-01', 1000_00, 'J SMITH'),
       createTransaction('2025-01-02', 1000_00, 'JOHN SMITH'),
     ]);
-    expect(verdicts.map(({ assignment }) => assignment.tenancyId)).toEqual([janeTenancyId, tenancyId]);
+    expect(verdicts.map(({ assignment }) => assignment.tenancyId)).toEqual([
+      janeTenancyId,
+      tenancyId,
+    ]);
   });
 });

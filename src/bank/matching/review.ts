@@ -12,6 +12,7 @@ import {
 import { getEpochDay } from '../../ledger/dates';
 import { MAX_NOTE_LENGTH } from '../../ledger/limits';
 import { getAbsoluteAmount, type MinorUnits } from '../../ledger/money';
+import { truncateText } from '../readers/values/text';
 import type { LineMatch } from './line-match';
 import { OpenCharges } from './open-charges';
 import { selectPairs } from './pairing';
@@ -86,7 +87,7 @@ export function buildReview(
           unitIds: assignment.unitIds,
           category: assignment.category,
           amountMinor: getExpenseAmount(line, assignment),
-          note: (line.counterparty ?? line.description).slice(0, MAX_NOTE_LENGTH) || null,
+          note: truncateText(line.counterparty ?? line.description, MAX_NOTE_LENGTH) || null,
           replacedOccurrence: occurrencesByLine.get(line) ?? null,
         };
     }

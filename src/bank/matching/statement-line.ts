@@ -1,4 +1,5 @@
 import { getEpochDay } from '../../ledger/dates';
+import { truncateText } from '../readers/values/text';
 import type { BankTransaction } from '../statement';
 
 const MAX_KEY_DESCRIPTION_LENGTH = 160;
@@ -16,7 +17,7 @@ export interface StatementLine extends Omit<BankTransaction, 'currency'> {
 export function createStatementLines(transactions: readonly BankTransaction[]): StatementLine[] {
   const duplicateCounts = new Map<string, number>();
   const lines = transactions.map(({ date, amountMinor, description, counterparty }) => {
-    const content = `${date}|${amountMinor}|${description.slice(0, MAX_KEY_DESCRIPTION_LENGTH)}`;
+    const content = `${date}|${amountMinor}|${truncateText(description, MAX_KEY_DESCRIPTION_LENGTH)}`;
     const duplicateIndex = duplicateCounts.get(content) ?? 0;
     duplicateCounts.set(content, duplicateIndex + 1);
     const key = `${content}|${duplicateIndex}`;

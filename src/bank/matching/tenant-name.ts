@@ -40,14 +40,24 @@ function splitPeople(tenantName: string): PersonName[] {
 }
 
 function parsePersonName(text: string): PersonName {
-  const parts = text
+  const words = text
     .split(/[\s.-]+/)
-    .map(listSpellings)
-    .filter(([spelling]) => spelling !== undefined && !TITLES.has(spelling));
-  return parts.filter(
-    ([spelling = ''], index) =>
-      index === 0 || index === parts.length - 1 || !PARTICLES.has(spelling),
-  );
+    .filter((word) => splitWords(word).length > 0 && !TITLES.has(word));
+  const [givenName, ...otherWords] = words;
+  const surname = otherWords.at(-1);
+  if (givenName === undefined || surname === undefined) return words.map(listSpellings);
+
+  const middleNames = otherWords.slice(0, -1).filter((word) => !PARTICLES.has(word));
+  // "van der Berg" is also written "Vanderberg", and "O'Brien" is also written "O Brien".
+  const surnames = [
+    surname,
+    ...otherWords.map((_, index) => otherWords.slice(index).join('')),
+    surname.replace(/^.['’]/, ''),
+  ];
+  return [
+    ...[givenName, ...middleNames].map(listSpellings),
+    [...new Set(surnames)].flatMap(listSpellings),
+  ];
 }
 
 /** "müller" is also written "muller", "mueller" and, after a wrong decoding, "mller". */

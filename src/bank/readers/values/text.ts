@@ -1,6 +1,7 @@
 const MAX_DESCRIPTION_LENGTH = 2000;
 const WHITESPACE = /[\s\0-\x1f]+/g;
 const NON_ASCII = /[^ -~]/;
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Control characters count as whitespace: fixed-width exports pad with NUL. */
@@ -29,6 +30,12 @@ export function joinDescription(parts: readonly string[]): string {
 /** One case-insensitive pattern from several, so that a vocabulary can span lines. */
 export function joinPatterns(...patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'i');
+}
+
+/** Never splits a surrogate pair, which SQLite would store as a replacement character. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
 }
 
 export function countLineBreaks(text: string): number {
