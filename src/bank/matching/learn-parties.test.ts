@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 
 import { createTestLedger } from '../../../test/test-ledger';
-import { createTransaction, getVerdict, importTransactions } from '../../../test/test-statement';
+import {
+  createTransaction,
+  getVerdict,
+  importTransactions,
+  listStatuses,
+} from '../../../test/test-statement';
 import { deletePayer } from '../../store/commands/learned';
 import { listLearnedPayers } from '../../store/queries/learned';
 
@@ -87,6 +92,14 @@ describe('a housing office that pays for two tenants', () => {
   test('is told apart by a claim number', () => {
     confirmRent('CITY HOUSING CLAIM 882301 MAR25', otherTenancyId, { date: '2025-02-01' });
     expect(findTickedTenancyId('CITY HOUSING CLAIM 447120 MAR25')).toBe(tenancyId);
+  });
+
+  test('is not ticked with a new claim number beside the known one', () => {
+    const statuses = listStatuses(ledger, [
+      createTransaction('2025-03-01', 1000_00, 'CITY HOUSING CLAIM 882301'),
+      createTransaction('2025-03-02', 1000_00, 'CITY HOUSING CLAIM 447120'),
+    ]);
+    expect(statuses).toEqual(['ambiguous', 'ticked']);
   });
 
   test('asks which tenancy without either', () => {

@@ -15,9 +15,9 @@ export function matchRentLines(
   identifyPayer: IdentifyPayer,
 ): Map<StatementLine, Verdict> {
   const openCharges = new OpenCharges();
-  const linesByPayerType = groupBy(
+  const linesByPayerType = groupByPayerType(
     lines.filter((line) => line.amountMinor > 0),
-    (line) => getPayerType(identifyPayer(line)),
+    identifyPayer,
   );
 
   const verdicts = new Map<StatementLine, Verdict>();
@@ -33,7 +33,7 @@ export function matchRentLines(
   }
 
   const entriesByAmount = indexExactAmounts(tenancies, openCharges);
-  linesByPayerType.get('unknown')?.forEach((line) => {
+  linesByPayerType.get('uncertain')?.forEach((line) => {
     const fitting = entriesByAmount
       .get(line.amountMinor)
       ?.map((entry) => entry.tenancy)
@@ -42,14 +42,30 @@ export function matchRentLines(
         const day = Math.max(line.epochDay, lastTickedDays.get(tenancy.id) ?? line.epochDay);
         return openCharges.isExactAmount(tenancy, line.amountMinor, day);
       });
-    if (fitting) verdicts.set(line, matchUnknownPayer(identifyPayer(line), fitting));
+    verdicts.set(line, matchUncertainPayer(identifyPayer(line), fitting ?? []));
   });
   return verdicts;
 }
 
-function getPayerType({ tenancies }: PayerIdentity): 'unknown' | 'single' | 'shared' {
-  if (tenancies.length === 0) return 'unknown';
-  return tenancies.length === 1 ? 'single' : 'shared';
+function groupByPayerType(
+  lines: readonly StatementLine[],
+  identifyPayer: IdentifyPayer,
+): Map<'single' | 'shared' | 'uncertain', StatementLine[]> {
+  const payersWithNumbers = new Set<string>();
+  for (const { payer } of lines.map(identifyPayer)) {
+    if (payer?.hasKnownNumber) payersWithNumbers.add(payer.nameWords);
+  }
+
+  return groupBy(lines, (line) => {
+    const { tenancies, similarTenancies, payer } = identifyPayer(line);
+    // A housing office's first payment for a new tenant has a new claim number or a new surname.
+    const hasNewNumber = payer?.hasKnownNumber === false && payersWithNumbers.has(payer.nameWords);
+    const hasOtherName =
+      similarTenancies.length > 0 &&
+      !similarTenancies.some((tenancy) => tenancies.includes(tenancy));
+    if (tenancies.length === 0 || hasNewNumber || hasOtherName) return 'uncertain';
+    return tenancies.length === 1 ? 'single' : 'shared';
+  });
 }
 
 function matchKnownPayer(
@@ -74,10 +90,11 @@ function matchKnownPayer(
   return { status: 'ticked', assignment, reason: `${evidence}_and_amount` };
 }
 
-function matchUnknownPayer(
-  { similarTenancies }: PayerIdentity,
+function matchUncertainPayer(
+  { tenancies, similarTenancies }: PayerIdentity,
   fitting: readonly ImportTenancy[],
 ): Verdict {
+  if (fitting.length === 0) return suggestTenancies(tenancies, 'learned_only');
   const similar = fitting.filter((tenancy) => similarTenancies.includes(tenancy));
   return similar.length > 0
     ? suggestTenancies(similar, 'similar_name')

@@ -19,6 +19,8 @@ export interface PartyMatch<Party> {
   nameWords: readonly string[];
   /** False where the line is only similar to the party. */
   isCertain: boolean;
+  /** The party's reference words that the line has. */
+  sharedReferences: readonly string[];
   /** How many of the party's name and reference words the line has. */
   sharedWordCount: number;
 }
@@ -64,11 +66,13 @@ export function createPartyFinder<Party extends LearnedParty>(
       for (const { party, nameWords, referenceWords } of candidates) {
         if (!nameWords.slice(0, LEADING_WORD_COUNT).every(isInLine)) continue;
         const nameWordCount = nameWords.filter(isInLine).length;
+        const sharedReferences = referenceWords.filter(isInLine);
         matches.push({
           party,
           nameWords,
           isCertain: nameWordCount === nameWords.length,
-          sharedWordCount: nameWordCount + referenceWords.filter(isInLine).length,
+          sharedReferences,
+          sharedWordCount: nameWordCount + sharedReferences.length,
         });
       }
     });

@@ -18,6 +18,8 @@ export interface PayerIdentity {
   similarTenancies: readonly ImportTenancy[];
   /** Whether the line cannot belong to any other tenancy. */
   isExclusive: boolean;
+  /** The confirmed payer, where the line was identified by that payer alone. */
+  payer: { nameWords: string; hasKnownNumber: boolean } | null;
 }
 
 export type IdentifyPayer = (line: StatementLine) => PayerIdentity;
@@ -29,6 +31,7 @@ const UNKNOWN_PAYER: PayerIdentity = {
   evidence: 'name',
   similarTenancies: [],
   isExclusive: false,
+  payer: null,
 };
 
 /** The returned function caches its results, since several passes ask about one line. */
@@ -73,12 +76,25 @@ function resolveIdentity(
   const otherNames = names.filter((name) => !payers.some((payer) => isOwnName(name, payer)));
   if (otherNames.length > 0) {
     const tenancies = listTenancies(otherNames, line.date);
-    return { tenancies, evidence: 'name', similarTenancies: [], isExclusive: true };
+    return { ...UNKNOWN_PAYER, tenancies, isExclusive: true };
   }
+  return resolveLearnedPayer(line, nameMatches, payers);
+}
+
+/** `payers` holds one match for each tenancy for which the line's payer was confirmed. */
+function resolveLearnedPayer(
+  line: StatementLine,
+  nameMatches: readonly NameMatch[],
+  payers: readonly PayerMatch[],
+): PayerIdentity {
+  const parties = payers.map(({ party }) => party);
+  const ownNames = nameMatches.filter((name) => name.strength !== 'weak');
+  const mentionedNames = nameMatches.filter((name) =>
+    payers.every((payer) => !isOwnName(name, payer) && payer.sharedReferences.length === 0),
+  );
 
   // Confirming "J Smith" for John ruled out the other J Smiths of that time, but no later one.
-  const parties = payers.map(({ party }) => party);
-  const namesakes = names.filter(
+  const namesakes = ownNames.filter(
     ({ strength, tenancy }) =>
       strength === 'full' || parties.every((party) => party.lastSeenOn < tenancy.leaseStart),
   );
@@ -89,9 +105,15 @@ function resolveIdentity(
   return {
     tenancies: listTenancies([...parties, ...namesakes], line.date),
     evidence: 'learned',
-    similarTenancies: [],
-    isExclusive: names.length > 0 || isUsualAmount,
+    similarTenancies: listTenancies(mentionedNames, line.date),
+    isExclusive: ownNames.length > 0 || isUsualAmount,
+    payer: ownNames.length === 0 && payers[0] ? describePayer(payers[0]) : null,
   };
+}
+
+function describePayer({ party, sharedReferences }: PayerMatch): PayerIdentity['payer'] {
+  const hasKnownNumber = sharedReferences.some((word) => !isNameWord(word));
+  return { nameWords: party.nameWords, hasKnownNumber };
 }
 
 /** A payer known by one word, such as "Carter", is not every line's "J Carter". */

@@ -27,7 +27,7 @@ const REASON_TEXTS: Record<MatchReason, string> = {
   name_only: 'The name matches, but this is not the amount due',
   learned_only: 'Payer confirmed before, but this is not the amount due',
   similar_name: 'The amount matches, but the name is not certain',
-  amount_only: 'The amount matches, but the payer is new',
+  amount_only: 'Only the amount matches',
   payee_and_amount: 'Same payee and amount as last time',
   payee_only: 'Payee confirmed before, at another amount',
   payee_of_several: 'Payee confirmed before, for more than one expense',
