@@ -28,6 +28,7 @@ interface StatementOptions {
 }
 
 interface Payer extends GeneratedTenant {
+  shortName: string;
   payerName: string;
   /** The part of the memo that is the same each month. */
   reference: string;
@@ -67,6 +68,16 @@ export function generateStatements({
   const payers = GIVEN_NAMES.slice(firstNameIndex, firstNameIndex + TENANT_COUNT).map(
     (givenName, index) => createPayer(random, givenName, RELATIVE_NAMES[index] ?? ''),
   );
+  payers.forEach((payer, index) => {
+    // With equal initials, surnames and rents, only a reference can tell two payers apart.
+    const isIndistinguishable = payers.some(
+      (other) =>
+        other !== payer &&
+        other.shortName === payer.shortName &&
+        other.rentMinor === payer.rentMinor,
+    );
+    if (isIndistinguishable) payer.reference ||= `FLAT ${index + 1}`;
+  });
   const hasCounterparty = random.nextBoolean(0.5);
 
   const statements = Array.from({ length: monthCount }, (_, monthIndex) => {
@@ -91,10 +102,11 @@ export function generateStatements({
 function createPayer(random: Random, givenName: string, relativeName: string): Payer {
   const surname = random.pickItem(SURNAMES);
   const tenantName = `${givenName} ${surname}`;
+  const shortName = `${givenName.charAt(0)} ${surname}`;
   const [payerName = '', reference = ''] = random.pickItem([
     [tenantName],
     [`${surname}, ${givenName}`.toUpperCase()],
-    [`MX ${givenName.charAt(0)} ${surname.toUpperCase()}`],
+    [`MX ${shortName.toUpperCase()}`],
     [transliterateName(`${surname} ${givenName.charAt(0)}`)],
     [transliterateName(tenantName).slice(0, TRUNCATED_NAME_LENGTH)],
     [transliterateName(`${relativeName} ${random.pickItem([surname, ...SURNAMES])}`)],
@@ -103,6 +115,7 @@ function createPayer(random: Random, givenName: string, relativeName: string): P
   return {
     tenantName,
     rentMinor: toMinorUnits(random.pickItem(RENTS_MINOR)),
+    shortName,
     payerName,
     reference,
     owedMinor: 0,

@@ -117,6 +117,20 @@ describe('a name that two tenants share', () => {
     expect(findTickedTenancyId('J SMITH')).toBe(tenancyId);
   });
 
+  test('is told apart by the flat number', () => {
+    const janeTenancyId = ledger.addTenancy({ tenantName: 'Jane Smith' });
+    confirmRent('J SMITH FLAT 1');
+    confirmRent('J SMITH FLAT 2', janeTenancyId, { date: '2025-01-02' });
+    expect(findTickedTenancyId('J SMITH FLAT 2 1 MAR')).toBe(janeTenancyId);
+  });
+
+  test('is learned where the surname is also a month', () => {
+    ledger.addTenancy({ tenantName: 'Tom May' });
+    const theresaTenancyId = ledger.addTenancy({ tenantName: 'Theresa May' });
+    confirmRent('T MAY', theresaTenancyId);
+    expect(findTickedTenancyId('T MAY')).toBe(theresaTenancyId);
+  });
+
   test('asks again once a namesake has moved in', () => {
     confirmRent('J SMITH');
     ledger.addTenancy({ tenantName: 'Jane Smith', leaseStart: '2025-03-01' });

@@ -1,9 +1,10 @@
-import type {
-  Assignment,
-  ConfirmedImport,
-  ExpenseTarget,
-  PayeeDraft,
-  PayerDraft,
+import {
+  type Assignment,
+  type ConfirmedImport,
+  type ExpenseTarget,
+  getImportTenancy,
+  type PayeeDraft,
+  type PayerDraft,
 } from '../../ledger/bank-import';
 import type { LearnedParty } from '../../ledger/bank-records';
 import { groupBy } from '../../ledger/group-by';
@@ -19,13 +20,15 @@ export function learnParties({
   const seenPayees: PayeeDraft[] = [];
   for (const reviewLine of lines) {
     const assignment = findConfirmedAssignment(reviewLine);
-    const party = assignment && extractParty(reviewLine.line);
-    if (!party) continue;
-    if (assignment.type === 'expense') {
+    if (assignment?.type === 'expense') {
       const { unitIds, category, replacesOccurrence } = assignment;
-      seenPayees.push({ ...party, groupId: null, unitIds, category, replacesOccurrence });
-    } else {
-      seenPayers.push({ ...party, id: null, tenancyId: assignment.tenancyId });
+      const party = extractParty(reviewLine.line);
+      if (party)
+        seenPayees.push({ ...party, groupId: null, unitIds, category, replacesOccurrence });
+    } else if (assignment !== null) {
+      const { tenancyId } = assignment;
+      const party = extractParty(reviewLine.line, getImportTenancy(ledger, tenancyId).tenantName);
+      if (party) seenPayers.push({ ...party, id: null, tenancyId });
     }
   }
   return {

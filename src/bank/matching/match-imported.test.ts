@@ -29,6 +29,11 @@ test('importing the same file again changes nothing', () => {
   expect(ledger.dumpTables()).toEqual(tables);
 });
 
+test('an imported line cannot be assigned again', () => {
+  importTransactions(ledger, [FEBRUARY_RENT], () => ({ type: 'rent', tenancyId }));
+  expect(ledger.getYearTotals(2025).collectedMinor).toBe(1000_00);
+});
+
 test('the same line in an overlapping file is one transaction', () => {
   expect(listStatuses(ledger, [MARCH_RENT, FEBRUARY_RENT])).toEqual(['imported', 'ticked']);
 });

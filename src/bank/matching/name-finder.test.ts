@@ -68,6 +68,7 @@ test.each([
   ['Mary Jane Watson', 'MARY JANE SMITH'],
   ['Mohammed Ali Khan', 'AHMED ALI KHAN'],
   ['Jan van der Berg', 'PIET VAN DER MEER HUUR JAN'],
+  ["Owen O'Brien", 'GORDON OBRIEN'],
   ['Sam Park', 'SPARK ENERGY'],
   ['?', 'ANY TEXT'],
 ])('%s is not named by "%s"', (tenantName, description) => {

@@ -3,7 +3,7 @@ import { groupBy } from '../../ledger/group-by';
 import { getAbsoluteAmount } from '../../ledger/money';
 import type { StatementLine } from './statement-line';
 import { MONTHS, STOP_WORDS } from './stop-words';
-import { isNameWord, splitWords } from './words';
+import { isInitial, isNameWord, splitWords } from './words';
 
 // Together these keep the stored text within `MAX_NOTE_LENGTH`.
 const MAX_WORD_COUNT = 12;
@@ -25,17 +25,15 @@ export interface PartyMatch<Party> {
   sharedWordCount: number;
 }
 
-/** Describes the line's payer or payee. Null where the line has only dates, numbers and jargon. */
-export function extractParty(line: StatementLine): LearnedParty | null {
+/**
+ * Describes the line's payer or payee. Null where the line has only dates, numbers and stop words.
+ * `tenantName` is that of the tenancy to which the line was assigned.
+ */
+export function extractParty(line: StatementLine, tenantName = ''): LearnedParty | null {
   const words = splitWords(line.description);
-  const counterpartyWords = splitWords(line.counterparty ?? '').filter(isNameWord);
-  // Some banks put the kind of transfer where the payer belongs, and the payer in the memo.
-  const minWordCount = line.amountMinor > 0 ? LEADING_WORD_COUNT : 1;
-  const nameWords =
-    counterpartyWords.length >= minWordCount ? counterpartyWords : words.filter(isNameWord);
-
+  const nameWords = selectNameWords(line, words, tenantName);
   const name = joinWords(nameWords);
-  if (name === null || nameWords.every(({ length }) => length === 1)) return null;
+  if (name === null || nameWords.every(isInitial)) return null;
   return {
     nameWords: name,
     referenceWords: joinWords(
@@ -109,6 +107,23 @@ export function mergeParties(known: LearnedParty, seen: LearnedParty): LearnedPa
     amountMinor: latest.amountMinor,
     lastSeenOn: latest.lastSeenOn,
   };
+}
+
+function selectNameWords(
+  line: StatementLine,
+  words: readonly string[],
+  tenantName: string,
+): string[] {
+  const counterpartyWords = splitWords(line.counterparty ?? '').filter(isNameWord);
+  // Some banks put the kind of transfer where the payer belongs, and the payer in the memo.
+  const minWordCount = line.amountMinor > 0 ? LEADING_WORD_COUNT : 1;
+  if (counterpartyWords.length >= minWordCount) return counterpartyWords;
+
+  const nameWords = words.filter(isNameWord);
+  if (nameWords.length === 0 || !nameWords.every(isInitial)) return nameWords;
+  // In "T May", the surname is a stop word.
+  const tenantWords = splitWords(tenantName);
+  return words.filter((word) => isInitial(word) || tenantWords.includes(word));
 }
 
 function listSharedWords(

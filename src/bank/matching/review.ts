@@ -7,6 +7,7 @@ import {
   type ImportLedger,
   type ImportTenancy,
   isInterestMissing,
+  isRecordableAmount,
   type Occurrence,
 } from '../../ledger/bank-import';
 import { getEpochDay } from '../../ledger/dates';
@@ -27,6 +28,8 @@ export interface Decision {
 interface DecidedLine extends LineMatch, Decision {
   /** Whether the user's decision replaces the verdict. */
   isOverruled: boolean;
+  /** A line that a record is linked to is changed by editing or deleting that record. */
+  isEditable: boolean;
 }
 
 export interface ReviewLine extends DecidedLine {
@@ -102,13 +105,22 @@ export function buildReview(
 }
 
 function applyDecision({ line, verdict }: LineMatch, decision: Decision | undefined): DecidedLine {
-  if (decision === undefined) {
+  const isLinked = verdict.status === 'imported' && verdict.isSameText;
+  const isEditable = !isLinked && isRecordableAmount(line.amountMinor);
+  if (decision === undefined || !isEditable) {
     const assignment = 'assignment' in verdict ? verdict.assignment : null;
-    return { line, verdict, assignment, isTicked: verdict.status === 'ticked', isOverruled: false };
+    return {
+      line,
+      verdict,
+      assignment,
+      isTicked: verdict.status === 'ticked',
+      isOverruled: false,
+      isEditable,
+    };
   }
   const { assignment } = decision;
   const isTicked = decision.isTicked && assignment !== null && !isInterestMissing(assignment);
-  return { line, verdict, assignment, isTicked, isOverruled: true };
+  return { line, verdict, assignment, isTicked, isOverruled: true, isEditable };
 }
 
 /** Gives each occurrence to the expense that is closest to it in amount, then in date. */

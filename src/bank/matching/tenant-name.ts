@@ -81,5 +81,5 @@ function listJoinedNames(name: PersonName): PersonName[] {
     surname + givenName,
     ...(surname.length >= MIN_JOINED_SURNAME_LENGTH ? [givenName.charAt(0) + surname] : []),
   ]);
-  return [[spellings]];
+  return [[spellings.filter((spelling) => !surnames.includes(spelling))]];
 }

@@ -1,10 +1,11 @@
 import { foldText } from '../readers/values/text';
 import { STOP_WORDS } from './stop-words';
 
-const PLAIN_TEXT = /^[a-z\d]+(?: [a-z\d]+)*$/;
 const WORD = /[a-z\d\u00df-\u1fff\u3040-\ud7ff]+/g;
 /** Punctuation inside a word: "O'Brien", "S/O", "e-Transfer", or a letter that the bank lost. */
 const INNER_PUNCTUATION = /['’\ufffd]|\b([a-z])\/(?=[a-z]\b)|\b(e)-(?=tr)/g;
+/** "Flat 2" becomes one word, since a short number alone could be part of a date. */
+const UNIT_NUMBER = /\b(flat|apt|unit|room|whg|wohnung)[ .#]+(?=\d)/g;
 
 /** Letters that Unicode normalisation does not decompose. */
 const LETTER_REPLACEMENTS: Partial<Record<string, string>> = {
@@ -22,10 +23,9 @@ const REPLACED_LETTER = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')
 
 /** The words of `text`, in lower case and without accents. */
 export function splitWords(text: string): string[] {
-  const lowerCaseText = text.toLowerCase();
-  if (PLAIN_TEXT.test(lowerCaseText)) return lowerCaseText.split(' ');
   return (
-    foldText(lowerCaseText)
+    foldText(text)
+      .replace(UNIT_NUMBER, '$1')
       .replace(INNER_PUNCTUATION, '$1$2')
       .replace(REPLACED_LETTER, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
       .match(WORD) ?? []

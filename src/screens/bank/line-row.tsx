@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Decision, ReviewLine } from '../../bank/matching/review';
-import {
-  getImportTenancy,
-  type ImportLedger,
-  isInterestMissing,
-  isRecordableAmount,
-} from '../../ledger/bank-import';
+import { getImportTenancy, type ImportLedger, isInterestMissing } from '../../ledger/bank-import';
 import { formatDate } from '../../ledger/date-format';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/forms/checkbox';
@@ -33,7 +28,7 @@ interface LineRowProps {
 }
 
 export function LineRow({ reviewLine, ledger, onDecide, onEdit }: LineRowProps): ReactNode {
-  const { line, verdict, assignment, isTicked, isOverruled } = reviewLine;
+  const { line, verdict, assignment, isTicked, isOverruled, isEditable } = reviewLine;
   const formatMoney = useFormatMoney();
   const formatAmount: FormatAmount = (amountMinor) => formatMoney(amountMinor, ledger.currency);
   const title = formatLineTitle(line);
@@ -41,7 +36,8 @@ export function LineRow({ reviewLine, ledger, onDecide, onEdit }: LineRowProps):
   const amount = formatAmount(line.amountMinor);
   const target = describeTarget(reviewLine, ledger);
   const explanation = explainLine(reviewLine, ledger, formatAmount);
-  const isEditable = canEditLine(reviewLine);
+  // An empty box beside a line that is already in the ledger would invite recording it twice.
+  const hasCheckbox = isEditable && (isOverruled || !('record' in verdict));
   const candidateIds = verdict.status === 'ambiguous' && !isOverruled ? verdict.tenancyIds : [];
 
   function setTicked(isNowTicked: boolean): void {
@@ -51,13 +47,15 @@ export function LineRow({ reviewLine, ledger, onDecide, onEdit }: LineRowProps):
 
   return (
     <ListRow
-      title={title}
-      subtitle={date}
+      title={target?.title ?? title}
+      subtitle={target?.subtitle ?? date}
       value={amount}
-      accessibilityLabel={[title, date, amount, target, explanation].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, date, amount, target?.title, target?.subtitle, explanation]
+        .filter(Boolean)
+        .join(', ')}
       onPress={isEditable ? onEdit : undefined}
       control={
-        isEditable && (
+        hasCheckbox && (
           <Checkbox
             label={`Record ${title}, ${date}, ${amount}`}
             isLabelHidden
@@ -87,22 +85,12 @@ export function LineRow({ reviewLine, ledger, onDecide, onEdit }: LineRowProps):
     >
       {explanation !== '' && (
         <Stack gap="none">
-          {target !== null && (
-            <Text variant="smallStrong" tone={isTicked ? 'accent' : 'text'}>
-              {target}
-            </Text>
-          )}
-          <Text variant="caption" tone="muted">
+          {target !== null && <Text variant="caption">{`${date} · ${title}`}</Text>}
+          <Text variant="caption" tone={isTicked ? 'accent' : 'muted'}>
             {explanation}
           </Text>
         </Stack>
       )}
     </ListRow>
   );
-}
-
-/** A line that a record is linked to is changed by editing or deleting that record. */
-function canEditLine({ line, verdict }: ReviewLine): boolean {
-  if (verdict.status === 'imported' && verdict.isSameText) return false;
-  return isRecordableAmount(line.amountMinor);
 }

@@ -2,14 +2,12 @@ import type { MatchReason } from '../../bank/matching/line-match';
 import type { ReviewLine } from '../../bank/matching/review';
 import type { Allocation } from '../../ledger/allocation';
 import {
-  type Assignment,
   type ExpenseEntry,
   getImportTenancy,
   type ImportEntry,
   type ImportLedger,
   type ImportTenancy,
   isInterestMissing,
-  type LedgerRecord,
 } from '../../ledger/bank-import';
 import { formatChargeName } from '../../ledger/charge-name';
 import { formatDate, formatDayAndMonth } from '../../ledger/date-format';
@@ -45,19 +43,22 @@ export function formatTenancyLabel({ tenantName, unitName }: ImportTenancy): str
   return `${tenantName} · ${unitName}`;
 }
 
-/** What the line is, or would be, in the ledger: "Rent · Priya Shah · Flat 2". */
+/** What the line is, or would be, in the ledger. */
 export function describeTarget(
   { assignment, verdict }: ReviewLine,
   ledger: ImportLedger,
-): string | null {
-  const target: Assignment | LedgerRecord | null =
-    assignment ?? ('record' in verdict ? verdict.record : null);
+): { title: string; subtitle: string } | null {
+  const target = assignment ?? ('record' in verdict ? verdict.record : null);
   if (target === null) return null;
   if (target.type !== 'expense') {
-    return `${TYPE_LABELS[target.type]} · ${formatTenancyLabel(getImportTenancy(ledger, target.tenancyId))}`;
+    const { tenantName, unitName } = getImportTenancy(ledger, target.tenancyId);
+    return { title: tenantName, subtitle: `${TYPE_LABELS[target.type]} · ${unitName}` };
   }
   const units = ledger.units.filter(({ id }) => target.unitIds.includes(id));
-  return [EXPENSE_CATEGORY_LABELS[target.category], ...units.map(({ name }) => name)].join(' · ');
+  return {
+    title: EXPENSE_CATEGORY_LABELS[target.category],
+    subtitle: units.map(({ name }) => name).join(' · '),
+  };
 }
 
 /** Why the line is offered as it is, then what saving it does. */

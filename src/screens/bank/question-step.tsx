@@ -30,18 +30,21 @@ export function QuestionStep({ fileName, question, onAnswer }: QuestionStepProps
         title={prompt}
         subtitle={`Your answer is remembered for files like ${fileName}.`}
       />
-      {options.map(({ answer, label, preview }) => (
-        <Card key={answer} gap="md">
-          {preview.map((transaction, index) => (
-            <PreviewRow key={index} transaction={transaction} />
-          ))}
-          <Button
-            variant="outline"
-            label={label}
-            onPress={() => onAnswer({ layoutSignature, topic, answer, label, fileName })}
-          />
-        </Card>
-      ))}
+      {options.map(({ answer, label, preview }) => {
+        const Container = preview.length > 0 ? Card : Stack;
+        return (
+          <Container key={answer} gap="md">
+            {preview.map((transaction, index) => (
+              <PreviewRow key={index} transaction={transaction} />
+            ))}
+            <Button
+              variant="outline"
+              label={label}
+              onPress={() => onAnswer({ layoutSignature, topic, answer, label, fileName })}
+            />
+          </Container>
+        );
+      })}
     </Screen>
   );
 }

@@ -16,8 +16,6 @@ import { ReviewHeader } from './review-header';
 import { SaveReviewButton } from './save-review-button';
 import { UnpaidTenancies } from './unpaid-tenancies';
 
-const LINE_ROW_HEIGHT = 120;
-
 interface ReviewStepProps {
   statement: OpenedStatement;
   onChangeAnswers: () => void;
@@ -87,7 +85,7 @@ export function ReviewStep({ statement, onChangeAnswers }: ReviewStepProps): Rea
         getKey={(item) => item.key}
         renderItem={renderItem}
         isOutsideCard={isHeading}
-        estimatedItemSize={LINE_ROW_HEIGHT}
+        hidesSuccessToast
         header={
           <ReviewHeader
             statement={statement}
