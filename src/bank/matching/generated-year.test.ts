@@ -3,8 +3,7 @@ import { createTestLedger } from '../../../test/test-ledger';
 import { importTransactions, listStatuses } from '../../../test/test-statement';
 import { sumAmounts } from '../../ledger/money';
 
-const SEED_COUNT = Number(process.env.STATEMENT_SEEDS ?? 4);
-const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
+const SEEDS = [1, 2, 3, 4, 5];
 
 /** Imports each month as a user would who corrects every line, and returns what was offered. */
 async function importYear(seed) {

@@ -75,11 +75,14 @@ function listPartMatches(tenancy: ImportTenancy, name: PersonName): PartMatch[] 
   const person = { tenancy, initials: name.map(([spelling = '']) => spelling.charAt(0)) };
   return name.flatMap((spellings, partIndex) => {
     const scoresByWord = new Map<string, number>();
+    // A joined surname begins with an earlier part, which alone does not stand for it.
+    const earlierSpellings = name.slice(0, partIndex).flat();
     for (const spelling of spellings) {
       for (let length = MIN_PREFIX_LENGTH; length < spelling.length; length++) {
         const prefix = spelling.slice(0, length);
         const score = length >= MIN_LONG_PREFIX_LENGTH ? SCORES.longPrefix : SCORES.shortPrefix;
-        if (!STOP_WORDS.has(prefix)) scoresByWord.set(prefix, score);
+        const isEarlierPart = earlierSpellings.some((earlier) => earlier.startsWith(prefix));
+        if (!isEarlierPart && !STOP_WORDS.has(prefix)) scoresByWord.set(prefix, score);
       }
     }
     for (const spelling of spellings.filter(({ length }) => length > 1)) {

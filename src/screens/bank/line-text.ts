@@ -92,7 +92,8 @@ export function formatRecordCounts(entries: readonly ImportEntry[]): string | nu
 
 function describeReason({ verdict, assignment, isOverruled }: ReviewLine): string | null {
   const isOfferedAssignment = 'assignment' in verdict && verdict.assignment === assignment;
-  if (isOverruled && !isOfferedAssignment) return assignment === null ? 'Left out' : 'Your choice';
+  if (isOverruled && !isOfferedAssignment)
+    return assignment === null ? 'Left out' : 'Assigned by you';
 
   switch (verdict.status) {
     case 'ticked':
