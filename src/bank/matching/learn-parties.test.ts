@@ -157,8 +157,8 @@ describe('a line that was already recorded', () => {
   });
 });
 
-test('a line with any description can be confirmed, and is then imported', () => {
-  fc.assert(
+test('a line with any description can be confirmed, and is then imported', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme', maxLength: 700, size: 'max' }), (description) => {
       confirmRent(description);
       expect(getVerdict(ledger, '2025-01-01', 1000_00, description)).toMatchObject({
