@@ -158,3 +158,32 @@ test('the amount due can be set to a part period', async ({ page }) => {
 
   await expect(getFigure(page, 'Amount due £290.32')).toBeVisible();
 });
+
+test.describe('a one-off charge', () => {
+  test.beforeEach(async ({ page }) => {
+    await tapButton(page, /^Flat 1/);
+    await page.getByRole('tab', { name: 'Tenants' }).click();
+    await tapButton(page, /^Priya Shah/);
+    await tapButton(page, 'More actions');
+    await tapButton(page, 'Add one-off charge');
+    await fillField(page, 'Label', 'Late fee');
+    await fillField(page, 'Amount', '25');
+    await tapButton(page, 'Save');
+    await tapButton(page, /^Late fee/);
+  });
+
+  test('can be edited', async ({ page }) => {
+    await tapButton(page, 'Edit charge');
+    await fillField(page, 'Amount', '30');
+    await tapButton(page, 'Save');
+
+    await expect(getFigure(page, 'Amount due £30.00')).toBeVisible();
+  });
+
+  test('can be deleted', async ({ page }) => {
+    await tapButton(page, 'Delete charge');
+
+    await expect(getButton(page, 'More actions')).toBeVisible();
+    await expect(getButton(page, /^Late fee/)).toBeHidden();
+  });
+});

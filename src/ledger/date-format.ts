@@ -51,3 +51,8 @@ export function formatDateAndTime(instant: Date): string {
 export function formatDateRange({ start, end }: DateRange): string {
   return `${formatDate(start)} to ${formatDate(end)}`;
 }
+
+/** "15 Mar to 14 Apr 2025": only the end has a year, so `range` must be shorter than a year. */
+export function formatShortDateRange({ start, end }: DateRange): string {
+  return `${formatDayAndMonth(start)} to ${formatDate(end)}`;
+}

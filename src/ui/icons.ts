@@ -23,7 +23,7 @@ export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as LandmarkIcon } from 'lucide-react-native/icons/landmark';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
-export { default as ReceiptIcon } from 'lucide-react-native/icons/receipt';
+export { default as ReceiptIcon } from 'lucide-react-native/icons/receipt-text';
 export { default as RefundIcon } from 'lucide-react-native/icons/banknote-arrow-up';
 export { default as RepeatIcon } from 'lucide-react-native/icons/repeat';
 export { default as SettingsIcon } from 'lucide-react-native/icons/settings';

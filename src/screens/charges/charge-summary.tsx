@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatChargeName } from '../../ledger/charge-name';
 import { getCredit, getWaivedAmount, isOverdue, isUnpaid } from '../../ledger/charge-status';
-import { formatDate, formatDateRange } from '../../ledger/date-format';
+import { formatDate, formatShortDateRange } from '../../ledger/date-format';
 import { getChargeRange } from '../../ledger/lease';
 import type { ChargeDetail } from '../../store/queries/charge-detail';
 import { Button } from '../../ui/button';
@@ -47,7 +47,7 @@ export function ChargeSummary({ charge, lease }: ChargeDetail): ReactNode {
           <DetailRow label="Credit" value={formatMoney(creditMinor, currency)} tone="success" />
         )}
         <DetailRow label="Due date" value={formatDate(charge.dueDate)} />
-        {range && <DetailRow label="Period" value={formatDateRange(range)} />}
+        {range && <DetailRow label="Period" value={formatShortDateRange(range)} />}
       </Stack>
       {isUnpaid(charge) && (
         <Button

@@ -77,7 +77,6 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
         options={units.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <DateField control={control} name="date" label="Date" />
-      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <AmountField
         control={control}
         name="amountMinor"
@@ -87,6 +86,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
         }
         currency={unit.currency}
       />
+      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <TextField control={control} name="note" label="Note (optional)" multiline />
       <Controller
         control={control}

@@ -1,3 +1,5 @@
+import type { IsoDate } from '../../ledger/dates';
+import { countDueOccurrences, getOccurrenceDate } from '../../ledger/expense-rules';
 import { type ExpenseInput, getChosenUnit } from '../../ledger/forms/expense-form';
 import type { Unit } from '../../ledger/records';
 import { getTaxYearContaining } from '../../ledger/tax-year';
@@ -38,12 +40,20 @@ export function useSaveExpense(
     if (!input.unitIds.includes(listedUnitId)) {
       return finishForm(outcome, `Expense saved to ${getChosenUnit(input.unitId, units).name}`);
     }
-    const year = getTaxYearContaining(input.date, settings);
-    const startsLater = input.repeat !== 'never' && input.date > today;
-    if (startsLater || year.startYear === listedYear.startYear) {
+    const recordedDate = getLatestRecordedDate(input, today);
+    const year = recordedDate && getTaxYearContaining(recordedDate, settings);
+    if (year === null || year.startYear === listedYear.startYear) {
       return finishForm(outcome, 'Expense saved');
     }
     selectTaxYear(year.startYear);
     return finishForm(outcome, `Expense saved. Now showing tax year ${year.label}.`);
   };
+}
+
+/** Null for a repeating expense whose first occurrence is still to come. */
+function getLatestRecordedDate({ date, repeat }: ExpenseInput, today: IsoDate): IsoDate | null {
+  if (repeat === 'never') return date;
+  const schedule = { firstDate: date, interval: repeat };
+  const dueCount = countDueOccurrences(schedule, today);
+  return dueCount === 0 ? null : getOccurrenceDate(schedule, dueCount - 1);
 }
