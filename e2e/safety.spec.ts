@@ -65,6 +65,23 @@ test('a unit is not deleted when its safety copy cannot be written', async ({ pa
   await expect(getHeading(page, UNIT_NAME)).toBeVisible();
 });
 
+test('leaving the app brings the daily copy up to date', async ({ page }) => {
+  await waitForDailyCopy(page);
+  await reloadApp(page);
+  await getButton(page, UNIT_NAME).click();
+  await startUnitDeletion(page);
+  await pressInDialog(page, 'Delete unit');
+  await openSafetyCopies(page);
+  await expect(getButton(page, 'Daily copy')).toContainText('1 unit');
+
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+  await expect(getButton(page, 'Daily copy')).toContainText('0 units');
+});
+
 test('a damaged ledger is recovered from the daily copy, and its file is kept', async ({
   page,
 }) => {

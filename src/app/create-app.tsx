@@ -30,7 +30,7 @@ function SessionContent({ session }: { session: Session }): ReactNode {
     case 'failed':
       return (
         <QuestionProvider>
-          <RecoveryScreen session={session} problem={phase.problem} />
+          <RecoveryScreen key={phase.problem} session={session} problem={phase.problem} />
         </QuestionProvider>
       );
   }

@@ -7,6 +7,7 @@ import type { DatabaseProblem } from '../../store/database-error';
 import type { PickedBackup } from '../../tasks/import-backup';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
+import { Disclosure } from '../../ui/disclosure';
 import { DownloadIcon, PlusIcon, ShareIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
@@ -29,8 +30,9 @@ export function RecoveryScreen({ session, problem }: RecoveryScreenProps): React
   const recovery = useRecovery(session);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { title, message } = PROBLEM_TEXT[problem];
-  // The records are presumably intact, so nothing that would replace them is offered.
   const isTransient = problem === 'unavailable';
+  // After a transient error the records are presumably intact, so the options start collapsed.
+  const [areOptionsVisible, setAreOptionsVisible] = useState(!isTransient);
 
   function showOutcome(pendingOutcome: RecoveryOutcome): void {
     setErrorMessage(null);
@@ -44,13 +46,6 @@ export function RecoveryScreen({ session, problem }: RecoveryScreenProps): React
       footer={
         <>
           {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-          {isTransient && (
-            <Button
-              label="Share the file as it is"
-              variant="text"
-              onPress={() => showOutcome(recovery.shareDatabase())}
-            />
-          )}
           <Button
             label="Try again"
             variant={isTransient ? 'primary' : 'outline'}
@@ -62,7 +57,15 @@ export function RecoveryScreen({ session, problem }: RecoveryScreenProps): React
     >
       <ScreenTitle title={title} />
       <Text tone="muted">{message}</Text>
-      {!isTransient && (
+      {isTransient && (
+        <Disclosure
+          label="If it keeps happening"
+          variant="link"
+          isExpanded={areOptionsVisible}
+          onChange={setAreOptionsVisible}
+        />
+      )}
+      {areOptionsVisible && (
         <RecoveryOptions
           recovery={recovery}
           hasFile={problem !== 'missing'}
