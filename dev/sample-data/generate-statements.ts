@@ -4,12 +4,12 @@ import { addDays, addMonths, compareDates, type IsoDate } from '../../src/ledger
 import { type MinorUnits, toMinorUnits } from '../../src/ledger/money';
 import { createRandom, type Random } from './random';
 
-export interface GeneratedTenant {
+interface GeneratedTenant {
   tenantName: string;
   rentMinor: MinorUnits;
 }
 
-export interface GeneratedTransaction extends BankTransaction {
+interface GeneratedTransaction extends BankTransaction {
   /** Whose rent this is. Null for private spending and income. */
   tenantIndex: number | null;
 }

@@ -90,8 +90,10 @@ describe('a housing office that pays for two tenants', () => {
   });
 
   test('is told apart by a claim number', () => {
-    confirmRent('CITY HOUSING CLAIM 882301 MAR25', otherTenancyId, { date: '2025-02-01' });
-    expect(findTickedTenancyId('CITY HOUSING CLAIM 447120 MAR25')).toBe(tenancyId);
+    confirmRent('CITY HOUSING BENEFIT AWARD CLAIM 882301 MAR25', otherTenancyId, {
+      date: '2025-02-01',
+    });
+    expect(findTickedTenancyId('CITY HOUSING BENEFIT AWARD CLAIM 447120 MAR25')).toBe(tenancyId);
   });
 
   test('is not ticked with a new claim number beside the known one', () => {

@@ -53,13 +53,14 @@ function groupByPayerType(
 ): Map<'single' | 'shared' | 'uncertain', StatementLine[]> {
   const payersWithNumbers = new Set<string>();
   for (const { payer } of lines.map(identifyPayer)) {
-    if (payer?.hasKnownNumber) payersWithNumbers.add(payer.nameWords);
+    if (payer?.hasKnownNumber) payersWithNumbers.add(payer.party.nameWords);
   }
 
   return groupBy(lines, (line) => {
     const { tenancies, similarTenancies, payer } = identifyPayer(line);
     // A housing office's first payment for a new tenant has a new claim number or a new surname.
-    const hasNewNumber = payer?.hasKnownNumber === false && payersWithNumbers.has(payer.nameWords);
+    const hasNewNumber =
+      payer?.hasKnownNumber === false && payersWithNumbers.has(payer.party.nameWords);
     const hasOtherName =
       similarTenancies.length > 0 &&
       !similarTenancies.some((tenancy) => tenancies.includes(tenancy));

@@ -19,8 +19,10 @@ export interface PartyMatch<Party> {
   nameWords: readonly string[];
   /** False where the line is only similar to the party. */
   isCertain: boolean;
-  /** The party's reference words that the line has. */
-  sharedReferences: readonly string[];
+  /** Whether the line has any of the party's reference words. */
+  hasKnownReference: boolean;
+  /** Whether one of those words has digits, as a claim or policy number does. */
+  hasKnownNumber: boolean;
   /** How many of the party's name and reference words the line has. */
   sharedWordCount: number;
 }
@@ -69,7 +71,8 @@ export function createPartyFinder<Party extends LearnedParty>(
           party,
           nameWords,
           isCertain: nameWordCount === nameWords.length,
-          sharedReferences,
+          hasKnownReference: sharedReferences.length > 0,
+          hasKnownNumber: !sharedReferences.every(isNameWord),
           sharedWordCount: nameWordCount + sharedReferences.length,
         });
       }
@@ -78,13 +81,15 @@ export function createPartyFinder<Party extends LearnedParty>(
   };
 }
 
-/** Of one party's several matches, those whose references agree best with the line. */
+/** Of one party's several matches, those that agree best: by number first, then by words. */
 export function selectClosestMatches<Party>(
   matches: readonly PartyMatch<Party>[],
-): PartyMatch<Party>[] {
-  return matches.filter((match) =>
-    matches.every((other) => other.sharedWordCount <= match.sharedWordCount),
-  );
+): readonly PartyMatch<Party>[] {
+  if (matches.length <= 1) return matches;
+  const numberedMatches = matches.filter((match) => match.hasKnownNumber);
+  const candidates = numberedMatches.length > 0 ? numberedMatches : matches;
+  const maxWordCount = Math.max(...candidates.map((match) => match.sharedWordCount));
+  return candidates.filter((match) => match.sharedWordCount === maxWordCount);
 }
 
 /** At most one word may differ: with more, only a bank's own wording might be left in common. */

@@ -19,7 +19,7 @@ export interface PayerIdentity {
   /** Whether the line cannot belong to any other tenancy. */
   isExclusive: boolean;
   /** The confirmed payer, where the line was identified by that payer alone. */
-  payer: { nameWords: string; hasKnownNumber: boolean } | null;
+  payer: PartyMatch<LearnedPayer> | null;
 }
 
 export type IdentifyPayer = (line: StatementLine) => PayerIdentity;
@@ -90,7 +90,7 @@ function resolveLearnedPayer(
   const parties = payers.map(({ party }) => party);
   const ownNames = nameMatches.filter((name) => name.strength !== 'weak');
   const mentionedNames = nameMatches.filter((name) =>
-    payers.every((payer) => !isOwnName(name, payer) && payer.sharedReferences.length === 0),
+    payers.every((payer) => !isOwnName(name, payer) && !payer.hasKnownReference),
   );
 
   // Confirming "J Smith" for John ruled out the other J Smiths of that time, but no later one.
@@ -107,13 +107,8 @@ function resolveLearnedPayer(
     evidence: 'learned',
     similarTenancies: listTenancies(mentionedNames, line.date),
     isExclusive: ownNames.length > 0 || isUsualAmount,
-    payer: ownNames.length === 0 && payers[0] ? describePayer(payers[0]) : null,
+    payer: ownNames.length === 0 ? (payers[0] ?? null) : null,
   };
-}
-
-function describePayer({ party, sharedReferences }: PayerMatch): PayerIdentity['payer'] {
-  const hasKnownNumber = sharedReferences.some((word) => !isNameWord(word));
-  return { nameWords: party.nameWords, hasKnownNumber };
 }
 
 /** A payer known by one word, such as "Carter", is not every line's "J Carter". */
@@ -131,10 +126,8 @@ function listTenancies(
   matches: readonly { tenancy: ImportTenancy }[],
   date: IsoDate,
 ): ImportTenancy[] {
-  const tenancies = matches
-    .map((match) => match.tenancy)
-    .filter((tenancy, index, all) => all.indexOf(tenancy) === index);
-  if (tenancies.length === 1) return tenancies;
+  const tenancies = [...new Set(matches.map((match) => match.tenancy))];
+  if (tenancies.length <= 1) return tenancies;
   const paying = tenancies.filter((tenancy) => canBePaying(tenancy, date));
   return paying.length > 0 ? paying : tenancies;
 }

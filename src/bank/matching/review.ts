@@ -37,7 +37,7 @@ export interface ReviewLine extends DecidedLine {
   entry: ImportEntry | null;
 }
 
-export interface UnpaidTenancy {
+interface UnpaidTenancy {
   tenancy: ImportTenancy;
   balanceMinor: MinorUnits;
 }

@@ -19,6 +19,8 @@ export const MONTHS = createWordSet(`
   abril mayo junio julio agosto septiembre octubre noviembre diciembre gennaio febbraio aprile
   maggio giugno luglio settembre ottobre dicembre`);
 
+export const UNIT_WORDS = createWordSet('flat apt apartment unit room whg wohnung');
+
 const BANKING_TERMS = `
   ac account ach atm auto autodeposit automated bacs bank bgc bill bo bp bpay branch card cash
   chaps check cheque chq conf confirmation counter cr credit date dd ddr deb debit dep deposit des
@@ -33,8 +35,8 @@ const BANKING_TERMS = `
   bonifico`;
 
 const RENT_TERMS = `
-  rent rental arrears balance late part rest month monthly months week weekly flat apt apartment
-  unit room thanks miete kaltmiete warmmiete nebenkosten wohnung loyer huur alquiler affitto`;
+  rent rental arrears balance late part rest month monthly months week weekly thanks
+  miete kaltmiete warmmiete nebenkosten loyer huur alquiler affitto`;
 
 const PREPOSITIONS = 'at by for from of on the to via with fur fuer pour voor';
 
@@ -44,6 +46,7 @@ export const STOP_WORDS = new Set([
   ...CONJUNCTIONS,
   ...PARTICLES,
   ...MONTHS,
+  ...UNIT_WORDS,
   ...createWordSet(`${BANKING_TERMS} ${RENT_TERMS} ${PREPOSITIONS}`),
 ]);
 

@@ -2,7 +2,7 @@ import { CONJUNCTIONS, PARTICLES, TITLES } from './stop-words';
 import { splitWords } from './words';
 
 /** The spellings that a bank may use for one part of a name. The plain spelling is first. */
-export type NamePart = string[];
+type NamePart = string[];
 /** One person's name parts, in the order in which they were typed. */
 export type PersonName = NamePart[];
 
