@@ -24,7 +24,7 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
   const region = useRegion();
   const createUnit = useCreateUnit();
   const updateUnit = useUpdateUnit();
-  const { showUndoable } = useToast();
+  const { showSuccess, showUndoable } = useToast();
 
   const form = useLedgerForm({
     defaultValues: {
@@ -42,7 +42,10 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
   function saveUnit(fields: UnitFields): SubmitOutcome {
     if (unitId === undefined) {
       const outcome = createUnit(fields);
-      if (outcome.ok) navigation.replace('UnitDetail', { unitId: outcome.result });
+      if (outcome.ok) {
+        showSuccess('Unit added');
+        navigation.replace('UnitDetail', { unitId: outcome.result });
+      }
       return outcome;
     }
     const outcome = updateUnit(unitId, fields);

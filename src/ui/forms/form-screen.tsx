@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { type FieldErrors, type FieldValues, useFormState } from 'react-hook-form';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { announceMessage } from '../announce-message';
 import { Button, type ButtonVariant } from '../button';
 import { HeaderButtons, HeaderTextButton } from '../header-buttons';
 import { Notice } from '../notice';
@@ -70,7 +71,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   function showFailure(message: string): void {
     setFailureMessage(message);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
   }
 
   async function submitForm(): Promise<SubmitOutcome> {

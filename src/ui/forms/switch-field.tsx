@@ -45,7 +45,8 @@ export function SwitchInput({
         <ToggleLabel label={label} hint={hint} />
       </Touchable>
       <Switch
-        aria-label={label}
+        // Unlike View, the native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.muted, true: colors.accent }}

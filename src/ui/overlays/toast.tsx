@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { announceMessage } from '../announce-message';
 import { type Action, Button, IconButton } from '../button';
 import { Icon } from '../icon';
 import { CheckIcon, CircleAlertIcon, XIcon } from '../icons';
@@ -35,7 +36,7 @@ const ToastContext = createContext<ToastViewProps | null>(null);
 /** Announces `toast` and passes it to the focused screen, which shows it above its own buttons. */
 export function ToastProvider({ toast, onDismiss, children }: ToastProviderProps): ReactNode {
   useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast) announceMessage(toast.message);
   }, [toast]);
 
   // An error, or a toast with an action, has no time limit (WCAG 2.2.1).
