@@ -7,6 +7,7 @@ import { DateInput } from './date-input';
 import { createFilePicker } from './file-picker';
 import { createFileStorage } from './file-storage';
 import { objectUrlImageFiles } from './image-files';
+import { createNotifier } from './notifier';
 import { createPrinter } from './printer';
 import { getBrowserRegion } from './region';
 import { createShareSheet } from './share-sheet';
@@ -23,6 +24,7 @@ export function createBrowserServices(dataDirectoryName: string): Services {
     photoPicker: createPhotoPicker(objectUrlImageFiles),
     shareSheet: createShareSheet(files),
     printer: createPrinter(files),
+    notifier: createNotifier(),
     playHaptic: () => undefined,
     DatePicker: DateInput,
   };

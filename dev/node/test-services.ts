@@ -7,6 +7,7 @@ import type { PrintJob } from '../../src/ports/printer';
 import type { Services } from '../../src/ports/services';
 import { createNodeDatabases } from './databases';
 import { createNodeFileStorage } from './file-storage';
+import { createTestNotifier } from './notifier';
 
 export interface TestServices extends Services {
   /** The absolute path of the directory that holds the databases and files. */
@@ -65,6 +66,7 @@ export function createTestServices({
         await files.writeFile(job.outputPath, [Buffer.from(job.html)]);
       },
     },
+    notifier: createTestNotifier(),
     playHaptic: () => undefined,
     DatePicker: () => null,
     ...overrides,

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { CrashScreen } from '../screens/recovery/crash-screen';
 import { useDayChange } from '../state/day-change';
 import { useFlagRefresh } from '../state/flags';
+import { useReminderSync } from '../state/reminders';
 import { type Runtime, RuntimeContext, useRuntime } from '../state/runtime';
 import { useToday } from '../state/settings';
 import { useStorageMaintenance } from '../state/storage-maintenance';
@@ -36,6 +37,7 @@ function LedgerProviders({ children }: { children: ReactNode }): ReactNode {
   useDayChange();
   useStorageMaintenance();
   useFlagRefresh();
+  useReminderSync();
 
   return (
     <UiProvider region={region} today={today} DatePicker={DatePicker}>

@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
@@ -35,6 +35,7 @@ import {
   useNavigationStyle,
 } from '../ui/navigation-theme';
 import { useDismissToastOnPush } from './use-dismiss-toast-on-push';
+import { useReminderNavigation } from './use-reminder-navigation';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -42,8 +43,11 @@ const Stack = createNativeStackNavigator<RouteParams>();
 export function Navigator(): ReactNode {
   const { theme, screenOptions, rootScreenOptions } = useNavigationStyle();
   const dismissToastOnPush = useDismissToastOnPush();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  useReminderNavigation(navigationRef);
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
       onStateChange={dismissToastOnPush}

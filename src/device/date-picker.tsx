@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 
 import { formatDate } from '../ledger/date-format';
-import { getDateParts, getLocalDate, isIsoDate, type IsoDate } from '../ledger/dates';
+import { getLocalDate, getLocalInstant, isIsoDate, type IsoDate } from '../ledger/dates';
 import type { DatePickerProps } from '../ports/date-picker';
 import { CalendarDialog } from './calendar-dialog';
 
@@ -68,8 +68,7 @@ export function NativeDatePicker({
 
 /** The pickers work in local time, and a daylight saving change can skip midnight but not noon. */
 function toLocalNoon(date: IsoDate): Date {
-  const { year, month, day } = getDateParts(date);
-  return new Date(year, month - 1, day, 12);
+  return getLocalInstant(date, 12);
 }
 
 const styles = StyleSheet.create({

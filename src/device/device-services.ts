@@ -8,6 +8,7 @@ import { NativeDatePicker } from './date-picker';
 import { createFilePicker } from './file-picker';
 import { createFileStorage } from './file-storage';
 import { playHaptic } from './haptics';
+import { createNotifier } from './notifier';
 import { createPhotoPicker } from './photo-picker';
 import { createPrinter } from './printer';
 import { getDeviceRegion } from './region';
@@ -25,6 +26,7 @@ export function createDeviceServices(dataDirectory: Directory): Services {
     photoPicker: createPhotoPicker(cachedImageFiles),
     shareSheet: createShareSheet(dataDirectory),
     printer: createPrinter(files),
+    notifier: createNotifier(),
     playHaptic,
     DatePicker: NativeDatePicker,
   };

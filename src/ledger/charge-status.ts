@@ -1,4 +1,4 @@
-import { countDaysBetween, type IsoDate } from './dates';
+import { addDays, countDaysBetween, type IsoDate } from './dates';
 import { getExcess, type MinorUnits, sumAmounts, ZERO_AMOUNT } from './money';
 import type { Charge, Settings } from './records';
 
@@ -36,8 +36,17 @@ export function assessCharge<Figures extends ChargeFigures>(
 
 function getChargeStatus(charge: ChargeFigures, { today, settings }: StatusContext): ChargeStatus {
   if (getBalance(charge) === 0) return 'paid';
-  if (countDaysBetween(charge.dueDate, today) > settings.graceDays) return 'overdue';
+  if (countDaysBetween(charge.dueDate, today) >= countDaysUntilOverdue(settings)) return 'overdue';
   return charge.paidMinor > 0 ? 'part-paid' : 'due';
+}
+
+/** The days from a due date to the first day on which an unpaid charge is overdue. */
+export function countDaysUntilOverdue({ graceDays }: StatusContext['settings']): number {
+  return graceDays + 1;
+}
+
+export function getOverdueDate(dueDate: IsoDate, settings: StatusContext['settings']): IsoDate {
+  return addDays(dueDate, countDaysUntilOverdue(settings));
 }
 
 export function getBalance(charge: ChargeFigures): MinorUnits {

@@ -54,6 +54,12 @@ export function getLocalDate(instant: Date): IsoDate {
   });
 }
 
+/** The start of `hour` on `date` in the device's time zone. */
+export function getLocalInstant(date: IsoDate, hour: number): Date {
+  const { year, month, day } = getDateParts(date);
+  return new Date(year, month - 1, day, hour);
+}
+
 export function addDays(date: IsoDate, days: number): IsoDate {
   return createDate(toDateTime(date).plus({ days }));
 }

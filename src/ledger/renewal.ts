@@ -1,4 +1,4 @@
-import { countDaysBetween, type IsoDate } from './dates';
+import { addDays, countDaysBetween, type IsoDate } from './dates';
 import type { Charge } from './records';
 import {
   getPeriodIndex,
@@ -15,6 +15,11 @@ export type LastRentCharge = Pick<Charge, 'periodStart' | 'dueDate'>;
 /** Whether a tenancy without an end date should prompt for, or roll into, an extension. */
 export function isRenewalDue(lastCharge: LastRentCharge, today: IsoDate): boolean {
   return countDaysBetween(today, lastCharge.dueDate) <= RENEWAL_NOTICE_DAYS;
+}
+
+/** The first day on which `isRenewalDue` holds. */
+export function getRenewalNoticeDate(lastCharge: LastRentCharge): IsoDate {
+  return addDays(lastCharge.dueDate, -RENEWAL_NOTICE_DAYS);
 }
 
 /** The rent dates that have passed since the schedule ran out. */

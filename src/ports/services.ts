@@ -4,6 +4,7 @@ import type { Databases } from './database';
 import type { DatePicker } from './date-picker';
 import type { FilePicker, FileStorage } from './files';
 import type { FlagSource } from './flag-source';
+import type { Notifier } from './notifier';
 import type { PhotoPicker } from './photo-picker';
 import type { Printer } from './printer';
 import type { ShareSheet } from './share-sheet';
@@ -20,6 +21,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   shareSheet: ShareSheet;
   printer: Printer;
+  notifier: Notifier;
   /** Plays a light haptic. It never throws. */
   playHaptic: () => void;
   DatePicker: DatePicker;

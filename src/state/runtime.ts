@@ -7,6 +7,7 @@ import type { Settings } from '../ledger/records';
 import { readCachedFlags } from '../store/flag-cache';
 import { createQueryContext } from '../store/run-query';
 import type { Store } from '../store/store';
+import type { ReminderStatus } from '../tasks/reminders';
 import type { TaskContext } from '../tasks/task-context';
 import type { Session } from './session';
 
@@ -33,6 +34,7 @@ export interface AppState {
   selectedStartYear: number | null;
   toast: Toast | null;
   flags: Flags;
+  reminderStatus: ReminderStatus;
   isCreatingPdf: boolean;
   /** The number of writes to ledger records since the database was opened. */
   changeCount: number;
@@ -54,6 +56,7 @@ export function createRuntime(session: Session, store: Store): Runtime {
     selectedStartYear: null,
     toast: null,
     flags: ref(readCachedFlags(store)),
+    reminderStatus: 'off',
     isCreatingPdf: false,
     changeCount: 0,
     safetyCopyRevision: 0,

@@ -1,7 +1,12 @@
 import { render } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 
-/** Renders the app that `index.ts` registers. A module runs once, so call this once a test file. */
+import * as appModule from '../../src/app/create-app';
+
+const createApp = jest.spyOn(appModule, 'createApp');
+const servicesByEntry = new Map();
+
+/** Renders the app that `index.ts` registers. Each call is a new launch. */
 export function renderReleaseEntry() {
   return renderEntry('../../index');
 }
@@ -11,7 +16,14 @@ export function renderDevEntry() {
 }
 
 function renderEntry(modulePath: string) {
-  jest.requireActual(modulePath);
-  const [App] = registerRootComponent.mock.lastCall;
+  // A module runs only once, so later launches reuse the services that the entry passed.
+  const services = servicesByEntry.get(modulePath);
+  const App = services ? createApp(services) : runEntry(modulePath);
   return render(<App />);
+}
+
+function runEntry(modulePath: string) {
+  jest.requireActual(modulePath);
+  servicesByEntry.set(modulePath, createApp.mock.lastCall[0]);
+  return registerRootComponent.mock.lastCall[0];
 }

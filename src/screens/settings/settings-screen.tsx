@@ -8,12 +8,14 @@ import { BackupSection } from '../backup/backup-section';
 import { BankSettings } from '../bank/bank-settings';
 import { SafetySection } from '../safety/safety-section';
 import { LedgerSettings } from './ledger-settings';
+import { ReminderSettings } from './reminder-settings';
 
 export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenTitle title="Settings" />
       <LedgerSettings />
+      <ReminderSettings />
       <BankSettings />
       <BackupSection />
       <SafetySection />
