@@ -4,6 +4,7 @@ import { openApp, reloadApp } from './support/app';
 import { failNextWrite } from './support/failures';
 import { captureDownload, pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
+import { chooseOption, getButton, goBack, tapButton } from './support/screens';
 
 const CREATED_AT = '2025-03-01T12:00:00.000Z';
 
@@ -52,25 +53,24 @@ const MINIMAL_BACKUP = {
   ],
 };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const encodeJson = (json) => Buffer.from(JSON.stringify(json));
 
 async function openSettings(page, options = {}) {
   await openApp(page, options);
-  await getButton(page, 'Settings').click();
+  await tapButton(page, 'Settings');
 }
 
 function pickBackup(page, buffer) {
-  return pickFile(page, { name: 'backup', buffer }, () => getButton(page, 'Import backup').click());
+  return pickFile(page, { name: 'backup', buffer }, () => tapButton(page, 'Import backup'));
 }
 
 async function replaceData(page) {
-  await getButton(page, 'Replace my data').click();
+  await tapButton(page, 'Replace my data');
   await expect(page.getByText('Backup imported')).toBeVisible();
 }
 
 function saveBackup(page) {
-  return captureDownload(page, () => getButton(page, 'Save backup to a folder').click());
+  return captureDownload(page, () => tapButton(page, 'Save backup to a folder'));
 }
 
 test('a backup moves the whole ledger to an empty app', async ({ page }) => {
@@ -97,12 +97,12 @@ test('an import shows the file beside the phone, then replaces the figures', asy
   ).toBeVisible();
 
   await replaceData(page);
-  await page.getByLabel(/back$/i).click();
+  await goBack(page);
   await expect(page.getByRole('button', { name: /^Harbour View/ })).toBeVisible();
   await expect(page.getByText('Owes £800.00')).toBeVisible();
 });
 
-test('photos travel in a zip', async ({ page }) => {
+test('an imported photo is exported again in a zip', async ({ page }) => {
   const photoBytes = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
   const photo = { id: 'photo', expenseId: 'expense', fileName: 'a.jpg', createdAt: CREATED_AT };
   const json = encodeJson({ ...MINIMAL_BACKUP, expensePhotos: [photo] });
@@ -132,7 +132,7 @@ test('a failed replacement says so and keeps the data', async ({ page }) => {
 
   await pickBackup(page, encodeJson({ ...MINIMAL_BACKUP, units }));
   await failNextWrite(page);
-  await getButton(page, 'Replace my data').click();
+  await tapButton(page, 'Replace my data');
   await expect(page.getByRole('alert')).toContainText("Your data hasn't changed");
 
   await reloadApp(page);
@@ -147,8 +147,8 @@ for (const [answer, expectedStatus] of [
     page,
   }) => {
     await openSettings(page);
-    await captureDownload(page, () => getButton(page, 'Export backup').click());
-    await getButton(page, answer).click();
+    await captureDownload(page, () => tapButton(page, 'Export backup'));
+    await tapButton(page, answer);
 
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(page.getByText(expectedStatus)).toBeVisible();
@@ -163,15 +163,15 @@ test('the Dashboard asks for a backup from 30 days after a change until one is m
   await pickBackup(page, encodeJson(MINIMAL_BACKUP));
   await replaceData(page);
   await page.getByRole('button', { name: /^Overdue grace period/ }).click();
-  await page.getByRole('radio', { name: '3 days', exact: true }).click();
+  await chooseOption(page, '3 days');
   await expect(page.getByRole('button', { name: /^Overdue grace period.*3 days/ })).toBeVisible();
 
   await openApp(page, { today: '2025-04-14' });
   await expect(notice).toBeVisible();
 
-  await getButton(page, 'Back up').click();
+  await tapButton(page, 'Back up');
   await saveBackup(page);
-  await page.getByLabel(/back$/i).click();
+  await goBack(page);
   await expect(getButton(page, 'Settings')).toBeVisible();
   await expect(notice).toBeHidden();
 });

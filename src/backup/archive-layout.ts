@@ -11,15 +11,15 @@ export interface ArchiveLayout {
 
 /** An absolute path, a drive letter or a ".." segment. */
 const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
-/** Directory entries, and the metadata that macOS and Windows add when a directory is zipped. */
-const IGNORED_PATH_PATTERN = /\/$|^__MACOSX\/|(^|\/)(\.[^/]*|Thumbs\.db|desktop\.ini)$/i;
+/** Files that macOS and Windows add when a directory is zipped. */
+const METADATA_PATH_PATTERN = /(^|\/)(\._[^/]*|\.DS_Store|Thumbs\.db|desktop\.ini)$/i;
 
 /** Checks the names and declared sizes of a zip's entries, before anything is unpacked. */
 export function resolveArchiveLayout(
   allEntries: readonly ZipEntry[],
   archiveBytes: number,
 ): ArchiveLayout {
-  const entries = allEntries.filter(({ name }) => !IGNORED_PATH_PATTERN.test(name));
+  const entries = allEntries.filter(isContentEntry);
   const jsonEntry = entries.find(({ name }) => name.toLowerCase().endsWith('.json'));
   if (jsonEntry === undefined) throw createNotABackupError();
 
@@ -37,6 +37,11 @@ export function resolveArchiveLayout(
     throw createBackupError('The zip is too large when unpacked');
   }
   return { jsonEntry, photoEntries };
+}
+
+function isContentEntry({ name, unpackedBytes }: ZipEntry): boolean {
+  const isDirectory = name.endsWith('/') && unpackedBytes === 0;
+  return !isDirectory && !METADATA_PATH_PATTERN.test(name);
 }
 
 function indexPhotoEntries(

@@ -1,3 +1,4 @@
+import { formatCompactDate } from '../ledger/date-format';
 import type { DateRange, IsoDate } from '../ledger/dates';
 import { createFileNameSlug } from '../ledger/file-name';
 import type { Packet } from '../ledger/packet';
@@ -20,8 +21,4 @@ export function formatReceiptFileName(tenancy: Tenancy, paidOn: IsoDate): string
 
 function formatTenantSlug({ tenantName }: Tenancy): string {
   return createFileNameSlug(tenantName, 'tenant');
-}
-
-function formatCompactDate(date: IsoDate): string {
-  return date.replaceAll('-', '');
 }

@@ -56,3 +56,8 @@ export function formatDateRange({ start, end }: DateRange): string {
 export function formatShortDateRange({ start, end }: DateRange): string {
   return `${formatDayAndMonth(start)} to ${formatDate(end)}`;
 }
+
+/** "20250315", for file names. */
+export function formatCompactDate(date: IsoDate): string {
+  return date.replaceAll('-', '');
+}

@@ -1,6 +1,7 @@
 import { JSON_ENTRY_NAME } from '../backup/format';
 import { writeBackupJson } from '../backup/write-json';
 import { writeZip, type ZipInput } from '../backup/zip-writer';
+import { formatCompactDate } from '../ledger/date-format';
 import { getLocalDate } from '../ledger/dates';
 import { listPhotoFileNames } from '../ledger/ledger-summary';
 import { getPhotoPath } from '../ledger/photo-files';
@@ -57,7 +58,7 @@ async function writeBackupFile(
   const photoFileNames = listPhotoFileNames(snapshot);
   const isZip = photoFileNames.length > 0;
 
-  const stem = `rent-ledger-backup-${getLocalDate(now).replaceAll('-', '')}`;
+  const stem = `rent-ledger-backup-${formatCompactDate(getLocalDate(now))}`;
   const path = await prepareTemporaryPath(files, `${stem}.${isZip ? 'zip' : 'json'}`);
   const chunks = isZip
     ? writeZip(openZipInputs(files, jsonChunks, photoFileNames, onProgress), now)

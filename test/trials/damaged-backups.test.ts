@@ -59,7 +59,7 @@ function damageRecord(bytes) {
     () => Object.assign(record, { [key]: random.pickItem(list)[key] }),
     () => delete record[key],
     () => list.splice(list.indexOf(record), 1),
-    () => list.push({ ...record, id: random.pickItem([record.id, 'copy']) }),
+    () => list.push({ ...record, id: random.nextBoolean(0.5) ? record.id : 'copy' }),
   ]);
   applyDamage();
   return JSON.stringify(json);

@@ -85,7 +85,6 @@ export function BackupSection(): ReactNode {
 
   return (
     <Section title="Backup">
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <CardList>
         <LastBackupRow />
         {actions.map(({ run, ...action }) => (
@@ -98,6 +97,7 @@ export function BackupSection(): ReactNode {
           progress={progress}
         />
       )}
+      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       {preview !== null && <ImportDialog preview={preview} onDismissed={() => setPreview(null)} />}
     </Section>
   );
