@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import { openApp, reloadApp } from './support/app';
+import { expect, test } from './support/fixtures';
+import { addTenant, addUnit, goBack, tapButton } from './support/screens';
+
+const getSwitch = (page: Page) => page.getByRole('switch', { name: 'Reminders' });
+
+/** Headless Chromium shows no notification, so the page's are collected in `window.notifications`. */
+function recordNotifications(permission: NotificationPermission) {
+  window.notifications = [];
+  window.Notification = class extends EventTarget {
+    static permission = permission;
+    static requestPermission = async () => permission;
+    constructor(title: string) {
+      super();
+      this.title = title;
+      window.notifications.push(this);
+    }
+    close() {}
+  };
+}
+
+test('a reminder of overdue rent opens the arrears', async ({ page }) => {
+  await page.addInitScript(recordNotifications, 'granted');
+  await page.clock.install();
+  await openApp(page, { today: '2025-04-01' });
+  await addUnit(page);
+  await addTenant(page, { leaseStart: '2025-04-01' });
+  await goBack(page);
+  await tapButton(page, 'Settings');
+  await getSwitch(page).click();
+  await expect(getSwitch(page)).toBeChecked();
+  await reloadApp(page);
+
+  await expect(async () => {
+    await page.clock.fastForward('01:00:00');
+    const titles = await page.evaluate(() => window.notifications.map(({ title }) => title));
+    expect(titles).toEqual(['Rent is overdue']);
+  }).toPass({ intervals: [100] });
+  await page.evaluate(() => window.notifications[0].dispatchEvent(new Event('click')));
+
+  await expect(page.getByRole('heading', { name: 'Who owes what' })).toBeVisible();
+});
+
+test('a refused permission is explained', async ({ page }) => {
+  await page.addInitScript(recordNotifications, 'denied');
+  await openApp(page);
+  await tapButton(page, 'Settings');
+
+  await getSwitch(page).click();
+
+  await expect(page.getByRole('alert')).toContainText("isn't allowed to send notifications");
+  await expect(getSwitch(page)).not.toBeChecked();
+});
