@@ -13,7 +13,7 @@ import { getSettings } from './queries/settings';
 import { settings, SETTINGS_ROW_ID } from './schema';
 import { LIST_TABLES } from './snapshot-tables';
 import type { Store } from './store';
-import { deleteRow, insertRow, prepareOncePerTable, type TableWithId } from './table-statements';
+import { deleteRow, insertRow, insertRows, prepareOncePerTable } from './table-statements';
 import { runTransaction } from './transaction';
 
 /** Keeps one result below 1 MiB, even when every row has a note of the maximum length. */
@@ -50,10 +50,7 @@ export function replaceSnapshot(
   verifyStructureOnce(store);
   runTransaction(store, () => {
     for (const name of [...LIST_NAMES].reverse()) deleteAllRows(store, LIST_TABLES[name]).run();
-    for (const name of LIST_NAMES) {
-      const table: TableWithId = LIST_TABLES[name];
-      for (const record of snapshot[name]) insertRow(store, table, { ...record });
-    }
+    for (const name of LIST_NAMES) insertRows(store, LIST_TABLES[name], snapshot[name]);
     // During a recovery the row does not exist yet.
     deleteRow(store, settings, SETTINGS_ROW_ID);
     insertRow(store, settings, { ...snapshot.settings, id: SETTINGS_ROW_ID });

@@ -7,6 +7,8 @@ import { prepareOnce, type Store } from './store';
 export type TableWithId = SQLiteTable & { id: AnySQLiteColumn };
 export type RowOf<Table extends TableWithId> = Table['$inferSelect'] & { id: string };
 
+const BATCH_ROW_COUNT = 100;
+
 const selectStatements = prepareOncePerTable(({ db }, table) =>
   db
     .select()
@@ -17,6 +19,12 @@ const selectStatements = prepareOncePerTable(({ db }, table) =>
 const insertStatements = prepareOncePerTable(({ db }, table) =>
   db.insert(table).values(createPlaceholders(table)).prepare(),
 );
+const batchInsertStatements = prepareOncePerTable(({ db }, table) => {
+  const rows = Array.from({ length: BATCH_ROW_COUNT }, (_, rowIndex) =>
+    createPlaceholders(table, `${rowIndex}.`),
+  );
+  return db.insert(table).values(rows).prepare();
+});
 const updateStatements = prepareOncePerTable(({ db }, table) => {
   const { id, ...placeholders } = createPlaceholders(table);
   return db.update(table).set(placeholders).where(eq(table.id, id)).prepare();
@@ -56,6 +64,24 @@ export function insertRow<Table extends TableWithId>(
   insertStatements(store, table).run(row);
 }
 
+/** Inserts `rows` in order, in batches, since each statement is a synchronous native call. */
+export function insertRows(
+  store: Store,
+  table: TableWithId,
+  rows: readonly { id: string }[],
+): void {
+  verifyStructureOnce(store);
+  const batchedRowCount = rows.length - (rows.length % BATCH_ROW_COUNT);
+  for (let offset = 0; offset < batchedRowCount; offset += BATCH_ROW_COUNT) {
+    const values: Record<string, unknown> = {};
+    for (const [rowIndex, row] of rows.slice(offset, offset + BATCH_ROW_COUNT).entries()) {
+      for (const [key, value] of Object.entries(row)) values[`${rowIndex}.${key}`] = value;
+    }
+    batchInsertStatements(store, table).run(values);
+  }
+  for (const row of rows.slice(batchedRowCount)) insertRow(store, table, row);
+}
+
 export function updateRow<Table extends TableWithId>(
   store: Store,
   table: Table,
@@ -70,9 +96,9 @@ export function deleteRow(store: Store, table: TableWithId, id: string): void {
   deleteStatements(store, table).run({ id });
 }
 
-function createPlaceholders(table: TableWithId): Record<string, unknown> {
+function createPlaceholders(table: TableWithId, prefix = ''): Record<string, unknown> {
   const keys = Object.keys(getTableColumns(table));
-  return Object.fromEntries(keys.map((key) => [key, sql.placeholder(key)]));
+  return Object.fromEntries(keys.map((key) => [key, sql.placeholder(prefix + key)]));
 }
 
 export function prepareOncePerTable<Statement>(
