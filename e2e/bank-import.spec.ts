@@ -95,6 +95,15 @@ test.describe('with one tenant', () => {
     await expect(getButton(page, '2 overdue charges')).toBeVisible();
   });
 
+  test('going back from a question returns to the choice of a file', async ({ page }) => {
+    await openStatement(page, ['01/02/2025,P SHAH,1000.00', '02/02/2025,TESCO,-12.50']);
+    await getButton(page, /^Day first/).waitFor();
+
+    await goBack(page);
+
+    await expect(getButton(page, 'Choose file')).toBeVisible();
+  });
+
   test('a PDF is refused, unclear dates are asked about, and an unreadable row is reported', async ({
     page,
   }) => {

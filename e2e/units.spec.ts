@@ -7,6 +7,7 @@ import {
   getButton,
   getField,
   goBack,
+  swipeRow,
   tapButton,
 } from './support/screens';
 
@@ -59,16 +60,19 @@ test.describe('a unit whose tenant owes March', () => {
   });
 
   test('is marked paid in full by a swipe', async ({ page }) => {
-    const row = getButton(page, /^March 2025/);
-    await row.hover();
-    const { x, y, height } = await row.boundingBox();
-
-    await page.mouse.down();
-    await page.mouse.move(x + 20, y + height / 2, { steps: 10 });
-    await page.mouse.up();
+    await swipeRow(page, getButton(page, /^March 2025/));
     await tapButton(page, 'Mark paid in full');
 
     await expect(getButton(page, /^March 2025, Paid 15 Mar.*paid$/)).toBeVisible();
+  });
+
+  test('keeps the focus on a tab that was selected', async ({ page }) => {
+    const expensesTab = page.getByRole('tab', { name: 'Expenses' });
+
+    await expensesTab.click();
+
+    await page.getByText('No expenses in 2025').waitFor();
+    await expect(expensesTab).toBeFocused();
   });
 
   test('keeps its arrears on the Dashboard once archived', async ({ page }) => {

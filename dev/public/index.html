@@ -53,6 +53,27 @@
         outline: auto;
       }
 
+      /* Gives react-native-web's small teal switch the size and the white thumb of a phone's. */
+      div:has(> input[role='switch']) {
+        zoom: 1.35;
+
+        > :nth-child(1) {
+          height: 100%;
+        }
+
+        > :nth-child(2) {
+          scale: 0.82;
+          background-color: white !important;
+        }
+      }
+
+      /* React Navigation's web back button is smaller than a phone's. */
+      [role='link'][aria-label$='back'] {
+        min-width: 44px;
+        min-height: 44px;
+        justify-content: center;
+      }
+
       /* Linux rarely has a font of react-native-web's system stack. Inter is the closest. */
       @font-face {
         font-family: Roboto;

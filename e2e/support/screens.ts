@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -18,6 +18,14 @@ export const chooseOption = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).click();
 
 export const goBack = (page: Page) => page.getByRole('link', { name: /back$/ }).click();
+
+export async function swipeRow(page: Page, row: Locator) {
+  await row.hover();
+  const { x, y, height } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
 
 /** From the Dashboard to the new unit's Unit Detail. */
 export async function addUnit(page: Page, { name = 'Flat 1', rent = '1000', currency } = {}) {

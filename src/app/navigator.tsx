@@ -30,6 +30,7 @@ import { ArchiveUnitScreen } from '../screens/units/archive-unit-screen';
 import { UnitDetailScreen } from '../screens/units/unit-detail-screen';
 import { UnitFormScreen } from '../screens/units/unit-form-screen';
 import {
+  createRootScreenOptions,
   DETAIL_SCREEN_OPTIONS,
   FORM_SCREEN_OPTIONS,
   useNavigationStyle,
@@ -41,7 +42,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 /** With Metro's inline requires, `getComponent` loads a screen's code when it is first opened. */
 export function Navigator(): ReactNode {
-  const { theme, screenOptions, rootScreenOptions } = useNavigationStyle();
+  const { theme, screenOptions } = useNavigationStyle();
   const dismissToastOnPush = useDismissToastOnPush();
   const navigationRef = useNavigationContainerRef<RouteParams>();
   useReminderNavigation(navigationRef);
@@ -56,7 +57,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen
           name="Dashboard"
           component={DashboardScreen}
-          options={{ ...rootScreenOptions, title: 'Rent Ledger' }}
+          options={createRootScreenOptions('Rent Ledger')}
         />
         <Stack.Group screenOptions={DETAIL_SCREEN_OPTIONS}>
           <Stack.Screen name="Arrears" getComponent={() => ArrearsScreen} />

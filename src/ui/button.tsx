@@ -1,18 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
-import { type IconComponent, PlusIcon } from './icons';
+import type { IconComponent } from './icons';
 import { Text } from './text';
-import {
-  type ColorName,
-  CONTROL_HEIGHT,
-  FLOATING_SHADOW,
-  RADIUS,
-  SPACE,
-  type Tone,
-  useTheme,
-} from './theme';
+import { type ColorName, CONTROL_HEIGHT, RADIUS, SPACE, type Tone, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 export type ButtonVariant = 'primary' | 'outline' | 'text' | 'destructive';
@@ -89,15 +81,6 @@ export function IconButton({ label, icon, tone, onPress }: IconButtonProps): Rea
   );
 }
 
-/** For the `floatingButton` of a screen. */
-export function FloatingButton({ label, onPress }: Action): ReactNode {
-  return (
-    <View style={styles.floating}>
-      <Button label={label} icon={PlusIcon} onPress={onPress} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   regular: {
@@ -113,5 +96,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
     borderWidth: 1,
   },
-  floating: { alignSelf: 'flex-end', borderRadius: RADIUS.md, boxShadow: FLOATING_SHADOW },
 });

@@ -148,7 +148,10 @@ function RowSummary({
 }
 
 function describeRow({ title, subtitle, value, charge }: RowSummaryProps): string {
-  return [title, subtitle, value, charge && formatChargeStatus(charge)].filter(Boolean).join(', ');
+  return [title, subtitle, value, charge && formatChargeStatus(charge)]
+    .filter(Boolean)
+    .join(', ')
+    .replaceAll('\n', ', ');
 }
 
 const styles = StyleSheet.create({

@@ -75,7 +75,7 @@ export function ListScreen<Item>({
         ListFooterComponent={
           <View style={styles.footer}>
             <ContentColumn>{listFooter}</ContentColumn>
-            <OverlaySpacer hasFloatingButton={Boolean(frameProps.floatingButton)} />
+            <OverlaySpacer hasFloatingButton={Boolean(frameProps.floatingAction)} />
           </View>
         }
       />

@@ -10,7 +10,6 @@ import {
   InfoIcon,
   TriangleAlertIcon,
 } from './icons';
-import { Inline } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACE, type StatusTone, useTheme } from './theme';
 
@@ -51,11 +50,11 @@ export function Notice({ message, tone, actions = [] }: NoticeProps): ReactNode 
         </Text>
       </View>
       {actions.length > 0 && (
-        <Inline gap="xl" wrap>
+        <View style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} variant="text" size="small" {...action} />
           ))}
-        </Inline>
+        </View>
       )}
     </View>
   );
@@ -67,7 +66,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACE.lg,
+    rowGap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
   },
@@ -77,6 +78,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: SPACE.md,
-    paddingVertical: SPACE.md,
+  },
+  // The targets extend into the surrounding padding instead of widening it.
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    columnGap: SPACE.xl,
+    marginVertical: -SPACE.md,
   },
 });

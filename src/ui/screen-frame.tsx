@@ -3,6 +3,8 @@ import { type ReactNode, use } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Action } from './button';
+import { FloatingButton } from './floating-button';
 import { QuestionOutlet } from './overlays/question';
 import { ToastOutlet } from './overlays/toast';
 import { CONTROL_HEIGHT, MAX_CONTENT_WIDTH, SPACE, useTheme } from './theme';
@@ -20,7 +22,8 @@ const COLUMN_STYLE = {
 export interface ScreenFrameProps {
   /** Fixed below the scrolling content; usually the screen's main button. */
   footer?: ReactNode;
-  floatingButton?: ReactNode;
+  /** Adds a record, from a button that floats over the content. */
+  floatingAction?: Action;
   /** Fixed at the bottom edge without padding, so that it can collapse to zero height. */
   banner?: ReactNode;
   /** For a screen on which the "Undo" of an earlier action could remove the record in view. */
@@ -30,7 +33,7 @@ export interface ScreenFrameProps {
 /** The fixed parts that `Screen` and `ListScreen` share. */
 export function ScreenFrame({
   footer,
-  floatingButton,
+  floatingAction,
   banner,
   hidesSuccessToast = false,
   children,
@@ -60,11 +63,15 @@ export function ScreenFrame({
       <View style={styles.body}>
         {children}
         <View style={[COLUMN_STYLE, styles.overlay]}>
+          {floatingAction && <FloatingButton {...floatingAction} />}
           {isInNavigator ? <FocusedOnly>{outlets}</FocusedOnly> : outlets}
-          {floatingButton}
         </View>
       </View>
-      {footer ? <View style={[COLUMN_STYLE, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footerBar, { borderColor: colors.line }]}>
+          <View style={[COLUMN_STYLE, styles.footer]}>{footer}</View>
+        </View>
+      ) : null}
       {banner}
     </View>
   );
@@ -90,5 +97,6 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { gap: SPACE.md },
   overlay: { position: 'absolute', bottom: SPACE.lg, gap: SPACE.md, pointerEvents: 'box-none' },
-  footer: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
+  footerBar: { borderTopWidth: StyleSheet.hairlineWidth },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.lg },
 });

@@ -27,7 +27,7 @@ export function Screen({ scrollRef, children, ...frameProps }: ScreenProps): Rea
         contentContainerStyle={styles.content}
       >
         <ContentColumn>{children}</ContentColumn>
-        <OverlaySpacer hasFloatingButton={Boolean(frameProps.floatingButton)} />
+        <OverlaySpacer hasFloatingButton={Boolean(frameProps.floatingAction)} />
       </KeyboardAwareScrollView>
     </ScreenFrame>
   );

@@ -1,20 +1,19 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutRectangle, useWindowDimensions, View } from 'react-native';
 
 /** Never shrinks when its content does, so that the controls below it stay under the finger. */
 export function StableHeight({ children }: { children: ReactNode }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const [measured, setMeasured] = useState({ width, fontScale, height: 0 });
-  const isMeasurementCurrent = measured.width === width && measured.fontScale === fontScale;
+  const { fontScale } = useWindowDimensions();
+  const [tallest, setTallest] = useState({ width: 0, height: 0, fontScale });
+
+  function recordLayout({ width, height }: LayoutRectangle): void {
+    const isComparable = width === tallest.width && fontScale === tallest.fontScale;
+    if (!isComparable || height > tallest.height) setTallest({ width, height, fontScale });
+  }
 
   return (
-    <View
-      style={{ minHeight: isMeasurementCurrent ? measured.height : 0 }}
-      onLayout={({ nativeEvent }) =>
-        setMeasured({ width, fontScale, height: Math.floor(nativeEvent.layout.height) })
-      }
-    >
-      {children}
+    <View style={{ minHeight: tallest.height }}>
+      <View onLayout={({ nativeEvent }) => recordLayout(nativeEvent.layout)}>{children}</View>
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function Tabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && { backgroundColor: colors.card }]}
+            style={[styles.tab, isSelected && { backgroundColor: colors.selectedTab }]}
           >
             <Text variant={isSelected ? 'smallStrong' : 'small'} align="center">
               {option.label}

@@ -19,6 +19,8 @@ const LIGHT_COLORS = {
   info: '#3F4F66',
   infoBackground: '#E8ECF2',
   backdrop: '#11141366',
+  switchThumb: '#FFFFFF',
+  selectedTab: '#FFFFFF',
 };
 
 const DARK_COLORS: typeof LIGHT_COLORS = {
@@ -38,6 +40,8 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   info: '#B5C4DA',
   infoBackground: '#252D38',
   backdrop: '#000000A6',
+  switchThumb: '#EEF1EF',
+  selectedTab: '#4A5450',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { BankTransaction } from '../../bank/statement';
@@ -19,11 +20,24 @@ interface QuestionStepProps {
   fileName: string;
   question: StatementQuestion;
   onAnswer: (answer: AnswerDraft) => void;
+  /** Called for the back button and the back gesture, instead of leaving the screen. */
+  onBack: () => void;
 }
 
 /** Shows the first lines as each answer would read them. */
-export function QuestionStep({ fileName, question, onAnswer }: QuestionStepProps): ReactNode {
+export function QuestionStep({
+  fileName,
+  question,
+  onAnswer,
+  onBack,
+}: QuestionStepProps): ReactNode {
   const { layoutSignature, topic, prompt, options } = question;
+  const navigation = useNavigation();
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') onBack();
+    else navigation.dispatch(action);
+  });
+
   return (
     <Screen>
       <ScreenTitle

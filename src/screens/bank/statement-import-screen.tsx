@@ -43,6 +43,11 @@ export function StatementImportScreen(): ReactNode {
     );
   }
 
+  function openPreviousStep(request: StatementRequest): void {
+    if (request.answers.length === 0) setStep({ kind: 'start' });
+    else void openFile({ ...request, answers: request.answers.slice(0, -1) });
+  }
+
   if (step.kind === 'question') {
     const { request, question } = step;
     return (
@@ -50,6 +55,7 @@ export function StatementImportScreen(): ReactNode {
         fileName={request.file.name}
         question={question}
         onAnswer={(answer) => void openFile({ ...request, answers: [...request.answers, answer] })}
+        onBack={() => openPreviousStep(request)}
       />
     );
   }

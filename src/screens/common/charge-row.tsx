@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
 
-import { isUnpaid } from '../../ledger/charge-status';
+import { isOverdue, isUnpaid } from '../../ledger/charge-status';
 import { listChargeFacts, type SummarizedCharge } from '../../ledger/charge-summary';
 import type { Currency, MinorUnits } from '../../ledger/money';
 import { ListRow } from '../../ui/list-row';
@@ -32,6 +32,8 @@ export const ChargeRow = memo(function ChargeRow({
 
   const formatAmount = (amount: MinorUnits): string => formatMoney(amount, currency);
   const facts = listChargeFacts(charge, today, formatAmount);
+  // Beside the wide "overdue (part-paid)" chip, one line would wrap in the middle of a fact.
+  const factSeparator = isOverdue(charge) && charge.paidMinor > 0 ? '\n' : ' · ';
   const swipeAction = {
     label: 'Mark paid in full',
     onPress: () => markPaid({ ...charge, name }, currency),
@@ -41,7 +43,7 @@ export const ChargeRow = memo(function ChargeRow({
     <SwipeRow action={isUnpaid(charge) ? swipeAction : null}>
       <ListRow
         title={name}
-        subtitle={[tenantName, ...facts].filter(Boolean).join(' · ')}
+        subtitle={[tenantName, ...facts].filter(Boolean).join(factSeparator)}
         value={formatAmount(charge.amountDueMinor)}
         charge={charge}
         onPress={() => navigation.navigate('ChargeDetail', { chargeId: charge.id })}

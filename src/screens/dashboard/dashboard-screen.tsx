@@ -6,22 +6,21 @@ import { useDashboard } from '../../state/dashboard';
 import { useSelectedTaxYear } from '../../state/tax-year';
 import { useToast } from '../../state/toast';
 import type { Dashboard, DashboardRow } from '../../store/queries/dashboard';
-import { type Action, FloatingButton, IconButton } from '../../ui/button';
+import type { Action } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
 import { EmptyState } from '../../ui/empty-state';
-import { HeaderButtons } from '../../ui/header-buttons';
-import { FileTextIcon, HouseIcon, SettingsIcon } from '../../ui/icons';
+import { HouseIcon } from '../../ui/icons';
 import { ListScreen } from '../../ui/list-screen';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { BackupNotice } from '../backup/backup-notice';
-import { ImportStatementButton } from '../bank/import-statement-button';
 import { AdBanner } from '../common/ad-banner';
 import { RenewalNotices } from '../common/renewal-notices';
 import { TaxYearPicker } from '../common/tax-year-picker';
-import { type ScreenProps, useAppNavigation } from '../routes';
+import { useAppNavigation } from '../routes';
 import { ArrearsSummary } from './arrears-summary';
+import { DashboardButtons } from './dashboard-buttons';
 import { UnitRow } from './unit-row';
 
 const UNIT_ROW_HEIGHT = 140;
@@ -29,28 +28,7 @@ const ARCHIVE_TOGGLE = 'archive-toggle';
 
 type ListItem = DashboardRow | typeof ARCHIVE_TOGGLE;
 
-export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactNode {
-  return (
-    <>
-      <HeaderButtons>
-        <ImportStatementButton />
-        <IconButton
-          label="Tax Packet"
-          icon={FileTextIcon}
-          onPress={() => navigation.navigate('TaxPacket')}
-        />
-        <IconButton
-          label="Settings"
-          icon={SettingsIcon}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </HeaderButtons>
-      <DashboardContent />
-    </>
-  );
-}
-
-function DashboardContent(): ReactNode {
+export function DashboardScreen(): ReactNode {
   const navigation = useAppNavigation();
   const dashboard = useDashboard(useSelectedTaxYear().startYear);
   const { showError } = useToast();
@@ -62,10 +40,16 @@ function DashboardContent(): ReactNode {
   }
 
   const addUnitAction = { label: 'Add unit', onPress: openUnitForm };
-  return dashboard.rows.length === 0 ? (
-    <EmptyDashboard addUnitAction={addUnitAction} />
-  ) : (
-    <UnitList dashboard={dashboard} addUnitAction={addUnitAction} />
+  const hasUnits = dashboard.rows.length > 0;
+  return (
+    <>
+      <DashboardButtons hasUnits={hasUnits} />
+      {hasUnits ? (
+        <UnitList dashboard={dashboard} addUnitAction={addUnitAction} />
+      ) : (
+        <EmptyDashboard addUnitAction={addUnitAction} />
+      )}
+    </>
   );
 }
 
@@ -121,7 +105,7 @@ function UnitList({
           <Section title="Units" trailing={<TaxYearPicker />} />
         </>
       }
-      floatingButton={<FloatingButton {...addUnitAction} />}
+      floatingAction={addUnitAction}
       banner={<AdBanner />}
     />
   );

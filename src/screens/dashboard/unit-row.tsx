@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { describeMonthStrip } from '../../charts/month-strip';
 import { formatChargeStatus } from '../../ledger/charge-status';
@@ -17,10 +17,14 @@ import { useTapGuard } from '../../ui/use-tap-guard';
 import { useMarkPaid } from '../common/use-mark-paid';
 import { useAppNavigation } from '../routes';
 
+/** With less width than this for the totals, the button wraps below them. */
+const MIN_TOTALS_WIDTH = 104;
+
 /** Compared by value, so that a payment renders only the row that it changed. */
 export const UnitRow = memo(function UnitRow({ row }: { row: DashboardRow }): ReactNode {
   const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
+  const { fontScale } = useWindowDimensions();
   const { unit, occupancy, thisMonthCharge, payableCharge, monthStatuses } = row;
 
   const collected = formatMoney(row.collectedMinor, unit.currency);
@@ -45,7 +49,7 @@ export const UnitRow = memo(function UnitRow({ row }: { row: DashboardRow }): Re
         onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id })}
         footer={
           <Inline justify="between" wrap>
-            <View aria-hidden>
+            <View aria-hidden style={{ flexGrow: 1, flexBasis: MIN_TOTALS_WIDTH * fontScale }}>
               <Text variant="caption" tone="muted">
                 <Text variant="label">{collected}</Text> of {due}
               </Text>

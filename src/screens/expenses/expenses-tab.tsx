@@ -1,76 +1,63 @@
-import type { ReactNode } from 'react';
-
 import { formatDate } from '../../ledger/date-format';
 import { sumByCategory } from '../../ledger/expense-rules';
 import { EXPENSE_CATEGORY_LABELS, formatCount } from '../../ledger/labels';
 import { useUnitExpenses } from '../../state/expenses';
 import { useSelectedTaxYear } from '../../state/tax-year';
 import type { ListedExpense } from '../../store/queries/expenses';
-import { FloatingButton } from '../../ui/button';
+import type { UnitDetail } from '../../store/queries/unit-detail';
 import { Card } from '../../ui/card';
 import { CategoryChart } from '../../ui/charts/category-chart';
 import { DetailRow } from '../../ui/detail-row';
 import { EmptyState } from '../../ui/empty-state';
 import { ReceiptIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
-import { ListScreen } from '../../ui/list-screen';
 import { useFormatMoney } from '../../ui/ui-provider';
-import { AdBanner } from '../common/ad-banner';
 import { useAppNavigation } from '../routes';
-import type { UnitTabProps } from '../units/unit-tab';
+import type { UnitTab } from '../units/unit-tab';
 import { RepeatingExpenseList } from './repeating-expense-list';
 
-export function ExpensesTab({ detail: { unit, totals }, header }: UnitTabProps): ReactNode {
+export function useExpensesTab({ unit, totals }: UnitDetail): UnitTab {
   const { id: unitId, currency } = unit;
   const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
   const year = useSelectedTaxYear();
   const expenses = useUnitExpenses(unitId, year.startYear);
-  const hasExpenses = expenses.length > 0;
   const addAction = {
     label: 'Add expense',
     onPress: () => navigation.navigate('ExpenseForm', { unitId }),
   };
 
-  return (
-    <ListScreen
-      items={expenses}
-      getKey={(expense) => expense.id}
-      renderItem={(expense) => (
-        <ListRow
-          title={EXPENSE_CATEGORY_LABELS[expense.category]}
-          subtitle={describeExpense(expense)}
-          value={formatMoney(expense.amountMinor, currency)}
-          onPress={() => navigation.navigate('ExpenseForm', { unitId, billId: expense.billId })}
-        />
-      )}
-      header={
-        <>
-          {header}
-          {hasExpenses && (
-            <Card gap="lg">
-              <DetailRow
-                label="Total expenses"
-                value={formatMoney(totals.expensesMinor, currency)}
-              />
-              <CategoryChart categories={sumByCategory(expenses)} currency={currency} />
-            </Card>
-          )}
-          <RepeatingExpenseList unit={unit} />
-        </>
-      }
-      empty={
-        <EmptyState
-          icon={ReceiptIcon}
-          title={`No expenses in ${year.label}`}
-          message="Add repairs, insurance and other costs as you pay them."
-          action={addAction}
-        />
-      }
-      floatingButton={hasExpenses && <FloatingButton {...addAction} />}
-      banner={<AdBanner />}
-    />
-  );
+  return {
+    rows: expenses.map((expense) => (
+      <ListRow
+        key={expense.id}
+        title={EXPENSE_CATEGORY_LABELS[expense.category]}
+        subtitle={describeExpense(expense)}
+        value={formatMoney(expense.amountMinor, currency)}
+        onPress={() => navigation.navigate('ExpenseForm', { unitId, billId: expense.billId })}
+      />
+    )),
+    summary: (
+      <>
+        {expenses.length > 0 && (
+          <Card gap="lg">
+            <DetailRow label="Total expenses" value={formatMoney(totals.expensesMinor, currency)} />
+            <CategoryChart categories={sumByCategory(expenses)} currency={currency} />
+          </Card>
+        )}
+        <RepeatingExpenseList unit={unit} />
+      </>
+    ),
+    empty: (
+      <EmptyState
+        icon={ReceiptIcon}
+        title={`No expenses in ${year.label}`}
+        message="Add repairs, insurance and other costs as you pay them."
+        action={addAction}
+      />
+    ),
+    addAction,
+  };
 }
 
 function describeExpense(expense: ListedExpense): string {

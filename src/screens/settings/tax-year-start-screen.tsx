@@ -10,7 +10,7 @@ import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
 import { SelectField } from '../../ui/forms/select-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
-import type { ScreenProps } from '../routes';
+import { useFinishForm } from '../common/use-finish-form';
 
 interface TypedStart {
   month: string;
@@ -25,9 +25,10 @@ const SHORTCUTS = [
 
 const MONTH_OPTIONS = MONTH_NAMES.map((label, index) => ({ value: String(index + 1), label }));
 
-export function TaxYearStartScreen({ navigation }: ScreenProps<'TaxYearStartForm'>): ReactNode {
+export function TaxYearStartScreen(): ReactNode {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
+  const finishForm = useFinishForm();
   const form = useLedgerForm({
     defaultValues: {
       taxYearStartMonth: String(settings.taxYearStartMonth),
@@ -45,9 +46,7 @@ export function TaxYearStartScreen({ navigation }: ScreenProps<'TaxYearStartForm
   }
 
   function saveStart(start: TaxYearStart): SubmitOutcome {
-    const outcome = updateSettings(start);
-    if (outcome.ok) navigation.goBack();
-    return outcome;
+    return finishForm(updateSettings(start), 'Tax year start saved');
   }
 
   return (

@@ -1,56 +1,41 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { formatCount } from '../../ledger/labels';
-import type { FoldedLedger } from '../../ledger/ledger-order';
-import type { LedgerRow } from '../../store/queries/unit-detail';
+import type { LedgerRow, UnitDetail } from '../../store/queries/unit-detail';
 import { Disclosure } from '../../ui/disclosure';
-import { ListScreen } from '../../ui/list-screen';
-import { AdBanner } from '../common/ad-banner';
 import { ChargeRow } from '../common/charge-row';
 import { NoTenants } from './no-tenants';
-import type { UnitTabProps } from './unit-tab';
+import type { UnitTab } from './unit-tab';
 
-const LATER_TOGGLE = 'later-toggle';
-
-type ListItem = LedgerRow | typeof LATER_TOGGLE;
-
-export function LedgerTab({ detail, header }: UnitTabProps): ReactNode {
-  const { unit, ledger, occupancy } = detail;
+export function useLedgerTab({ unit, ledger, occupancy, tenancies }: UnitDetail): UnitTab {
   const [showsLater, setShowsLater] = useState(false);
-  const items = useMemo(() => listItems(ledger, showsLater), [ledger, showsLater]);
-  const hasSeveralTenancies = detail.tenancies.length > 1;
 
-  return (
-    <ListScreen
-      items={items}
-      getKey={(item) => (item === LATER_TOGGLE ? item : item.id)}
-      renderItem={(item) =>
-        item === LATER_TOGGLE ? (
-          <Disclosure
-            label={formatCount(ledger.later.length, 'later charge')}
-            isExpanded={showsLater}
-            onChange={setShowsLater}
-          />
-        ) : (
-          <ChargeRow
-            charge={item}
-            name={item.name}
-            currency={unit.currency}
-            // The header already names the current tenant.
-            tenantName={
-              hasSeveralTenancies && item.tenantName !== occupancy ? item.tenantName : undefined
-            }
-          />
-        )
-      }
-      header={header}
-      empty={<NoTenants unit={unit} />}
-      banner={<AdBanner />}
+  function renderCharge(charge: LedgerRow): ReactElement {
+    // The header already names the current tenant.
+    const showsTenant = tenancies.length > 1 && charge.tenantName !== occupancy;
+    return (
+      <ChargeRow
+        key={charge.id}
+        charge={charge}
+        name={charge.name}
+        currency={unit.currency}
+        tenantName={showsTenant ? charge.tenantName : undefined}
+      />
+    );
+  }
+
+  const laterToggle = (
+    <Disclosure
+      key="later-toggle"
+      label={formatCount(ledger.later.length, 'later charge')}
+      isExpanded={showsLater}
+      onChange={setShowsLater}
     />
   );
-}
+  const chargeRows = [...(showsLater ? ledger.later : []), ...ledger.visible].map(renderCharge);
 
-function listItems({ later, visible }: FoldedLedger<LedgerRow>, showsLater: boolean): ListItem[] {
-  if (later.length === 0) return visible;
-  return [LATER_TOGGLE, ...(showsLater ? later : []), ...visible];
+  return {
+    rows: ledger.later.length > 0 ? [laterToggle, ...chargeRows] : chargeRows,
+    empty: <NoTenants unit={unit} />,
+  };
 }

@@ -1,38 +1,28 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
 import type { Currency } from '../../ledger/money';
 import { describeLeaseDates, isCurrentTenancy } from '../../ledger/occupancy';
 import { useToday } from '../../state/settings';
-import type { UnitTenancy } from '../../store/queries/unit-detail';
-import { FloatingButton } from '../../ui/button';
+import type { UnitDetail, UnitTenancy } from '../../store/queries/unit-detail';
 import { ChevronRightIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
-import { ListScreen } from '../../ui/list-screen';
 import { Text } from '../../ui/text';
 import { useFormatMoney } from '../../ui/ui-provider';
-import { AdBanner } from '../common/ad-banner';
 import { useAppNavigation } from '../routes';
 import { NoTenants, useAddTenantAction } from './no-tenants';
-import type { UnitTabProps } from './unit-tab';
+import type { UnitTab } from './unit-tab';
 
-export function TenantsTab({ detail: { unit, tenancies }, header }: UnitTabProps): ReactNode {
-  const addTenantAction = useAddTenantAction(unit);
-  const newestFirst = useMemo(() => [...tenancies].reverse(), [tenancies]);
-
-  return (
-    <ListScreen
-      items={newestFirst}
-      getKey={(tenancy) => tenancy.id}
-      renderItem={(tenancy) => <TenancyRow tenancy={tenancy} currency={unit.currency} />}
-      header={header}
-      empty={<NoTenants unit={unit} />}
-      floatingButton={
-        tenancies.length > 0 && addTenantAction && <FloatingButton {...addTenantAction} />
-      }
-      banner={<AdBanner />}
-    />
-  );
+export function useTenantsTab({ unit, tenancies }: UnitDetail): UnitTab {
+  const addAction = useAddTenantAction(unit);
+  const newestFirst = [...tenancies].reverse();
+  return {
+    rows: newestFirst.map((tenancy) => (
+      <TenancyRow key={tenancy.id} tenancy={tenancy} currency={unit.currency} />
+    )),
+    empty: <NoTenants unit={unit} />,
+    addAction,
+  };
 }
 
 function TenancyRow({

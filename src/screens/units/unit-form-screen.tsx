@@ -57,7 +57,7 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
   }
 
   return (
-    <FormScreen form={form} title={unit ? 'Edit unit' : 'New unit'} onSubmit={saveUnit}>
+    <FormScreen form={form} title={unit ? 'Edit unit' : 'Add unit'} onSubmit={saveUnit}>
       <TextField
         control={control}
         name="name"

@@ -1,9 +1,14 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import type { UnitDetail } from '../../store/queries/unit-detail';
+import type { Action } from '../../ui/button';
 
-export interface UnitTabProps {
-  detail: UnitDetail;
-  /** The summary and tab bar, which scroll with the tab's list. */
-  header: ReactNode;
+/** What one tab puts into Unit Detail's list. */
+export interface UnitTab {
+  /** Each row needs a `key`. */
+  rows: readonly ReactElement[];
+  /** Shown between the tab bar and the rows. */
+  summary?: ReactNode;
+  empty: ReactNode;
+  /** The floating button, shown once there are rows. */
+  addAction?: Action;
 }

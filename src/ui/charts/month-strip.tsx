@@ -22,7 +22,7 @@ export function MonthStrip({
   );
 }
 
-/** Shape repeats what color says: overdue is tall, part-paid half filled, and no charge a line. */
+/** Shape repeats what color says: overdue is tall, part-paid half filled, and no charge a dot. */
 function MonthSegment({ status }: { status: ChargeStatus | null }): ReactNode {
   const { colors } = useTheme();
   switch (status) {
@@ -39,7 +39,11 @@ function MonthSegment({ status }: { status: ChargeStatus | null }): ReactNode {
     case 'due':
       return <View style={[styles.segment, { backgroundColor: colors.line }]} />;
     case null:
-      return <View style={[styles.segment, styles.line, { backgroundColor: colors.line }]} />;
+      return (
+        <View style={styles.blank}>
+          <View style={[styles.dot, { backgroundColor: colors.muted }]} />
+        </View>
+      );
   }
 }
 
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
   tall: { height: 2 * SEGMENT_HEIGHT },
   outlined: { height: SEGMENT_HEIGHT + 2, borderWidth: 1 },
   half: { width: '50%', height: '100%' },
-  line: { height: 1 },
+  blank: { flex: 1, alignItems: 'center' },
+  dot: { width: 3, height: 3, borderRadius: RADIUS.full },
 });

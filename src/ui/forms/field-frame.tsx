@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../icon';
 import type { IconComponent } from '../icons';
-import { Stack } from '../layout';
 import { Text } from '../text';
 import { CONTROL_HEIGHT, RADIUS, SPACE, TYPOGRAPHY, useTheme } from '../theme';
 import { type InputRef, useInvalidFieldRef } from './invalid-fields';
@@ -76,9 +75,9 @@ interface PickerBoxProps {
 export function PickerBox({ text, icon, isEmpty, isInvalid }: PickerBoxProps): ReactNode {
   return (
     <FieldBox isInvalid={isInvalid}>
-      <Stack grow>
-        <Text tone={isEmpty ? 'muted' : 'text'}>{text}</Text>
-      </Stack>
+      <Text tone={isEmpty ? 'muted' : 'text'} style={styles.pickedValue}>
+        {text}
+      </Text>
       <Icon icon={icon} />
     </FieldBox>
   );
@@ -86,6 +85,7 @@ export function PickerBox({ text, icon, isEmpty, isInvalid }: PickerBoxProps): R
 
 const styles = StyleSheet.create({
   labels: { paddingBottom: SPACE.xs },
+  pickedValue: { flex: 1, paddingVertical: SPACE.sm },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 
 import { Inline } from '../layout';
 import { useTheme } from '../theme';
@@ -36,6 +36,7 @@ export function SwitchInput({
     <Inline gap="md">
       {/* The label extends the touch target; the switch is the only accessible control. */}
       <Touchable
+        aria-hidden
         role={undefined}
         accessible={false}
         tabIndex={-1}
@@ -47,9 +48,12 @@ export function SwitchInput({
       <Switch
         // Unlike View, the native Switch ignores `aria-label`.
         accessibilityLabel={label}
+        accessibilityHint={hint}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.muted, true: colors.accent }}
+        // Android's default thumb is teal; iOS keeps its own.
+        thumbColor={Platform.select({ android: colors.switchThumb })}
       />
     </Inline>
   );

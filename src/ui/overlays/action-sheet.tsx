@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Action, Button } from '../button';
+import type { Action } from '../button';
 import { Icon } from '../icon';
 import { CheckIcon, type IconComponent } from '../icons';
 import { Inline, Stack } from '../layout';
@@ -46,7 +46,6 @@ export function ActionSheet({
           <SheetRow key={action.label} {...action} onPress={() => chooseAction(action)} />
         ))}
       </View>
-      <Button variant="text" label="Cancel" onPress={modalProps.onClose} />
     </ModalFrame>
   );
 }
@@ -74,7 +73,6 @@ export function OptionSheet<Value>({
           />
         ))}
       </View>
-      <Button variant="text" label="Cancel" onPress={modalProps.onClose} />
     </ModalFrame>
   );
 }

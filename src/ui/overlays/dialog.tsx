@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../button';
 import { Stack } from '../layout';
 import { Text } from '../text';
 import { ModalFrame, type ModalProps } from './modal-frame';
@@ -15,20 +14,12 @@ interface DialogProps extends ModalProps {
 }
 
 /** A dialog with content of its own. For a plain question, use `useAskQuestion` or `useConfirm`. */
-export function Dialog({
-  message,
-  cancelLabel = 'Cancel',
-  children,
-  ...modalProps
-}: DialogProps): ReactNode {
+export function Dialog({ message, children, ...modalProps }: DialogProps): ReactNode {
   return (
     <ModalFrame placement="center" {...modalProps}>
       <Stack gap="lg">
         {message ? <Text tone="muted">{message}</Text> : null}
-        <Stack gap="sm">
-          {children}
-          <Button variant="text" label={cancelLabel} onPress={modalProps.onClose} />
-        </Stack>
+        <Stack gap="sm">{children}</Stack>
       </Stack>
     </ModalFrame>
   );

@@ -1,11 +1,13 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '../button';
 import { Text } from '../text';
-import { RADIUS, SPACE, useTheme } from '../theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACE, useTheme } from '../theme';
+import { useScrollToInput } from './use-scroll-to-input';
 
 const MAX_PANEL_WIDTH = 440;
 
@@ -20,6 +22,8 @@ interface ModalFrameProps extends ModalProps {
   placement: 'center' | 'bottom';
   /** Until this is called, iOS cannot present another modal or a share sheet. */
   onDismissed?: () => void;
+  /** The button that closes the modal. It stays in view while the content scrolls. */
+  cancelLabel?: string;
   children: ReactNode;
 }
 
@@ -29,6 +33,7 @@ export function ModalFrame({
   placement,
   onClose,
   onDismissed,
+  cancelLabel = 'Cancel',
   children,
 }: ModalFrameProps): ReactNode {
   const { colors } = useTheme();
@@ -59,7 +64,8 @@ export function ModalFrame({
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onClose}
+        // A tap that is meant to close the keyboard must not discard what was typed.
+        onPress={() => (KeyboardController.isVisible() ? Keyboard.dismiss() : onClose())}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -74,16 +80,10 @@ export function ModalFrame({
             onAccessibilityEscape={onClose}
             style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.line }]}
           >
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {children}
-            </ScrollView>
+            <PanelContent title={title}>{children}</PanelContent>
+            <View style={styles.footer}>
+              <Button variant="text" label={cancelLabel} onPress={onClose} />
+            </View>
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -91,10 +91,24 @@ export function ModalFrame({
   );
 }
 
+function PanelContent({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const { scrollRef, contentRef } = useScrollToInput();
+  return (
+    <ScrollView ref={scrollRef} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flex: 1, pointerEvents: 'box-none' },
   center: { justifyContent: 'center', padding: SPACE.lg },
-  bottom: { justifyContent: 'flex-end', padding: SPACE.sm },
+  bottom: { justifyContent: 'flex-end', padding: SPACE.sm, paddingTop: MIN_TARGET_SIZE },
   panel: {
     flexShrink: 1,
     alignSelf: 'center',
@@ -104,5 +118,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  content: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.lg },
+  content: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: 0 },
+  footer: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
 });

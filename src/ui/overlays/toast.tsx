@@ -50,6 +50,10 @@ export function ToastProvider({ toast, onDismiss, children }: ToastProviderProps
   return <ToastContext value={viewProps}>{children}</ToastContext>;
 }
 
+export function useHasToast(): boolean {
+  return use(ToastContext) !== null;
+}
+
 export function ToastOutlet({ hidesSuccess }: { hidesSuccess: boolean }): ReactNode {
   const viewProps = use(ToastContext);
   if (viewProps === null || (hidesSuccess && viewProps.toast.tone === 'success')) return null;
@@ -71,7 +75,10 @@ function ToastView({ toast, onDismiss }: ToastViewProps): ReactNode {
         { backgroundColor: colors[`${tone}Background`], borderColor: colors[tone] },
       ]}
     >
-      <Icon icon={isError ? CircleAlertIcon : CheckIcon} tone={tone} />
+      {/* Two actions need the icon's width to stay beside the message on a small phone. */}
+      {toast.actions.length < 2 && (
+        <Icon icon={isError ? CircleAlertIcon : CheckIcon} tone={tone} />
+      )}
       <View style={styles.content}>
         <Text
           variant="small"
@@ -79,7 +86,7 @@ function ToastView({ toast, onDismiss }: ToastViewProps): ReactNode {
         >
           {toast.message}
         </Text>
-        <Inline gap="md" wrap>
+        <Inline gap="sm" wrap>
           {toast.actions.map((action) => (
             <Button key={action.label} variant="text" size="small" {...action} />
           ))}
