@@ -3,12 +3,13 @@ import { ref, useSnapshot } from 'valtio';
 
 import type { AdSlot } from '../ports/ad-slot';
 import { refreshFlags } from '../tasks/refresh-flags';
+import { runAfterNextFrame } from './next-frame';
 import { type Runtime, useRuntime } from './runtime';
 
 /** Reads the flag source once after start-up. Until it answers, the cached flags apply. */
 export function useFlagRefresh(): void {
   const runtime = useRuntime();
-  useEffect(() => void applyFetchedFlags(runtime), [runtime]);
+  useEffect(() => runAfterNextFrame(() => void applyFetchedFlags(runtime)), [runtime]);
 }
 
 /** The ad component, or undefined while no ad may be shown. */

@@ -4,6 +4,7 @@ import { subscribeKey } from 'valtio/utils';
 
 import { verifyStructureOnce } from '../store/integrity';
 import { maintainStorage } from '../tasks/maintain-storage';
+import { runAfterNextFrame } from './next-frame';
 import { type Runtime, useRuntime } from './runtime';
 
 /** Longer than the pause between two taps on a rent day. */
@@ -12,10 +13,12 @@ const IDLE_DELAY_MS = 2000;
 /** Checks the database once the first screen is drawn, and keeps the safety copies up to date. */
 export function useStorageMaintenance(): void {
   const runtime = useRuntime();
-  useEffect(() => {
-    void runInBackground(runtime, () => verifyStructureOnce(runtime.store));
-    return scheduleMaintenance(runtime);
-  }, [runtime]);
+  useEffect(() => runAfterNextFrame(() => checkDatabase(runtime)), [runtime]);
+  useEffect(() => scheduleMaintenance(runtime), [runtime]);
+}
+
+function checkDatabase(runtime: Runtime): void {
+  void runInBackground(runtime, () => verifyStructureOnce(runtime.store));
 }
 
 /** Runs after launch and after changes, once idle, and on leaving the app. Returns the cleanup. */
