@@ -13,6 +13,7 @@ import {
   setAppState,
   tapButton,
 } from './native/app-actions';
+import { notificationCenter } from './native/expo-notifications';
 
 jest.mock('../src/store/queries/dashboard', () => {
   const queries = jest.requireActual('../src/store/queries/dashboard');
@@ -35,7 +36,7 @@ async function runAccessibilityAction(element, label: string) {
 describe('a screen reader', () => {
   beforeEach(launchApp);
 
-  function expectAnnouncement(message: string) {
+  function expectAnnouncement(message) {
     const { announceForAccessibility, announceForAccessibilityWithOptions } = AccessibilityInfo;
     if (Platform.OS === 'ios') {
       expect(announceForAccessibilityWithOptions.mock.calls).toEqual([
@@ -59,6 +60,15 @@ describe('a screen reader', () => {
     await tapButton(/^Mark Jan.* paid/);
 
     expectAnnouncement('£1,000.00 recorded for January 2025');
+  });
+
+  test('hears an error notice', async () => {
+    notificationCenter.promptAnswer = 'denied';
+    await tapButton('Settings');
+
+    await fireEvent(screen.getByLabelText('Reminders'), 'valueChange', true);
+
+    expectAnnouncement(expect.stringContaining("isn't allowed to send notifications"));
   });
 
   test('hears the name of a switch', async () => {

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { announceMessage } from './announce-message';
 import { type Action, Button } from './button';
 import { Icon } from './icon';
 import {
@@ -34,6 +35,11 @@ export function Notice({ message, tone, actions = [] }: NoticeProps): ReactNode 
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const backgroundColor = tone ? colors[`${tone}Background`] : colors.card;
+
+  // A phone's screen reader does not speak a view merely because its role is "alert".
+  useEffect(() => {
+    if (tone === 'danger') announceMessage(message);
+  }, [tone, message]);
 
   return (
     <View

@@ -3,7 +3,6 @@ import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { type FieldErrors, type FieldValues, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { announceMessage } from '../announce-message';
 import { Button, type ButtonVariant } from '../button';
 import { HeaderButtons, HeaderTextButton } from '../header-buttons';
 import { Notice } from '../notice';
@@ -71,7 +70,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   function showFailure(message: string): void {
     setFailureMessage(message);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-    announceMessage(message);
   }
 
   async function submitForm(): Promise<SubmitOutcome> {

@@ -1,6 +1,7 @@
 import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import { announceMessage } from '../announce-message';
 import type { ScreenScrollView } from '../screen';
 import { findTopmostField, type InvalidField, measureTop, type ViewRef } from './invalid-fields';
 
@@ -31,7 +32,7 @@ export function useErrorFocus(onNoInvalidField: () => void): ErrorFocus {
     const input = topmost.field.inputRef?.current;
     if (input) input.focus();
     else Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(topmost.field.message);
+    announceMessage(topmost.field.message);
   });
 
   // An effect runs after the fields have registered their errors. Their sections expand in the
