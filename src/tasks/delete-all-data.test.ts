@@ -66,7 +66,19 @@ test("the system's cache is cleared", async () => {
   expect(services.files.clearCache).toHaveBeenCalled();
 });
 
+test('a notifier failure does not stop the deletion', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const services = await createFilledDirectory();
+  jest.spyOn(services.notifier, 'removeAll').mockRejectedValue(new Error('Unavailable'));
+
+  await requestDeletion(services);
+  await tryOpenLedger(services);
+
+  expect(listFilesContaining(services, PRIVATE_TEXT)).toEqual([]);
+});
+
 test('the next launch completes a deletion that was interrupted at any storage call', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   for (let callCount = 0, isComplete = false; !isComplete; callCount += 1) {
     const services = await createFilledDirectory();
     await requestDeletion(services);

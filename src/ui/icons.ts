@@ -2,7 +2,6 @@
 export type { LucideIcon as IconComponent } from 'lucide-react-native';
 export { default as ArchiveIcon } from 'lucide-react-native/icons/archive';
 export { default as BanIcon } from 'lucide-react-native/icons/ban';
-export { default as BellIcon } from 'lucide-react-native/icons/bell';
 export { default as CalendarIcon } from 'lucide-react-native/icons/calendar';
 export { default as CameraIcon } from 'lucide-react-native/icons/camera';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
