@@ -6,7 +6,7 @@ import { pickBackup, type PickedBackup, restoreBackup } from '../tasks/import-ba
 import { runWithSafetyCopy } from '../tasks/safety-copies';
 import type { ProgressListener } from '../tasks/task-context';
 import { publishLedgerChange, SAVE_FAILED_MESSAGE } from './command-hook';
-import { publishLedgerReplacement } from './day-change';
+import { publishLedgerReplacement } from './refresh-ledger';
 import type { Runtime } from './runtime';
 import { createTaskHook } from './task-hook';
 
@@ -49,7 +49,7 @@ async function saveBackup(
   return outcome;
 }
 
-async function previewImport(
+export async function previewImport(
   { services, store }: Runtime,
   onProgress: ProgressListener,
 ): Promise<ImportPreview | null> {
@@ -59,7 +59,7 @@ async function previewImport(
   return backup && { backup, fileSummary: summarizeLedger(backup.snapshot), phoneSummary };
 }
 
-async function replaceLedger(
+export async function replaceLedger(
   runtime: Runtime,
   backup: PickedBackup,
   onProgress: ProgressListener,

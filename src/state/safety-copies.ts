@@ -5,7 +5,7 @@ import type { FileStorage } from '../ports/files';
 import { shareCopyFile } from '../tasks/recover-ledger';
 import { restoreSafetyCopy } from '../tasks/safety-copies';
 import { listCopiesWithCounts, type ListedCopy } from '../tasks/safety-copy-files';
-import { publishLedgerReplacement } from './day-change';
+import { publishLedgerReplacement } from './refresh-ledger';
 import { toFailure } from './failure';
 import { type Runtime, useRuntime } from './runtime';
 import { createTaskHook, type TaskOutcome } from './task-hook';

@@ -7,7 +7,7 @@ import type { Store } from '../store/store';
 import { markAsDamaged } from '../tasks/damage-marker';
 import { closeStore } from '../tasks/ledger-database';
 import { openLedger } from '../tasks/open-ledger';
-import { refreshLedger } from './day-change';
+import { refreshLedger } from './refresh-ledger';
 import { createRuntime, type Runtime } from './runtime';
 
 type SessionPhase =
