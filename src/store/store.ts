@@ -13,12 +13,20 @@ export interface Store extends StoreServices {
 
 type DriverClient = Parameters<typeof drizzle>[0];
 
+/** An upper limit: the cache grows only to the size of the file, about 4 MB after ten years. */
+const MAX_PAGE_CACHE_KIB = 64 * 1024;
+
 export function createStore(
   connection: DatabaseConnection,
   { getCurrentTime, createId }: StoreServices,
 ): Store {
   // The driver's type names the whole expo-sqlite class, but it calls only `prepareSync`.
   return { connection, db: drizzle(connection as DriverClient), getCurrentTime, createId };
+}
+
+/** With SQLite's default of 2 MB, a restore writes and reads the same index pages many times. */
+export function enlargePageCache({ connection }: Store): void {
+  connection.execSync(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`);
 }
 
 /**

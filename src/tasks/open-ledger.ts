@@ -8,7 +8,7 @@ import {
   hasSettings,
   migrateStore,
 } from '../store/migrate';
-import type { Store } from '../store/store';
+import { enlargePageCache, type Store } from '../store/store';
 import { verifyIfMarkedAsDamaged } from './damage-marker';
 import { completeRequestedDeletion } from './delete-all-data';
 import { closeStore, openStore } from './ledger-database';
@@ -39,6 +39,7 @@ async function prepareLedger(context: TaskContext): Promise<void> {
   if (schemaStatus === 'empty' || !hasSettings(store)) await createLedger(context);
   await verifyIfMarkedAsDamaged(context);
   enableForeignKeys(store);
+  enlargePageCache(store);
 }
 
 async function createLedger({ services, store }: TaskContext): Promise<void> {
