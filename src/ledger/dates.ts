@@ -60,8 +60,10 @@ export function getLocalInstant(date: IsoDate, hour: number): Date {
   return new Date(year, month - 1, day, hour);
 }
 
+/** UTC days are all equally long, so this avoids luxon, which is slow without a JIT compiler. */
 export function addDays(date: IsoDate, days: number): IsoDate {
-  return createDate(toDateTime(date).plus({ days }));
+  const midnight = new Date((getEpochDay(date) + days) * MILLISECONDS_PER_DAY);
+  return midnight.toISOString().slice(0, 'YYYY-MM-DD'.length) as IsoDate;
 }
 
 /** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */

@@ -43,8 +43,10 @@ export function countDueOccurrences(
   today: IsoDate,
 ): number {
   const elapsedMonths = countMonthsBetween(schedule.firstDate, today);
-  const index = Math.max(0, Math.floor(elapsedMonths / MONTHS_PER_INTERVAL[schedule.interval]));
-  return getOccurrenceDate(schedule, index) <= today ? index + 1 : index;
+  const intervalMonths = MONTHS_PER_INTERVAL[schedule.interval];
+  const index = Math.max(0, Math.floor(elapsedMonths / intervalMonths));
+  const isInEarlierMonth = index * intervalMonths < elapsedMonths;
+  return isInEarlierMonth || getOccurrenceDate(schedule, index) <= today ? index + 1 : index;
 }
 
 /** The categories that occur, in the order of `EXPENSE_CATEGORIES`. One currency only. */

@@ -13,7 +13,7 @@ const EARLY_PAYMENT_DAYS: Record<RentFrequency, number> = {
   weekly: 2,
 };
 
-const STATUSES_BY_URGENCY: readonly ChargeStatus[] = ['overdue', 'part-paid', 'due', 'paid'];
+const URGENCY: Record<ChargeStatus, number> = { paid: 0, due: 1, 'part-paid': 2, overdue: 3 };
 
 /** Whether the Dashboard offers to mark `charge` paid. */
 export function isPayableNow(
@@ -33,15 +33,21 @@ export function selectMonthCharge<Assessed extends ChargeAssessment>(
   return rentCharges.find(isUnpaid) ?? rentCharges.at(-1) ?? null;
 }
 
-/** For each month, the most urgent status of the charges due in it, or null if none is. */
+/**
+ * For each month, the most urgent status of the charges due in it, or null if none is. `dueDates`
+ * covers every charge, so `charges` may omit the paid ones.
+ */
 export function listMonthStatuses(
   months: readonly DateRange[],
+  dueDates: readonly IsoDate[],
   charges: readonly DatedAssessment[],
 ): (ChargeStatus | null)[] {
   return months.map((month) => {
-    const statuses = charges
-      .filter((charge) => isInRange(charge.dueDate, month))
-      .map((charge) => charge.status);
-    return STATUSES_BY_URGENCY.find((status) => statuses.includes(status)) ?? null;
+    if (!dueDates.some((dueDate) => isInRange(dueDate, month))) return null;
+    let mostUrgent: ChargeStatus = 'paid';
+    for (const { dueDate, status } of charges) {
+      if (isInRange(dueDate, month) && URGENCY[status] > URGENCY[mostUrgent]) mostUrgent = status;
+    }
+    return mostUrgent;
   });
 }

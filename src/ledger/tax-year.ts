@@ -57,10 +57,14 @@ export function listTaxMonths(taxYear: TaxYear): DateRange[] {
 }
 
 function splitTaxYear({ start }: TaxYear, monthsPerSpan: number): DateRange[] {
-  return Array.from({ length: MONTHS_PER_YEAR / monthsPerSpan }, (_, index) => ({
-    start: addMonths(start, index * monthsPerSpan),
-    end: addDays(addMonths(start, (index + 1) * monthsPerSpan), -1),
-  }));
+  const spans: DateRange[] = [];
+  let spanStart = start;
+  for (let monthCount = monthsPerSpan; monthCount <= MONTHS_PER_YEAR; monthCount += monthsPerSpan) {
+    const nextStart = addMonths(start, monthCount);
+    spans.push({ start: spanStart, end: addDays(nextStart, -1) });
+    spanStart = nextStart;
+  }
+  return spans;
 }
 
 function getStartDate(year: number, { taxYearStartMonth, taxYearStartDay }: TaxYearStart): IsoDate {

@@ -1,7 +1,8 @@
 import { and, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
 
 import { assessCharge, type AssessedCharge } from '../../ledger/charge-status';
-import type { DateRange } from '../../ledger/dates';
+import type { DateRange, IsoDate } from '../../ledger/dates';
+import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { charges } from '../schema';
 import { prepareOnce } from '../store';
@@ -18,6 +19,15 @@ const selectByUnitAndDueDate = createChargeQuery(
 const selectByDueDate = createChargeQuery(isWithinRange(charges.dueDate));
 const selectUnderpaid = createChargeQuery(
   and(isWithinRange(charges.dueDate), lt(chargePaidSum, charges.amountDueMinor)),
+);
+
+const selectDueDatesByUnit = prepareOnce(({ db }) =>
+  db
+    .select({ unitId: charges.unitId, dueDates: sql<string>`group_concat(${charges.dueDate})` })
+    .from(charges)
+    .where(isWithinRange(charges.dueDate))
+    .groupBy(charges.unitId)
+    .prepare(),
 );
 
 export function findCharge(context: QueryContext, chargeId: string): AssessedCharge | undefined {
@@ -53,6 +63,15 @@ export function listChargesDueIn(
   return selectByDueDate(context, { start, end });
 }
 
+/** Keyed by unit id. One row for each unit costs far less than one for each charge. */
+export function getDueDatesByUnit(
+  { store }: QueryContext,
+  { start, end }: DateRange,
+): Map<string, IsoDate[]> {
+  const rows = selectDueDatesByUnit(store).all({ start, end });
+  return new Map(rows.map(({ unitId, dueDates }) => [unitId, dueDates.split(',') as IsoDate[]]));
+}
+
 /** Charges whose payments fall short, waived ones included: the only ones that can be in arrears. */
 export function listUnderpaidCharges(
   context: QueryContext,
@@ -63,16 +82,14 @@ export function listUnderpaidCharges(
 
 /** The charges that match `condition`, oldest first, each with its status. */
 function createChargeQuery(condition: SQL | undefined): ChargeQuery {
-  const getStatement = prepareOnce(({ db }) =>
-    db
-      .select({ ...getTableColumns(charges), paidMinor: chargePaidSum })
-      .from(charges)
-      .where(condition)
-      .orderBy(charges.dueDate, charges.periodStart, charges.id)
-      .prepare(),
+  const selectRows = prepareSelect(
+    { ...getTableColumns(charges), paidMinor: chargePaidSum },
+    (select) =>
+      select
+        .from(charges)
+        .where(condition)
+        .orderBy(charges.dueDate, charges.periodStart, charges.id),
   );
   return (context, parameters) =>
-    getStatement(context.store)
-      .all(parameters)
-      .map((charge) => assessCharge(charge, context));
+    selectRows(context.store, parameters).map((charge) => assessCharge(charge, context));
 }

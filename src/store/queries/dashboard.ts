@@ -5,7 +5,7 @@ import {
   isOverdue,
   sumArrears,
 } from '../../ledger/charge-status';
-import { addDays, ALL_DATES, getMonthRange, type IsoDate } from '../../ledger/dates';
+import { addDays, ALL_DATES, getLaterDate, getMonthRange, type IsoDate } from '../../ledger/dates';
 import { groupBy } from '../../ledger/group-by';
 import { isScheduledRent } from '../../ledger/lease';
 import { type MinorUnits, type Money, sumByCurrency } from '../../ledger/money';
@@ -20,9 +20,9 @@ import {
 import { getTaxYear, listTaxMonths } from '../../ledger/tax-year';
 import { ZERO_TOTALS } from '../../ledger/totals';
 import type { QueryContext } from '../run-query';
-import { listChargesDueIn, listUnderpaidCharges } from './charges';
+import { getDueDatesByUnit, listChargesDueIn, listUnderpaidCharges } from './charges';
 import { listUnexpiredTenancies } from './tenancies';
-import { getTotalsByUnit } from './totals';
+import { getRentTotalsByUnit } from './totals';
 import { listUnits } from './units';
 
 /** The charge that a row's "Mark … paid" button pays. */
@@ -60,13 +60,13 @@ export function getDashboard(context: QueryContext, startYear: number): Dashboar
   const months = listTaxMonths(taxYear);
   const underpaid = listUnderpaidCharges(context, {
     start: ALL_DATES.start,
-    end: addDays(today, MAX_EARLY_PAYMENT_DAYS),
+    end: getLaterDate(taxYear.end, addDays(today, MAX_EARLY_PAYMENT_DAYS)),
   });
 
-  const totalsByUnit = getTotalsByUnit(context, taxYear);
+  const totalsByUnit = getRentTotalsByUnit(context, taxYear);
+  const dueDatesByUnit = getDueDatesByUnit(context, taxYear);
   const getTenancies = indexByUnit(listUnexpiredTenancies(context));
   const getUnderpaid = indexByUnit(underpaid);
-  const getYearCharges = indexByUnit(listChargesDueIn(context, taxYear));
   const getMonthRent = indexByUnit(
     listChargesDueIn(context, getMonthRange(today)).filter(isScheduledRent),
   );
@@ -81,7 +81,11 @@ export function getDashboard(context: QueryContext, startYear: number): Dashboar
       arrearsMinor: sumArrears(getUnderpaid(unit)),
       dueMinor,
       collectedMinor,
-      monthStatuses: listMonthStatuses(months, getYearCharges(unit)),
+      monthStatuses: listMonthStatuses(
+        months,
+        dueDatesByUnit.get(unit.id) ?? [],
+        getUnderpaid(unit),
+      ),
     };
   });
 

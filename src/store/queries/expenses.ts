@@ -5,6 +5,7 @@ import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
 import { type MinorUnits, sumAmounts } from '../../ledger/money';
 import type { Expense, ExpensePhoto, RepeatingExpense } from '../../ledger/records';
 import { getTaxYear } from '../../ledger/tax-year';
+import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { expensePhotos, expenses, repeatingExpenses, units } from '../schema';
 import { prepareOnce } from '../store';
@@ -61,9 +62,8 @@ const selectPhotos = prepareOnce(({ db }) =>
     .prepare(),
 );
 
-const selectRunningRepeats = prepareOnce(({ db }) =>
-  db
-    .select(getTableColumns(repeatingExpenses))
+const selectRunningRepeats = prepareSelect(getTableColumns(repeatingExpenses), (select) =>
+  select
     .from(repeatingExpenses)
     .innerJoin(units, eq(units.id, repeatingExpenses.unitId))
     .where(and(not(repeatingExpenses.stopped), not(units.archived)))
@@ -72,8 +72,7 @@ const selectRunningRepeats = prepareOnce(({ db }) =>
       desc(repeatingExpenses.amountMinor),
       ...UNIT_ORDER,
       repeatingExpenses.id,
-    )
-    .prepare(),
+    ),
 );
 
 /** One tax year's expenses, newest first. */
@@ -107,13 +106,11 @@ export function findBill(context: QueryContext, billId: string): Bill | undefine
 }
 
 export function listRepeatingSeries({ store }: QueryContext): RepeatingSeries[] {
-  return [...groupBy(selectRunningRepeats(store).all(), (repeat) => repeat.seriesId).values()];
+  return [...groupBy(selectRunningRepeats(store), (repeat) => repeat.seriesId).values()];
 }
 
 export function listUnitRepeats(context: QueryContext, unitId: string): RepeatingExpense[] {
-  return selectRunningRepeats(context.store)
-    .all()
-    .filter((repeat) => repeat.unitId === unitId);
+  return selectRunningRepeats(context.store).filter((repeat) => repeat.unitId === unitId);
 }
 
 export function findRepeatingSeries(

@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { DEFAULT_PAYMENT_METHOD, groupIntoReceipts, type Receipt } from '../../ledger/receipt';
 import type { Payment, PaymentMethod } from '../../ledger/records';
+import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { charges, payments } from '../schema';
 import { prepareOnce, type Store } from '../store';
@@ -52,14 +53,11 @@ export function getLastPaymentMethod({ store }: QueryContext, tenancyId: string)
 
 /** The payments that match `condition`, oldest first; a receipt's parts by their charges' due dates. */
 function createPaymentQuery(condition: SQL): PaymentQuery {
-  const getStatement = prepareOnce(({ db }) =>
-    db
-      .select(getTableColumns(payments))
+  return prepareSelect(getTableColumns(payments), (select) =>
+    select
       .from(payments)
       .innerJoin(charges, eq(charges.id, payments.chargeId))
       .where(condition)
-      .orderBy(payments.paidOn, payments.createdAt, charges.dueDate, payments.id)
-      .prepare(),
+      .orderBy(payments.paidOn, payments.createdAt, charges.dueDate, payments.id),
   );
-  return (store, parameters) => getStatement(store).all(parameters);
 }

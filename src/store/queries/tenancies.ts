@@ -1,8 +1,9 @@
-import { eq, gte, isNull, or, sql } from 'drizzle-orm';
+import { eq, getTableColumns, gte, isNull, or, sql } from 'drizzle-orm';
 
 import type { Lease } from '../../ledger/lease';
 import type { Deposit, Tenancy } from '../../ledger/records';
 import { getScheduleTerms } from '../../ledger/schedule';
+import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { deposits, tenancies, units } from '../schema';
 import { prepareOnce } from '../store';
@@ -19,13 +20,11 @@ const selectByUnit = prepareOnce(({ db }) =>
     .prepare(),
 );
 
-const selectUnexpired = prepareOnce(({ db }) =>
-  db
-    .select()
+const selectUnexpired = prepareSelect(getTableColumns(tenancies), (select) =>
+  select
     .from(tenancies)
     .where(or(isNull(tenancies.leaseEnd), gte(tenancies.leaseEnd, sql.placeholder('today'))))
-    .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id)
-    .prepare(),
+    .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id),
 );
 
 const selectDeposit = prepareOnce(({ db }) =>
@@ -43,7 +42,7 @@ export function listUnitTenancies({ store }: QueryContext, unitId: string): Tena
 
 /** Every unit's current and future tenancies, ordered by lease start. */
 export function listUnexpiredTenancies({ store, today }: QueryContext): Tenancy[] {
-  return selectUnexpired(store).all({ today });
+  return selectUnexpired(store, { today });
 }
 
 export function findDeposit({ store }: QueryContext, tenancyId: string): Deposit | undefined {

@@ -11,6 +11,8 @@ import { prepareOnce } from '../store';
 import { listUnderpaidCharges } from './charges';
 import { isWithinRange, signedPaymentAmount, sumOrZero } from './sql-fragments';
 
+type RentTotals = Pick<Totals, 'dueMinor' | 'collectedMinor'>;
+
 const selectDueByUnit = prepareOnce(({ db }) =>
   db
     .select({
@@ -60,7 +62,7 @@ export function getTotalsByUnit(
     listUnderpaidCharges(context, { start, end }),
     (charge) => charge.unitId,
   );
-  const partialTotals = [
+  return mergeByUnit([
     ...selectDueByUnit(store).all({ start, end }),
     ...selectCollectedByUnit(store).all({ start, end }),
     ...selectExpensesByUnit(store).all({ start, end }),
@@ -69,8 +71,23 @@ export function getTotalsByUnit(
       waivedMinor: sumAmounts(underpaid, getWaivedAmount),
       arrearsMinor: sumArrears(underpaid),
     })),
-  ];
+  ]);
+}
 
+/** The due and collected figures of `getTotalsByUnit`, without the cost of the others. */
+export function getRentTotalsByUnit(
+  { store }: QueryContext,
+  { start, end }: DateRange,
+): Map<string, RentTotals> {
+  return mergeByUnit([
+    ...selectDueByUnit(store).all({ start, end }),
+    ...selectCollectedByUnit(store).all({ start, end }),
+  ]);
+}
+
+function mergeByUnit(
+  partialTotals: readonly (Partial<Totals> & { unitId: string })[],
+): Map<string, Totals> {
   const totalsByUnit = new Map<string, Totals>();
   for (const { unitId, ...fields } of partialTotals) {
     const totals = { ...(totalsByUnit.get(unitId) ?? ZERO_TOTALS), ...fields };

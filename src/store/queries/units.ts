@@ -1,7 +1,8 @@
-import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Unit } from '../../ledger/records';
+import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import {
   charges,
@@ -25,12 +26,8 @@ export interface UnitRecordCounts {
   repeatingExpenseCount: number;
 }
 
-const selectUnits = prepareOnce(({ db }) =>
-  db
-    .select()
-    .from(units)
-    .orderBy(...UNIT_ORDER)
-    .prepare(),
+const selectUnits = prepareSelect(getTableColumns(units), (select) =>
+  select.from(units).orderBy(...UNIT_ORDER),
 );
 
 const selectRecordCounts = prepareOnce(({ db }) => {
@@ -61,7 +58,7 @@ const selectRecordCounts = prepareOnce(({ db }) => {
 
 /** Archived units included, in the order they were added. */
 export function listUnits({ store }: QueryContext): Unit[] {
-  return selectUnits(store).all();
+  return selectUnits(store);
 }
 
 export function listActiveUnits(context: QueryContext): Unit[] {
