@@ -5,6 +5,10 @@ const DEFAULT_TODAY = '2025-03-15';
 // The dev server bundles the SQLite worker on first use.
 const STARTUP_TIMEOUT_MS = 45_000;
 
+declare global {
+  var RealDate: DateConstructor | undefined;
+}
+
 interface OpenAppOptions {
   /** The page's local date, as `YYYY-MM-DD`. */
   today?: string;

@@ -28,7 +28,7 @@ export async function swipeRow(page: Page, row: Locator) {
 }
 
 /** From the Dashboard to the new unit's Unit Detail. */
-export async function addUnit(page: Page, { name = 'Flat 1', rent = '1000', currency } = {}) {
+export async function addUnit(page: Page, { name = 'Flat 1', rent = '1000', currency = '' } = {}) {
   await tapButton(page, 'Add unit');
   await fillField(page, 'Name', name);
   if (currency) await chooseOption(page, currency);
