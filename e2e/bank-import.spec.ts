@@ -121,7 +121,7 @@ test.describe('with one tenant', () => {
       '03/02/2025,ALDI,-9.10',
     ]);
     await tapButton(page, /^Day first/);
-    await expect(getButton(page, /^P SHAH, 1 Feb 2025/)).toBeVisible();
+    await expect(getButton(page, /1 Feb 2025, P SHAH/)).toBeVisible();
     await expect(page.getByText(/1 row could not be read/)).toContainText('Line 6');
   });
 });

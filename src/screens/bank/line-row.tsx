@@ -39,6 +39,10 @@ export function LineRow({ reviewLine, ledger, onDecide, onEdit }: LineRowProps):
   // An empty box beside a line that is already in the ledger would invite recording it twice.
   const hasCheckbox = isEditable && (isOverruled || !('record' in verdict));
   const candidateIds = verdict.status === 'ambiguous' && !isOverruled ? verdict.tenancyIds : [];
+  // In the order of the visible text, which is what a user of voice control says.
+  const spokenParts = target
+    ? [target.title, target.subtitle, amount, date, title, explanation]
+    : [title, date, amount, explanation];
 
   function setTicked(isNowTicked: boolean): void {
     if (assignment === null || isInterestMissing(assignment)) onEdit();
@@ -50,9 +54,7 @@ export function LineRow({ reviewLine, ledger, onDecide, onEdit }: LineRowProps):
       title={target?.title ?? title}
       subtitle={target?.subtitle ?? date}
       value={amount}
-      accessibilityLabel={[title, date, amount, target?.title, target?.subtitle, explanation]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={isEditable ? onEdit : undefined}
       control={
         hasCheckbox && (

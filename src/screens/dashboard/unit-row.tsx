@@ -33,7 +33,7 @@ export const UnitRow = memo(function UnitRow({ row }: { row: DashboardRow }): Re
   const spokenParts = [
     unit.name,
     occupancy,
-    thisMonthCharge && `this month ${formatChargeStatus(thisMonthCharge)}`,
+    thisMonthCharge && `${formatChargeStatus(thisMonthCharge)} this month`,
     `collected ${collected} of ${due}`,
     owed,
     describeMonthStrip(monthStatuses),
