@@ -1,0 +1,46 @@
+// Writes the README's images from the demo ledger. Run it with `npm run screenshots`.
+import { writeFile } from 'node:fs/promises';
+
+import { captureDownload } from '../support/files';
+import { test } from '../support/fixtures';
+import { getField, goBack, tapButton } from '../support/screens';
+import { openDemo, waitForState } from '../tour/tour';
+import { drawFirstPdfPage, drawScreenStrip } from './draw-images';
+
+const OUTPUT_DIRECTORY = 'docs/images';
+
+test('the main screens', async ({ page }) => {
+  const screenshots: Buffer[] = [];
+  async function captureScreen(expectedText: string) {
+    await waitForState(page, expectedText);
+    screenshots.push(await page.screenshot());
+  }
+
+  await openDemo(page);
+  await captureScreen('Mark Dec paid');
+  await tapButton(page, /^Flat 2, Mill Lane/);
+  await captureScreen('December 2026');
+  await tapButton(page, /^December 2026/);
+  await tapButton(page, 'Record payment');
+  await waitForState(page, 'settles this charge');
+  await getField(page, 'Amount').press('End');
+  await captureScreen('settles this charge');
+  await tapButton(page, 'Cancel');
+  await goBack(page);
+  await goBack(page);
+  await tapButton(page, 'Tax Packet');
+  await captureScreen('Create PDF');
+  await goBack(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureScreen('Mark Dec paid');
+
+  await writeFile(`${OUTPUT_DIRECTORY}/screens.webp`, await drawScreenStrip(page, screenshots));
+});
+
+test("the packet's first page", async ({ page }) => {
+  await openDemo(page);
+  await tapButton(page, 'Tax Packet');
+  const { buffer } = await captureDownload(page, () => tapButton(page, 'Create PDF'));
+
+  await writeFile(`${OUTPUT_DIRECTORY}/packet.webp`, await drawFirstPdfPage(page, buffer));
+});

@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+import type { RouteParams } from '../../src/screens/routes';
+import { openApp } from '../support/app';
+import { expect } from '../support/fixtures';
+
+/** Called for each state of the app that a tour reaches. */
+export type Inspect = (stateName: string, expectedText: string | RegExp) => Promise<void>;
+
+/** One launch of the app, driven through a series of screens, dialogs, sheets and toasts. */
+export interface Tour {
+  name: string;
+  /** For each of these, `run` must inspect a state of the same name. */
+  routeNames: (keyof RouteParams)[];
+  run: (page: Page, inspect: Inspect) => Promise<void>;
+}
+
+export const openDemo = (page: Page) => openApp(page, { today: '2027-01-07', query: 'demo' });
+
+export const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** Presses `label` in the open dialog or sheet, and waits until that one has closed. */
+export async function closeDialog(page: Page, label = 'Cancel') {
+  const dialog = await page.getByRole('dialog').elementHandle();
+  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+  await dialog.waitForElementState('hidden');
+}
+
+export async function waitForState(page: Page, expectedText: string | RegExp) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await waitForPaint(page);
+}
+
+/** Enough for the page to settle, provided that it runs with reduced motion. */
+export function waitForPaint(page: Page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
