@@ -39,10 +39,10 @@ describe('layOutMonthlyChart', () => {
     expect(columns.map((column) => Math.round(column.centerX))).toEqual([50, 150, 250]);
   });
 
-  test('keeps every bar inside the plot area', () => {
+  test('keeps every bar inside the plot area', async () => {
     const amountPairs = fc.array(fc.tuple(fc.integer(), fc.nat()), { minLength: 1, maxLength: 12 });
 
-    fc.assert(
+    await fc.assert(
       fc.property(amountPairs, (pairs) => {
         const { columns } = layOutMonthlyChart(createMonths(...pairs), SIZE);
         for (const bar of columns.flatMap((column) => [column.collectedBar, column.expensesBar])) {

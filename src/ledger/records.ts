@@ -13,7 +13,7 @@ export interface Unit {
 }
 
 export const TENANCY_STATUSES = ['active', 'ended'] as const;
-export type TenancyStatus = (typeof TENANCY_STATUSES)[number];
+type TenancyStatus = (typeof TENANCY_STATUSES)[number];
 
 export const RENT_FREQUENCIES = ['monthly', 'weekly', 'fortnightly', 'four_weekly'] as const;
 export type RentFrequency = (typeof RENT_FREQUENCIES)[number];
@@ -43,7 +43,7 @@ export interface Tenancy {
  * "closing_rent" (days at the end that no period covers) count as rent; "one_off" does not.
  */
 export const CHARGE_KINDS = ['rent', 'opening_arrears', 'closing_rent', 'one_off'] as const;
-export type ChargeKind = (typeof CHARGE_KINDS)[number];
+type ChargeKind = (typeof CHARGE_KINDS)[number];
 
 export interface Charge {
   id: string;
@@ -63,7 +63,7 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 /** A "refund" counts negatively. A "deposit" payment is part of a settled deposit. */
 export const PAYMENT_KINDS = ['payment', 'refund', 'deposit'] as const;
-export type PaymentKind = (typeof PAYMENT_KINDS)[number];
+type PaymentKind = (typeof PAYMENT_KINDS)[number];
 
 export interface Payment {
   id: string;

@@ -50,7 +50,7 @@ export function getRunningBalance(lease: Lease, range: DateRange): RunningBalanc
   return { openingMinor, entries, closingMinor: balanceMinor };
 }
 
-export function describeReceipt({
+function describeReceipt({
   kind,
   bounced,
   method,

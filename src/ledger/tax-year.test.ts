@@ -13,14 +13,12 @@ import {
 
 const UK_START = { taxYearStartMonth: 4, taxYearStartDay: 6 };
 
-const arbitraryStart = fc
-  .integer({ min: 1, max: 12 })
-  .chain((month) =>
-    fc.record({
-      taxYearStartMonth: fc.constant(month),
-      taxYearStartDay: fc.integer({ min: 1, max: getMaxStartDay(month) }),
-    }),
-  );
+const arbitraryStart = fc.integer({ min: 1, max: 12 }).chain((month) =>
+  fc.record({
+    taxYearStartMonth: fc.constant(month),
+    taxYearStartDay: fc.integer({ min: 1, max: getMaxStartDay(month) }),
+  }),
+);
 
 test('a year from 1 January is labelled by its calendar year', () => {
   expect(getTaxYear(2025, { taxYearStartMonth: 1, taxYearStartDay: 1 })).toMatchObject({

@@ -4,7 +4,6 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- React Navigation needs a type alias.
 export type RouteParams = {
   Dashboard: undefined;
   Arrears: undefined;

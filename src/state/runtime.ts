@@ -12,7 +12,7 @@ import type { TaskContext } from '../tasks/task-context';
 import type { Session } from './session';
 
 /** What every query depends on. A new object replaces it whenever screens must read again. */
-export interface LedgerRevision {
+interface LedgerRevision {
   today: IsoDate;
   settings: Settings;
 }
