@@ -77,6 +77,15 @@ describe('a screen reader', () => {
     expect(screen.getByLabelText('Reminders')).toHaveProp('accessibilityLabel', 'Reminders');
   });
 
+  test('keeps its focus on a row that was marked paid', async () => {
+    await tapButton(/^Flat 1/);
+    const unpaidRow = await findJanuaryRow();
+
+    await runAccessibilityAction(unpaidRow, 'Mark paid in full');
+
+    expect(unpaidRow).toBeOnTheScreen();
+  });
+
   test('has an action for the swipe', async () => {
     await tapButton(/^Flat 1/);
 

@@ -55,7 +55,7 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
-        variant !== 'text' && styles[size],
+        variant === 'text' ? styles.text : styles[size],
         { backgroundColor: fill && colors[fill], borderColor: border && colors[border] },
       ]}
     >
@@ -83,6 +83,7 @@ export function IconButton({ label, icon, tone, onPress }: IconButtonProps): Rea
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  text: { paddingVertical: SPACE.md },
   regular: {
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACE.lg,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Inline } from './layout';
 import { Text } from './text';
@@ -17,10 +17,14 @@ export function DetailRow({ label, value, tone }: LabelledValue): ReactNode {
     <View accessible role="group" aria-label={`${label} ${value}`}>
       <Inline justify="between" wrap>
         <Text tone="muted">{label}</Text>
-        <Text variant="strong" tone={tone}>
+        <Text variant="strong" tone={tone} align="right" style={styles.value}>
           {value}
         </Text>
       </Inline>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { flexGrow: 1 },
+});

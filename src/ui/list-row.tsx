@@ -119,7 +119,7 @@ function RowSummary({
   return (
     <Inline gap="md">
       {icon && <Icon icon={icon} tone={titleTone} />}
-      <Inline grow wrap>
+      <Inline justify="end" grow wrap>
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text variant="strong" tone={titleTone}>
             {title}

@@ -18,10 +18,12 @@ interface SwipeRowProps {
 }
 
 export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
-  return action ? <EnabledSwipeRow action={action}>{children}</EnabledSwipeRow> : children;
+  // Unwrapping a row after its action would remount it, and drop a screen reader's focus.
+  const [hadAction] = useState(action !== null);
+  return action || hadAction ? <SwipeableRow action={action}>{children}</SwipeableRow> : children;
 }
 
-function EnabledSwipeRow({ action, children }: SwipeRowProps & { action: Action }): ReactNode {
+function SwipeableRow({ action, children }: SwipeRowProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [isSwiped, setIsSwiped] = useState(false);
@@ -29,12 +31,12 @@ function EnabledSwipeRow({ action, children }: SwipeRowProps & { action: Action 
   function renderAction(swipeable: SwipeableMethods): ReactNode {
     const runAction = (): void => {
       swipeable.close();
-      action.onPress();
+      action?.onPress();
     };
     // The button of a closed row is not mounted, so that it cannot take focus.
     return (
       <View style={{ width: ACTION_WIDTH * fontScale, backgroundColor: colors.accent }}>
-        {isSwiped && (
+        {isSwiped && action && (
           <Touchable onPress={runAction} style={styles.action}>
             <Text variant="smallStrong" tone="onAccent" align="center">
               {action.label}
@@ -47,6 +49,7 @@ function EnabledSwipeRow({ action, children }: SwipeRowProps & { action: Action 
 
   return (
     <Swipeable
+      enabled={action !== null}
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor: colors.card }}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
@@ -54,7 +57,7 @@ function EnabledSwipeRow({ action, children }: SwipeRowProps & { action: Action 
       onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}
     >
-      <SwipeContext value={{ action, isSwiped }}>{children}</SwipeContext>
+      <SwipeContext value={action && { action, isSwiped }}>{children}</SwipeContext>
     </Swipeable>
   );
 }

@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { SelectionProps } from './options';
 import { Text } from './text';
 import { RADIUS, SPACE, useTheme } from './theme';
 import { Touchable } from './touchable';
+
+/** iOS has no trait for "tab", so VoiceOver would read it as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+/** Keeps three tabs on one line. */
+const MAX_TAB_FONT_SCALE = 1.5;
 
 export function Tabs<Value extends string>({
   options,
@@ -19,12 +24,16 @@ export function Tabs<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && { backgroundColor: colors.selectedTab }]}
           >
-            <Text variant={isSelected ? 'smallStrong' : 'small'} align="center">
+            <Text
+              variant={isSelected ? 'smallStrong' : 'small'}
+              align="center"
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -30,5 +30,5 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

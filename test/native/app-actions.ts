@@ -2,6 +2,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { getDataDirectory } from '../../src/device/data-directory';
+import { TAB_ROLE } from '../../src/ui/tabs';
 import { createTestLedger } from '../test-ledger';
 import { emitAppStateChange } from './app-state';
 import { openDatabaseAsync } from './expo-sqlite';
@@ -45,7 +46,7 @@ export async function tapButton(name: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+  await userEvent.press(await screen.findByRole(TAB_ROLE, { name }));
 }
 
 export async function fillField(label: string, text: string) {

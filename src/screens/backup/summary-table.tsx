@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../ledger/date-format';
 import type { LedgerSummary } from '../../ledger/ledger-summary';
 import { Text } from '../../ui/text';
 import { SPACE, useTheme } from '../../ui/theme';
+
+/** Three columns share a dialog's width; larger text would break inside words. */
+const MAX_CELL_FONT_SCALE = 1.3;
 
 const ROWS: readonly [label: string, getValue: (summary: LedgerSummary) => number | string][] = [
   ['Units', (summary) => summary.unitCount],
@@ -30,9 +33,9 @@ export function SummaryTable({ fileSummary, phoneSummary }: SummaryTableProps): 
       <View aria-hidden style={rowStyle}>
         <View style={styles.cell} />
         {['In the file', 'On this phone'].map((heading) => (
-          <Text key={heading} variant="label" tone="muted" align="right" style={styles.cell}>
+          <Cell key={heading} variant="label" tone="muted" align="right">
             {heading}
-          </Text>
+          </Cell>
         ))}
       </View>
       {ROWS.map(([label, getValue]) => (
@@ -43,19 +46,23 @@ export function SummaryTable({ fileSummary, phoneSummary }: SummaryTableProps): 
           aria-label={`${label}: ${getValue(fileSummary)} in the file, ${getValue(phoneSummary)} on this phone`}
           style={rowStyle}
         >
-          <Text variant="small" tone="muted" style={styles.cell}>
+          <Cell variant="small" tone="muted">
             {label}
-          </Text>
-          <Text variant="smallStrong" align="right" style={styles.cell}>
+          </Cell>
+          <Cell variant="smallStrong" align="right">
             {getValue(fileSummary)}
-          </Text>
-          <Text variant="small" align="right" style={styles.cell}>
+          </Cell>
+          <Cell variant="small" align="right">
             {getValue(phoneSummary)}
-          </Text>
+          </Cell>
         </View>
       ))}
     </View>
   );
+}
+
+function Cell(textProps: ComponentProps<typeof Text>): ReactNode {
+  return <Text {...textProps} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.cell} />;
 }
 
 const styles = StyleSheet.create({

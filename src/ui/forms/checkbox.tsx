@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../icon';
 import { CheckIcon } from '../icons';
 import { Inline, Stack } from '../layout';
-import { useTheme } from '../theme';
+import { SPACE, useTheme } from '../theme';
 import { Touchable } from '../touchable';
 import { ToggleLabel } from './toggle-label';
 import type { FieldText } from './use-field';
@@ -34,6 +34,7 @@ export function Checkbox({
       aria-checked={value}
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
+      style={styles.target}
     >
       <Inline gap="md" justify="center">
         <View style={[styles.box, boxColors]}>
@@ -50,6 +51,7 @@ export function Checkbox({
 }
 
 const styles = StyleSheet.create({
+  target: { paddingVertical: SPACE.xs },
   box: {
     width: 24,
     height: 24,

@@ -86,7 +86,7 @@ function ToastView({ toast, onDismiss }: ToastViewProps): ReactNode {
         >
           {toast.message}
         </Text>
-        <Inline gap="sm" wrap>
+        <Inline gap={fontScale > 1 ? 'xl' : 'sm'} wrap>
           {toast.actions.map((action) => (
             <Button key={action.label} variant="text" size="small" {...action} />
           ))}
