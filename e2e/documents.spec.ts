@@ -3,6 +3,7 @@ import { openApp } from './support/app';
 import { failNextPrint } from './support/failures';
 import { captureDownload, readPdfPages } from './support/files';
 import { expect, test } from './support/fixtures';
+import { deleteDemoPackets } from './support/stored-files';
 
 const DEMO = { today: '2027-01-07', query: 'demo' };
 const PACKET_FILE_NAME = 'tax-packet-2026-27-20270107.pdf';
@@ -50,11 +51,7 @@ test('an earlier export opens again after a restart', async ({ page }) => {
 test('an export whose file is missing is explained and can be removed', async ({ page }) => {
   await openTaxPacket(page);
   await downloadWithButton(page, 'Create PDF');
-  await page.evaluate(async () => {
-    const rootDirectory = await navigator.storage.getDirectory();
-    const dataDirectory = await rootDirectory.getDirectoryHandle('demo');
-    await dataDirectory.removeEntry('packets', { recursive: true });
-  });
+  await deleteDemoPackets(page);
 
   await getButton(page, '2026-27, Created 7 Jan 2027').click();
   await expect(page.getByText('This PDF is no longer on this phone')).toBeVisible();

@@ -1,6 +1,7 @@
 // Writes the README's images from the demo ledger. Run it with `npm run screenshots`.
 import { writeFile } from 'node:fs/promises';
 
+import { setColorScheme } from '../support/color-scheme';
 import { captureDownload } from '../support/files';
 import { test } from '../support/fixtures';
 import { getField, goBack, tapButton } from '../support/screens';
@@ -31,7 +32,7 @@ test('the main screens', async ({ page }) => {
   await tapButton(page, 'Tax Packet');
   await captureScreen('Create PDF');
   await goBack(page);
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await setColorScheme(page, 'dark');
   await captureScreen('Mark Dec paid');
 
   await writeFile(`${OUTPUT_DIRECTORY}/screens.webp`, await drawScreenStrip(page, screenshots));

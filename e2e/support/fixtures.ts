@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { installMediaQueryHook } from './color-scheme';
 import { installWriteFailureHook } from './failures';
 
 export { expect };
@@ -10,6 +11,7 @@ export const test = base.extend({
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await installWriteFailureHook(page);
+    await installMediaQueryHook(page);
 
     await runTest(page);
 

@@ -21,9 +21,9 @@ export const goBack = (page: Page) => page.getByRole('link', { name: /back$/ }).
 
 export async function swipeRow(page: Page, row: Locator) {
   await row.hover();
-  const { x, y, height } = await row.boundingBox();
+  const { left, top, height } = await row.evaluate((element) => element.getBoundingClientRect());
   await page.mouse.down();
-  await page.mouse.move(x + 20, y + height / 2, { steps: 10 });
+  await page.mouse.move(left + 20, top + height / 2, { steps: 10 });
   await page.mouse.up();
 }
 

@@ -2,13 +2,25 @@ import { expect, type Page } from '@playwright/test';
 
 /** The header that expo-sqlite puts before a database in the browser's private file system. */
 const POOL_HEADER_BYTES = 4096;
+const LOCK_RELEASE_TIMEOUT_MS = 30_000;
 
 /** Leaves the app, then overwrites 4,096 bytes of its database from `offset`. */
 export async function damageDatabase(page: Page, offset: number) {
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
   // The app's worker releases its file locks shortly after the page has gone.
-  await expect(() => page.evaluate(overwriteDatabase, POOL_HEADER_BYTES + offset)).toPass();
+  await expect(() => page.evaluate(overwriteDatabase, POOL_HEADER_BYTES + offset)).toPass({
+    timeout: LOCK_RELEASE_TIMEOUT_MS,
+  });
+}
+
+/** Deletes the demo ledger's PDF files, and leaves their records. */
+export async function deleteDemoPackets(page: Page) {
+  await page.evaluate(async () => {
+    const rootDirectory = await navigator.storage.getDirectory();
+    const dataDirectory = await rootDirectory.getDirectoryHandle('demo');
+    await dataDirectory.removeEntry('packets', { recursive: true });
+  });
 }
 
 /** Searches the raw bytes of every file in the browser's private file system. */

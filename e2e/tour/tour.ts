@@ -26,14 +26,10 @@ export async function closeDialog(page: Page, label = 'Cancel') {
   await dialog.waitForElementState('hidden');
 }
 
+/** Waits for `expectedText` and the next paint. With reduced motion, the page has then settled. */
 export async function waitForState(page: Page, expectedText: string | RegExp) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await waitForPaint(page);
-}
-
-/** Enough for the page to settle, provided that it runs with reduced motion. */
-export function waitForPaint(page: Page) {
-  return page.evaluate(
+  await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
 }

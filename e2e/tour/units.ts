@@ -1,0 +1,47 @@
+import { pickFile } from '../support/files';
+import { createReceiptPhoto } from '../support/receipt-photo';
+import { tapButton } from '../support/screens';
+import { closeDialog, openDemo, selectTab, type Tour } from './tour';
+
+export const unitsTour: Tour = {
+  name: 'units and expenses',
+  routeNames: [
+    'UnitDetail',
+    'ArchiveUnitForm',
+    'RepeatingExpenseForm',
+    'ExpenseForm',
+    'PhotoViewer',
+  ],
+  async run(page, inspect) {
+    await openDemo(page);
+    await tapButton(page, /^Flat 2, Mill Lane/);
+    await inspect('UnitDetail', 'December 2026');
+    await tapButton(page, 'More actions');
+    await inspect('unit sheet', 'Archive');
+    await closeDialog(page, 'Delete');
+    await inspect('delete unit dialog', 'Archive instead');
+    await closeDialog(page, 'Archive instead');
+    await inspect('ArchiveUnitForm', 'Cancel');
+    await tapButton(page, 'Cancel');
+
+    await selectTab(page, 'Expenses');
+    await tapButton(page, '2 repeating expenses');
+    await inspect('Expenses tab', 'Total expenses');
+    await tapButton(page, /^Mortgage interest, Monthly/);
+    await inspect('RepeatingExpenseForm', 'Stop repeating');
+    await tapButton(page, 'Cancel');
+
+    await tapButton(page, 'Add expense');
+    await inspect('ExpenseForm', 'Category');
+    const buffer = await createReceiptPhoto(page);
+    await pickFile(page, { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer }, () =>
+      tapButton(page, 'Choose photo'),
+    );
+    await tapButton(page, 'View photo 1');
+    await page.getByRole('img', { name: 'Receipt' }).waitFor();
+    await inspect('PhotoViewer', 'Close');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'More options');
+    await inspect('expanded ExpenseForm', 'Monthly');
+  },
+};
