@@ -1,5 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { type ReactNode, useMemo } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from './card';
@@ -13,6 +14,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   getKey: (item: Item) => string;
   /** Returns a row without a card: consecutive rows are drawn as one card. */
   renderItem: (item: Item) => ReactNode;
+  /** With a stable `renderItem`, a row whose item is equal does not render again. */
+  areItemsEqual?: (previous: Item, next: Item) => boolean;
   /** Marks the items, such as section headings, that stand between cards. */
   isOutsideCard?: (item: Item) => boolean;
   estimatedItemSize?: number;
@@ -30,11 +33,15 @@ interface ListEntry<Item> {
   segment: { isFirst: boolean; isLast: boolean } | null;
 }
 
+type ListCellProps<Item> = ListEntry<Item> &
+  Required<Pick<ListScreenProps<Item>, 'renderItem' | 'areItemsEqual'>>;
+
 /** A screen whose rows are virtualized. */
 export function ListScreen<Item>({
   items,
   getKey,
   renderItem,
+  areItemsEqual = Object.is,
   isOutsideCard,
   estimatedItemSize = DEFAULT_ROW_HEIGHT,
   header,
@@ -51,14 +58,8 @@ export function ListScreen<Item>({
         // Mounted rows render again when the state that `renderItem` captures changes.
         extraData={renderItem}
         keyExtractor={(entry) => getKey(entry.item)}
-        renderItem={({ item: { item, segment } }) => (
-          <ContentColumn>
-            {segment ? (
-              <CardSegment {...segment}>{renderItem(item)}</CardSegment>
-            ) : (
-              <View style={styles.outsideCard}>{renderItem(item)}</View>
-            )}
-          </ContentColumn>
+        renderItem={({ item: entry }) => (
+          <ListCell {...entry} renderItem={renderItem} areItemsEqual={areItemsEqual} />
         )}
         // A recycled row would keep its swipe open.
         recycleItems={false}
@@ -82,6 +83,27 @@ export function ListScreen<Item>({
     </ScreenFrame>
   );
 }
+
+function UnmemoizedListCell<Item>({ item, segment, renderItem }: ListCellProps<Item>): ReactNode {
+  return (
+    <ContentColumn>
+      {segment ? (
+        <CardSegment {...segment}>{renderItem(item)}</CardSegment>
+      ) : (
+        <View style={styles.outsideCard}>{renderItem(item)}</View>
+      )}
+    </ContentColumn>
+  );
+}
+
+// The cast restores the type parameter, which `memo` drops.
+const ListCell = memo(
+  UnmemoizedListCell,
+  (previous, next) =>
+    previous.renderItem === next.renderItem &&
+    dequal(previous.segment, next.segment) &&
+    next.areItemsEqual(previous.item, next.item),
+) as typeof UnmemoizedListCell;
 
 function listEntries<Item>(
   items: readonly Item[],

@@ -1,4 +1,5 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { dequal } from 'dequal/lite';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import { formatCount } from '../../ledger/labels';
 import { MAX_ACTIVE_UNITS, UNIT_LIMIT_MESSAGE } from '../../ledger/limits';
@@ -80,22 +81,27 @@ function UnitList({
   const [showsArchived, setShowsArchived] = useState(false);
   const items = useMemo(() => listItems(rows, showsArchived), [rows, showsArchived]);
   const archivedCount = rows.filter(({ unit }) => unit.archived).length;
+  const renderItem = useCallback(
+    (item: ListItem) =>
+      item === ARCHIVE_TOGGLE ? (
+        <Disclosure
+          label={formatCount(archivedCount, 'archived unit')}
+          isExpanded={showsArchived}
+          onChange={setShowsArchived}
+        />
+      ) : (
+        <UnitRow row={item} />
+      ),
+    [archivedCount, showsArchived],
+  );
 
   return (
     <ListScreen
       items={items}
       getKey={(item) => (item === ARCHIVE_TOGGLE ? item : item.unit.id)}
-      renderItem={(item) =>
-        item === ARCHIVE_TOGGLE ? (
-          <Disclosure
-            label={formatCount(archivedCount, 'archived unit')}
-            isExpanded={showsArchived}
-            onChange={setShowsArchived}
-          />
-        ) : (
-          <UnitRow row={item} />
-        )
-      }
+      renderItem={renderItem}
+      // A payment renders only the row that it changed.
+      areItemsEqual={dequal}
       estimatedItemSize={UNIT_ROW_HEIGHT}
       header={
         <>

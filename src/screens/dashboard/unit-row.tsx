@@ -1,5 +1,4 @@
-import { dequal } from 'dequal/lite';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { describeMonthStrip } from '../../charts/month-strip';
@@ -20,8 +19,7 @@ import { useAppNavigation } from '../routes';
 /** With less width than this for the totals, the button wraps below them. */
 const MIN_TOTALS_WIDTH = 104;
 
-/** Compared by value, so that a payment renders only the row that it changed. */
-export const UnitRow = memo(function UnitRow({ row }: { row: DashboardRow }): ReactNode {
+export function UnitRow({ row }: { row: DashboardRow }): ReactNode {
   const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
   const { fontScale } = useWindowDimensions();
@@ -67,7 +65,7 @@ export const UnitRow = memo(function UnitRow({ row }: { row: DashboardRow }): Re
       </ListRow>
     </StableHeight>
   );
-}, dequal);
+}
 
 function MarkPaidButton({ charge, unit }: { charge: PayableCharge; unit: Unit }): ReactNode {
   const markPaid = useMarkPaid();
