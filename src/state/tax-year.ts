@@ -7,6 +7,9 @@ import { type Runtime, useRuntime } from './runtime';
 import { useFocusedState } from './use-focused-state';
 
 export const useTaxYearsWithData = createQueryHook(listTaxYearsWithData);
+export const useTaxYearsIfNeeded = createQueryHook((context, isNeeded: boolean) =>
+  isNeeded ? listTaxYearsWithData(context) : [],
+);
 
 /** The year that the Dashboard and Unit Detail share. */
 export function useSelectedTaxYear(): TaxYear {

@@ -5,11 +5,13 @@ import { InlineLink } from './inline-link';
 import { findOptionLabel, type SelectionProps } from './options';
 import { OptionSheet } from './overlays/action-sheet';
 
+interface SelectProps<Value> extends SelectionProps<Value> {
+  label: string;
+  onOpen?: () => void;
+}
+
 /** A compact picker that shows only its value. Its accessible name is "`label`, value". */
-export function Select<Value>({
-  label,
-  ...selection
-}: SelectionProps<Value> & { label: string }): ReactNode {
+export function Select<Value>({ label, onOpen, ...selection }: SelectProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = findOptionLabel(selection.options, selection.value);
   return (
@@ -18,7 +20,10 @@ export function Select<Value>({
         label={valueLabel}
         accessibilityLabel={`${label}, ${valueLabel}`}
         icon={ChevronDownIcon}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          onOpen?.();
+          setIsOpen(true);
+        }}
       />
       <OptionSheet title={label} visible={isOpen} onClose={() => setIsOpen(false)} {...selection} />
     </>

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { getTaxYearContaining } from '../../ledger/tax-year';
 import { useSettings, useToday } from '../../state/settings';
-import { useSelectedTaxYear, useSelectTaxYear, useTaxYearsWithData } from '../../state/tax-year';
+import { useSelectedTaxYear, useSelectTaxYear, useTaxYearsIfNeeded } from '../../state/tax-year';
 import { Select } from '../../ui/select';
 
 /** Offers the years with data, the current year and the selected one. */
@@ -10,7 +10,9 @@ export function TaxYearPicker(): ReactNode {
   const selectedYear = useSelectedTaxYear();
   const selectTaxYear = useSelectTaxYear();
   const currentYear = getTaxYearContaining(useToday(), useSettings());
-  const yearsWithData = useTaxYearsWithData();
+  // Listing the years takes a query for each, which a closed picker does not need.
+  const [wasOpened, setWasOpened] = useState(false);
+  const yearsWithData = useTaxYearsIfNeeded(wasOpened);
 
   const labelsByStartYear = new Map(
     [...yearsWithData, currentYear, selectedYear].map(({ startYear, label }) => [startYear, label]),
@@ -25,6 +27,7 @@ export function TaxYearPicker(): ReactNode {
       options={options}
       value={selectedYear.startYear}
       onChange={selectTaxYear}
+      onOpen={() => setWasOpened(true)}
     />
   );
 }
