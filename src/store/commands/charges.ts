@@ -1,5 +1,5 @@
 import type { OneOffChargeInput } from '../../ledger/forms/charge-form';
-import type { PlannedCharge } from '../../ledger/lease';
+import { isAfterLeaseEnd, type PlannedCharge } from '../../ledger/lease';
 import type { MinorUnits } from '../../ledger/money';
 import type { Charge, Tenancy } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
@@ -78,4 +78,16 @@ export function deleteCharge(context: CommandContext, chargeId: string): void {
     throw new UserError('Delete the payments on this charge first.');
   }
   context.rows.delete(charges, chargeId);
+}
+
+/**
+ * Call after taking a payment off a charge. Rent for time after the lease end is kept only for its
+ * payments; without them it would count as arrears.
+ */
+export function deleteChargeIfObsolete(context: CommandContext, chargeId: string): void {
+  const charge = getRow(context.store, charges, chargeId);
+  const tenancy = getRow(context.store, tenancies, charge.tenancyId);
+  if (isAfterLeaseEnd(charge, tenancy) && listChargePayments(context, chargeId).length === 0) {
+    context.rows.delete(charges, chargeId);
+  }
 }

@@ -1,8 +1,10 @@
 import { createTestLedger } from '../../../test/test-ledger';
 import { findUncoveredDays, planLeaseEnd } from '../../ledger/lease-end';
 import { findLease } from '../queries/tenancies';
-import { createOneOffCharge } from './charges';
+import { createOneOffCharge, setAmountDue } from './charges';
 import { setLeaseEnd } from './lease-end';
+import { moveCredit } from './move-credit';
+import { deleteReceipt, updatePayment } from './payments';
 import { extendTenancy } from './renewals';
 
 let ledger;
@@ -118,5 +120,37 @@ describe('closing rent', () => {
     ledger.run(setLeaseEnd, tenancyId, { leaseEnd: '2025-06-30' });
 
     expect(ledger.getYearTotals(2025).dueMinor).toBe(3580_65);
+  });
+});
+
+describe('a charge that was kept for its payment is removed', () => {
+  let tenancyId, january, february, receiptId;
+  beforeEach(() => {
+    tenancyId = ledger.addTenancy();
+    [january, february] = ledger.listCharges(tenancyId);
+    receiptId = ledger.addPayment(february);
+    ledger.run(setLeaseEnd, tenancyId, { leaseEnd: '2025-01-31' });
+  });
+
+  test('when the payment is deleted', () => {
+    ledger.run(deleteReceipt, receiptId);
+
+    expect(listDueMonths(ledger.listCharges(tenancyId))).toEqual(['2025-01']);
+  });
+
+  test('when an edit takes the payment to another charge', () => {
+    const fields = { amountMinor: 900_00, paidOn: '2025-01-01', method: 'cash', note: null };
+
+    ledger.run(updatePayment, receiptId, { ...fields, excess: 'spread' }, january.id);
+
+    expect(listDueMonths(ledger.listCharges(tenancyId))).toEqual(['2025-01']);
+  });
+
+  test('when the whole payment is moved as credit', () => {
+    ledger.run(setAmountDue, february.id, 0);
+
+    ledger.run(moveCredit, february.id);
+
+    expect(listDueMonths(ledger.listCharges(tenancyId))).toEqual(['2025-01']);
   });
 });

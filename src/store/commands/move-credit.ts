@@ -9,6 +9,7 @@ import { getCharge, listTenancyCharges } from '../queries/charges';
 import { listChargePayments } from '../queries/payments';
 import type { CommandContext } from '../run-command';
 import { payments } from '../schema';
+import { deleteChargeIfObsolete } from './charges';
 
 /** Spreads a charge's credit over the tenancy's unpaid charges. The money keeps its receipt and date. */
 export function moveCredit(context: CommandContext, chargeId: string): void {
@@ -22,6 +23,7 @@ export function moveCredit(context: CommandContext, chargeId: string): void {
   for (const allocation of spread.allocations) {
     moveFromLatestPayments(context, chargeId, allocation);
   }
+  deleteChargeIfObsolete(context, chargeId);
 }
 
 /** The latest payments are the ones that overpaid the charge. */

@@ -8,6 +8,7 @@ import { getCharge, listTenancyCharges } from '../queries/charges';
 import { getLastPaymentMethod, getReceipt } from '../queries/payments';
 import type { CommandContext } from '../run-command';
 import { payments } from '../schema';
+import { deleteChargeIfObsolete } from './charges';
 
 export interface PaymentFields extends PaymentInput {
   excess: ExcessHandling;
@@ -95,6 +96,7 @@ export function updatePayment(
     });
   }
   assertRefundsAreCovered(context, receipt);
+  deleteObsoleteCharges(context, receipt);
 }
 
 /** Deletes a payment with all its parts, or a refund. */
@@ -109,6 +111,7 @@ export function deleteReceipt(context: CommandContext, receiptId: string): void 
 export function deleteReceiptParts(context: CommandContext, receipt: Receipt): void {
   for (const part of receipt.parts) context.rows.delete(payments, part.id);
   assertRefundsAreCovered(context, receipt);
+  deleteObsoleteCharges(context, receipt);
 }
 
 export function setPaymentBounced(
@@ -137,4 +140,9 @@ function assertRefundsAreCovered(context: CommandContext, { parts }: Receipt): v
   if (parts.some((part) => getCharge(context, part.chargeId).paidMinor < 0)) {
     throw new UserError('Some of this payment was refunded. Delete the refund first.');
   }
+}
+
+function deleteObsoleteCharges(context: CommandContext, { parts }: Receipt): void {
+  const chargeIds = new Set(parts.map((part) => part.chargeId));
+  for (const chargeId of chargeIds) deleteChargeIfObsolete(context, chargeId);
 }
