@@ -1,5 +1,5 @@
 import { assessCharge } from './charge-status';
-import { planCreditMove, planPayment } from './payment-plan';
+import { getFirstChargeForEdit, planCreditMove, planPayment } from './payment-plan';
 
 function createCharge(id, fields = {}) {
   const figures = { id, dueDate: '2025-01-01', amountDueMinor: 500, paidMinor: 0, waived: false };
@@ -75,5 +75,20 @@ describe('planCreditMove', () => {
 
   test('is null when no charge is unpaid', () => {
     expect(planCreditMove(overpaid, [overpaid])).toBeNull();
+  });
+});
+
+describe('getFirstChargeForEdit', () => {
+  const march = createCharge('march', { dueDate: '2025-03-01' });
+  const parts = [{ chargeId: 'february' }, { chargeId: 'march' }];
+  const editFromMarch = (paidOn) =>
+    getFirstChargeForEdit({ paidOn, parts }, march, [january, february, march]);
+
+  test('starts at the opened charge if that was due when the money came', () => {
+    expect(editFromMarch('2025-03-01')).toBe(march);
+  });
+
+  test("starts at the receipt's oldest charge if the opened one was prepaid", () => {
+    expect(editFromMarch('2025-02-01')).toBe(february);
   });
 });

@@ -1,6 +1,7 @@
 import { type Allocation, type ChargeBalance, spreadPayment } from './allocation';
 import { type AssessedCharge, getBalance, getCredit, isUnpaid } from './charge-status';
 import { getExcess, type MinorUnits, subtractAmounts, sumAmounts } from './money';
+import type { Receipt } from './receipt';
 
 /** How a sum would be divided over a tenancy's charges. */
 export interface Spread {
@@ -40,6 +41,20 @@ export function planPayment(
     excessMinor: getExcess(amountMinor, firstCharge.balanceMinor),
     spread: planSpread(amountMinor, firstCharge, otherCharges),
   };
+}
+
+/**
+ * The charge that an edited receipt pays first. If the receipt only prepaid `openedCharge`, that is
+ * its oldest charge: otherwise a lower amount would stay paid ahead and leave older rent overdue.
+ */
+export function getFirstChargeForEdit(
+  { paidOn, parts }: Pick<Receipt, 'paidOn' | 'parts'>,
+  openedCharge: AssessedCharge,
+  tenancyCharges: readonly AssessedCharge[],
+): AssessedCharge {
+  if (openedCharge.dueDate <= paidOn) return openedCharge;
+  const paidChargeIds = parts.map((part) => part.chargeId);
+  return tenancyCharges.find(({ id }) => paidChargeIds.includes(id)) ?? openedCharge;
 }
 
 /** Where "Move credit" would put the credit of `charge`. Null when no charge is unpaid. */

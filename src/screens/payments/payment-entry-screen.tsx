@@ -11,7 +11,7 @@ import { PAYMENT_METHOD_LABELS } from '../../ledger/labels';
 import type { MinorUnits } from '../../ledger/money';
 import { formatMoney, formatPlainAmount } from '../../ledger/money-format';
 import { parseAmount } from '../../ledger/parse-amount';
-import { planPayment } from '../../ledger/payment-plan';
+import { getFirstChargeForEdit, planPayment } from '../../ledger/payment-plan';
 import type { Receipt } from '../../ledger/receipt';
 import { useChargeDetail } from '../../state/charges';
 import { usePlayHaptic } from '../../state/mark-paid';
@@ -43,7 +43,10 @@ export function PaymentEntryScreen({ route }: ScreenProps<'PaymentEntry'>): Reac
 
 /** With `receipt`, edits that payment. */
 function PaymentForm({ detail, receipt }: { detail: ChargeDetail; receipt?: Receipt }): ReactNode {
-  const { charge, lease, lastMethod } = detail;
+  const { lease, lastMethod } = detail;
+  const charge = receipt
+    ? getFirstChargeForEdit(receipt, detail.charge, lease.charges)
+    : detail.charge;
   const { currency } = lease.unit;
   const region = useRegion();
   const today = useToday();
