@@ -44,6 +44,14 @@ export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan 
     affected.map((charge) => charge.amountDueMinor),
   );
 
+  // A change that is already scheduled can outnumber the charges that are still at the old rent.
+  const usualStart = rentCharges.find(
+    (charge) => charge.amountDueMinor === usualAmount,
+  )?.periodStart;
+  const rentInForce = getFullRent(lease, fromDate);
+  const isRegular = (periodStart: IsoDate, amountMinor: MinorUnits): boolean =>
+    amountMinor ===
+    (usualStart !== undefined && periodStart < usualStart ? rentInForce : usualAmount);
   const candidates = affected.map(
     ({ periodStart, dueDate, amountDueMinor, paidMinor, waived }) => ({
       periodStart,
@@ -51,7 +59,7 @@ export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan 
       amountDueMinor,
       paidMinor,
       waived,
-      isPreselected: !waived && amountDueMinor === usualAmount,
+      isPreselected: !waived && isRegular(periodStart, amountDueMinor),
     }),
   );
   return { extension, candidates };

@@ -84,3 +84,12 @@ describe('before a rent change takes effect', () => {
     expect(findUpcomingRentChangeDate(ledger.query(findLease, tenancyId), today)).toBeNull();
   });
 });
+
+test('a rise that is brought forward ticks the charges that are still at the old rent', () => {
+  const tenancyId = ledger.addTenancy();
+  raiseRentFromJuly(tenancyId);
+
+  const { candidates } = planRentChange(ledger.query(findLease, tenancyId), '2025-05-01');
+
+  expect(candidates.filter((charge) => !charge.isPreselected)).toEqual([]);
+});
