@@ -76,3 +76,27 @@ describe('after a reduced first charge', () => {
     expect(previewEnd('2025-08-10').uncovered.range.start).toBe('2025-08-01');
   });
 });
+
+describe('when a later end date brings a period back', () => {
+  beforeEach(() => {
+    tenancyId = ledger.addTenancy();
+  });
+
+  test('at a rent that was to start later, the previous rent is reported', () => {
+    const fromDate = '2025-12-01';
+    ledger.run(changeRent, tenancyId, {
+      rentMinor: 1050_00,
+      fromDate,
+      selectedPeriodStarts: [fromDate],
+    });
+    ledger.run(setLeaseEnd, tenancyId, { leaseEnd: '2025-05-31' });
+
+    expect(previewEnd('2025-06-30').previousRentMinor).toBe(1000_00);
+  });
+
+  test('at the same rent, none is reported', () => {
+    ledger.run(setLeaseEnd, tenancyId, { leaseEnd: '2025-05-31' });
+
+    expect(previewEnd('2025-06-30').previousRentMinor).toBeNull();
+  });
+});

@@ -21,6 +21,8 @@ export interface LeaseEndPreview extends LeaseEndPlan {
   uncovered: PartPeriod | null;
   /** Charges that were adjusted for the previous end date, and keep that adjustment. */
   outdated: AssessedCharge[];
+  /** The rent charged so far, if the added charges are at a newer one that may not apply yet. */
+  previousRentMinor: MinorUnits | null;
 }
 
 export function previewLeaseEnd(lease: Lease, leaseEnd: IsoDate): LeaseEndPreview {
@@ -34,6 +36,7 @@ export function previewLeaseEnd(lease: Lease, leaseEnd: IsoDate): LeaseEndPrevie
     lastCharge: findLastCharge(lease, plan, lastCoveredDate),
     uncovered: uncoveredDays && { range: uncoveredDays, fullRentMinor: endMonthRent },
     outdated: listOutdatedCharges(lease, leaseEnd),
+    previousRentMinor: findPreviousRent(lease, plan),
   };
 }
 
@@ -50,6 +53,12 @@ export function listOutdatedCharges(lease: Lease, leaseEnd: IsoDate | null): Ass
       ? charge.amountDueMinor < getFullRent(lease, charge.periodStart)
       : charge.kind === 'closing_rent' || (charge.waived && isAfterLeaseEnd(charge, tenancy));
   return listChargesWithinLease(lease, planLeaseEnd(lease, leaseEnd)).filter(wasAdjusted);
+}
+
+function findPreviousRent(lease: Lease, { added: [firstAdded] }: LeaseEndPlan): MinorUnits | null {
+  if (firstAdded === undefined) return null;
+  const previousRent = getFullRent(lease, firstAdded.periodStart);
+  return previousRent === firstAdded.amountDueMinor ? null : previousRent;
 }
 
 function findLastCharge(

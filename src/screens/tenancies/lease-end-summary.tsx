@@ -17,7 +17,7 @@ const MAX_LISTED_NAMES = 6;
 /** What saving the end date does to the charges. */
 export function LeaseEndSummary({
   lease: { tenancy, unit },
-  preview: { added, removed, flagged, outdated },
+  preview: { added, removed, flagged, outdated, previousRentMinor },
 }: {
   lease: Lease;
   preview: LeaseEndPreview;
@@ -56,6 +56,12 @@ export function LeaseEndSummary({
           />
         )}
       </CardList>
+      {previousRentMinor !== null && (
+        <Notice
+          tone="warning"
+          message={`The rent so far was ${formatMoney(previousRentMinor, unit.currency)}. If the new rent doesn't apply yet, edit the added charges after saving.`}
+        />
+      )}
       {outdatedWarning !== null && <Notice tone="warning" message={outdatedWarning} />}
     </Stack>
   );
