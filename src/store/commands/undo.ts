@@ -1,8 +1,10 @@
 import type { RowChange } from '../row-writer';
 import type { CommandContext } from '../run-command';
+import { catchUpLedger } from './catch-up';
 
 /** Undoes a command. Valid only while `changes` are the most recent ones. */
-export function revertChanges({ rows }: CommandContext, changes: readonly RowChange[]): void {
+export function revertChanges(context: CommandContext, changes: readonly RowChange[]): void {
+  const { rows } = context;
   for (const change of [...changes].reverse()) {
     switch (change.type) {
       case 'insert':
@@ -16,4 +18,6 @@ export function revertChanges({ rows }: CommandContext, changes: readonly RowCha
         break;
     }
   }
+  // The date may have changed since the command stopped a repeating expense or ended a tenancy.
+  catchUpLedger(context);
 }
