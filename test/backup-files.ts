@@ -79,7 +79,11 @@ export async function createFilledPhone(options = {}) {
 
 /** The parsed JSON of a backup of `store`. */
 export function readBackupJson(store) {
-  const chunks = writeBackupJson(readSnapshot(store), '2025-03-15T09:00:00.000Z');
+  return toBackupJson(readSnapshot(store));
+}
+
+export function toBackupJson(snapshot) {
+  const chunks = writeBackupJson(snapshot, '2025-03-15T09:00:00.000Z');
   return JSON.parse(Buffer.concat([...chunks]).toString());
 }
 

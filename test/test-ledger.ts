@@ -27,11 +27,12 @@ export async function createTestLedger({
   today = '2025-01-01',
   settings = {},
   connection = openNodeConnection(),
+  createId = randomUUID,
 } = {}) {
   let time = Date.parse(`${today}T12:00`);
   // Each reading advances the clock, so that records have distinct creation times.
   const getCurrentTime = () => new Date((time += 1));
-  const store = createStore(connection, { getCurrentTime, createId: randomUUID });
+  const store = createStore(connection, { getCurrentTime, createId });
   await migrateStore(store, { ...getDefaultSettings(UK_REGION), ...settings });
 
   let lastChanges = [];

@@ -11,6 +11,7 @@ export async function bundleScript(entryPath: string): Promise<string> {
     entryPoints: [entryPath],
     outfile,
     bundle: true,
+    keepNames: true,
     platform: 'node',
     loader: { '.sql': 'text' },
   });
