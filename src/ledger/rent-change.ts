@@ -45,13 +45,11 @@ export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan 
   );
 
   // A change that is already scheduled can outnumber the charges that are still at the old rent.
-  const usualStart = rentCharges.find(
-    (charge) => charge.amountDueMinor === usualAmount,
-  )?.periodStart;
+  const firstUsual = rentCharges.find((charge) => charge.amountDueMinor === usualAmount);
   const rentInForce = getFullRent(lease, fromDate);
-  const isRegular = (periodStart: IsoDate, amountMinor: MinorUnits): boolean =>
-    amountMinor ===
-    (usualStart !== undefined && periodStart < usualStart ? rentInForce : usualAmount);
+  const getRegularAmount = (periodStart: IsoDate): MinorUnits =>
+    firstUsual !== undefined && periodStart < firstUsual.periodStart ? rentInForce : usualAmount;
+
   const candidates = affected.map(
     ({ periodStart, dueDate, amountDueMinor, paidMinor, waived }) => ({
       periodStart,
@@ -59,7 +57,7 @@ export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan 
       amountDueMinor,
       paidMinor,
       waived,
-      isPreselected: !waived && isRegular(periodStart, amountDueMinor),
+      isPreselected: !waived && amountDueMinor === getRegularAmount(periodStart),
     }),
   );
   return { extension, candidates };

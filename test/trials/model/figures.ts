@@ -61,7 +61,7 @@ export function getBalanceOn(charges, date) {
 export function listReportedUnits(model, range) {
   const hasRecords = ({ charges, receipts }) =>
     charges.some(({ dueDate }) => isWithin(dueDate, range)) ||
-    receipts.some(({ paidOn, bounced }) => !bounced && isWithin(paidOn, range));
+    receipts.some(({ paidOn }) => isWithin(paidOn, range));
   return model.units.filter(
     (unit) =>
       !unit.archived ||

@@ -51,11 +51,16 @@ export function extendSchedule(tenancy, amountDueMinor) {
   chargeThroughLeaseYear(tenancy, getLeaseYear(tenancy) + 1, amountDueMinor);
 }
 
-export function buildSchedule(tenancy, today, leaseYearCount) {
+/** The schedule starts at the first period due on or after the date that records begin. */
+export function resetFirstIndex(tenancy) {
   tenancy.firstIndex = 0;
   while (getPeriod(tenancy, tenancy.firstIndex).dueDate < (tenancy.recordsFrom ?? '')) {
     tenancy.firstIndex += 1;
   }
+}
+
+export function buildSchedule(tenancy, today, leaseYearCount) {
+  resetFirstIndex(tenancy);
   if (tenancy.leaseEnd !== null) {
     chargeThrough(tenancy, tenancy.leaseEnd);
   } else if (tenancy.recordsFrom === null) {

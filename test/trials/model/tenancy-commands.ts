@@ -8,6 +8,7 @@ import {
   getLastRentCharge,
   getLeaseYear,
   listRentCharges,
+  resetFirstIndex,
 } from './schedule';
 import {
   addCharge,
@@ -98,6 +99,7 @@ export function setLeaseEnd(
   refuseIf(leaseEnd === null && tenancy.unit.archived, 'the unit is archived');
   refuseIf(leaseEnd !== null && leaseEnd < tenancy.leaseStart, 'ends before its start');
 
+  if (listRentCharges(tenancy).every(isAfterLeaseEnd)) resetFirstIndex(tenancy);
   if (leaseEnd !== tenancy.leaseEnd) removeCharges(tenancy, ({ kind }) => kind === 'closing_rent');
   tenancy.leaseEnd = leaseEnd;
   removeCharges(tenancy, isAfterLeaseEnd);
