@@ -7,6 +7,8 @@ import {
   reviewTransactions,
 } from '../../test/test-statement';
 import { catchUpLedger } from '../store/commands/catch-up';
+import { saveDeposit } from '../store/commands/deposits';
+import { setLeaseEnd } from '../store/commands/lease-end';
 import { createRepeatingBill } from '../store/commands/repeating-expenses';
 import { deleteUnit } from '../store/commands/units';
 import { listUnitExpenses } from '../store/queries/expenses';
@@ -209,4 +211,24 @@ describe('an expense that also repeats', () => {
       30_00, 32_00, 30_00, 32_00,
     ]);
   });
+});
+
+test('a line that fits the deposit of a tenancy without charges does not stop the import', () => {
+  const history = {
+    recordsFrom: '2025-02-01',
+    paidUpTo: '2025-01-31',
+    method: 'cash',
+    owedFromBeforeMinor: null,
+  };
+  const unchargedId = ledger.addTenancy({ tenantName: 'Tom Okafor', history });
+  ledger.run(setLeaseEnd, unchargedId, { leaseEnd: '2025-01-31' });
+  ledger.run(saveDeposit, unchargedId, {
+    amountMinor: 750_00,
+    receivedOn: '2025-01-02',
+    heldAt: null,
+  });
+
+  importTransactions(ledger, [RENT, createTransaction('2025-01-02', 750_00, 'TRANSFER')]);
+
+  expect(ledger.query(listTenancyPayments, tenancyId)).toHaveLength(1);
 });

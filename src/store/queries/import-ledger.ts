@@ -59,7 +59,12 @@ export function getImportLedger(
   end: IsoDate,
 ): ImportLedger {
   const range = { start: addDays(start, -MARGIN_DAYS), end: addDays(end, MARGIN_DAYS) };
-  const records = listLedgerRecords(context, currency, range);
+  const importTenancies = listImportTenancies(context, currency);
+  const tenancyIds = new Set(importTenancies.map(({ id }) => id));
+  // An omitted tenancy can still have a deposit.
+  const records = listLedgerRecords(context, currency, range).filter(
+    (record) => record.type === 'expense' || tenancyIds.has(record.tenancyId),
+  );
   const currencyUnits = listUnits(context).filter((unit) => unit.currency === currency);
   const activeUnitIds = new Set(currencyUnits.filter((unit) => !unit.archived).map(({ id }) => id));
   const isForActiveUnits = ({ unitIds }: ExpenseTarget): boolean =>
@@ -69,7 +74,7 @@ export function getImportLedger(
     today: context.today,
     currency,
     units: currencyUnits,
-    tenancies: listImportTenancies(context, currency),
+    tenancies: importTenancies,
     records,
     occurrences: [
       ...records.flatMap(listGeneratedOccurrence),
