@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { assertStatementSize } from '../src/bank/readers/open-source';
+import { assertStatementSize } from '../src/bank/readers/limits';
 import { readStatement } from '../src/bank/readers/read-statement';
 import {
   QUESTION_TOPICS,

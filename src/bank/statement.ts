@@ -56,13 +56,21 @@ export interface LayoutQuestion {
 
 /** `layoutSignature` is equal for files of one layout: the key under which to store answers. */
 export type ReadResult =
-  | { kind: 'statement'; layoutSignature: string; statement: Statement }
+  | {
+      kind: 'statement';
+      layoutSignature: string;
+      statement: Statement;
+      /** The topics that the file left open and an answer decided. */
+      answeredTopics: QuestionTopic[];
+    }
   | { kind: 'question'; layoutSignature: string; question: LayoutQuestion };
+
+/** Awaited with a fraction from 0 to 1, so that the caller can yield to the UI. */
+export type ProgressListener = (fraction: number) => void | Promise<void>;
 
 export interface ReadOptions {
   /** The answers given so far for this file. They override remembered ones. */
   answers?: LayoutAnswers;
   getRememberedAnswers?: (layoutSignature: string) => LayoutAnswers | undefined;
-  /** Awaited between batches with a fraction from 0 to 1, so that the caller can yield to the UI. */
-  onProgress?: (fraction: number) => void | Promise<void>;
+  onProgress?: ProgressListener;
 }

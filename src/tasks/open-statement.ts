@@ -1,4 +1,4 @@
-import { assertStatementSize } from '../bank/readers/open-source';
+import { assertStatementSize } from '../bank/readers/limits';
 import { readStatement } from '../bank/readers/read-statement';
 import type { LayoutQuestion, Statement } from '../bank/statement';
 import { listStatementCurrencies, selectCurrency } from '../bank/statement-currency';
@@ -34,8 +34,8 @@ export interface OpenedStatement extends Statement {
   range: DateRange;
   /** Stored only when the review is saved. */
   answers: readonly AnswerDraft[];
-  /** Whether any answer, new or remembered, applies to this file. */
-  usesAnswers: boolean;
+  /** The answers, new or remembered, on which this reading rests. */
+  usedAnswerLabels: string[];
 }
 
 export type OpenResult =
@@ -68,7 +68,6 @@ export async function openStatement(
     return yieldToEventLoop();
   };
 
-  await reportProgress(0);
   const result = await readStatement(file.bytes, {
     answers: indexByTopic(answers),
     getRememberedAnswers: (layoutSignature) => indexByTopic(listRemembered(layoutSignature)),
@@ -87,13 +86,17 @@ export async function openStatement(
     return { kind: 'question', question: createCurrencyQuestion(layoutSignature, currencies) };
   }
 
-  const statement = {
-    ...selectCurrency(result.statement, currency),
-    currency,
-    answers,
-    usesAnswers: allAnswers.length > 0,
+  const statement = selectCurrency(result.statement, currency);
+  const usedTopics = new Set<string>(result.answeredTopics);
+  if (currencies.length > 1) usedTopics.add('currency');
+  const usedAnswerLabels = [...usedTopics].flatMap(
+    (topic) => allAnswers.findLast((answer) => answer.topic === topic)?.label ?? [],
+  );
+  const range = getDateRange(statement);
+  return {
+    kind: 'statement',
+    statement: { ...statement, currency, range, answers, usedAnswerLabels },
   };
-  return { kind: 'statement', statement: { ...statement, range: getDateRange(statement) } };
 }
 
 function indexByTopic(answers: readonly AnswerDraft[]): Partial<Record<string, string>> {

@@ -13,7 +13,7 @@ import {
 import { getEpochDay } from '../../ledger/dates';
 import { MAX_NOTE_LENGTH } from '../../ledger/limits';
 import { getAbsoluteAmount, type MinorUnits } from '../../ledger/money';
-import { truncateText } from '../readers/values/text';
+import { truncateText } from '../text';
 import type { LineMatch } from './line-match';
 import { OpenCharges } from './open-charges';
 import { selectPairs } from './pairing';

@@ -1,5 +1,5 @@
 import { getEpochDay } from '../../ledger/dates';
-import { truncateText } from '../readers/values/text';
+import { truncateText } from '../text';
 import type { BankTransaction } from '../statement';
 
 const MAX_KEY_DESCRIPTION_LENGTH = 160;

@@ -1,4 +1,4 @@
-import { foldText } from '../readers/values/text';
+import { foldText } from '../text';
 import { STOP_WORDS, UNIT_WORDS } from './stop-words';
 
 const WORD = /[a-z\d\u00df-\u1fff\u3040-\ud7ff]+/g;

@@ -66,5 +66,5 @@ test('reports an entry without a direction', async () => {
 });
 
 test('refuses deep nesting', async () => {
-  await expect(readText(renderFile(CREDIT + '<A>'.repeat(50_000)))).rejects.toThrow('nested');
+  await expect(readText(renderFile(CREDIT + '<A>'.repeat(50_000)))).rejects.toThrow('too large');
 });

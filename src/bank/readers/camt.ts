@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 import type { IsoDate } from '../../ledger/dates';
 import { sumAmounts } from '../../ledger/money';
 import type { BankTransaction } from '../statement';
-import { selectNodes, selectText, splitElements, type MarkupFragment } from './markup';
+import { selectNodes, selectText, splitRecords, type MarkupFragment } from './markup';
 import {
   createTruncatedFileError,
   describeInvalidField,
@@ -12,10 +12,14 @@ import {
 import type { RecordResult, StatementSource } from './statement-source';
 import { applySign, parseBankAmount } from './values/amount';
 import { createDateParser } from './values/date';
-import { collapseWhitespace, joinDescription } from './values/text';
+import { collapseWhitespace, joinDescription } from '../text';
 
 const MAX_NESTING_DEPTH = 32;
+/** In characters. The parser needs about 100 times the length in memory. */
+const MAX_ENTRY_LENGTH = 500_000;
 const UNBOOKED_STATUS = /^(?:PDNG|INFO|FUTR)$/;
+const ENTRY_START_TAG = /<(?:\w{1,20}:)?Ntry(?:\s[^<>]{0,500})?>/;
+const ENTRY_END_TAG = /<\/(?:\w{1,20}:)?Ntry\s*>/;
 const MESSAGE_END_TAG = /<\/(?:\w{1,20}:)?BkToCstmr\w{1,30}\s*>/;
 
 const parser = new XMLParser({
@@ -30,17 +34,20 @@ export function openCamt(text: string): StatementSource {
   if (!MESSAGE_END_TAG.test(text.slice(text.lastIndexOf('Ntry>') + 1))) {
     throw createTruncatedFileError();
   }
-  const entries = splitElements({ lineNumber: 1, content: text }, 'Ntry');
-  const parseDate = createDateParser('year-first');
+  const entries = splitRecords(text, ENTRY_START_TAG);
   return {
     layoutSignature: 'camt',
     createReader: () => ({
       recordCount: entries.length,
       warnings: [],
-      readRecords: (startIndex, endIndex) =>
-        entries.slice(startIndex, endIndex).flatMap((entry) => readEntry(entry, parseDate)),
+      records: readEntries(entries),
     }),
   };
+}
+
+function* readEntries(entries: readonly MarkupFragment[]): Generator<RecordResult> {
+  const parseDate = createDateParser('year-first');
+  for (const entry of entries) yield* readEntry(entry, parseDate);
 }
 
 function readEntry(
@@ -48,7 +55,7 @@ function readEntry(
   parseDate: (text: string) => IsoDate | null,
 ): RecordResult[] {
   const entry = parseEntry(content);
-  if (entry === null) return [{ lineNumber, cause: 'The entry is damaged or nested too deeply.' }];
+  if (entry === null) return [{ lineNumber, cause: 'The entry is damaged or too large.' }];
   if (UNBOOKED_STATUS.test(selectText(entry, 'Sts') || selectText(entry, 'Sts', 'Cd'))) return [];
 
   const dateText = selectDateText(entry, 'BookgDt') || selectDateText(entry, 'ValDt');
@@ -77,8 +84,10 @@ function readEntry(
 }
 
 function parseEntry(content: string): unknown {
+  const [entryText = ''] = content.split(ENTRY_END_TAG, 1);
+  if (entryText.length > MAX_ENTRY_LENGTH) return null;
   try {
-    return parser.parse(content);
+    return parser.parse(entryText);
   } catch {
     return null;
   }

@@ -1,33 +1,25 @@
-import { countLineBreaks } from './values/text';
+import { assertWithinLimit } from './limits';
+import { countOccurrences } from '../text';
 
 export interface MarkupFragment {
   lineNumber: number;
-  /** The source text between the element's start tag and its end tag. */
+  /** The source text from the element's start tag to the next one of its name. */
   content: string;
 }
 
 const CHARACTER_REFERENCE = /&(?:apos|quot|#\d{1,5}|#x[\da-f]{1,4});/gi;
 
-/**
- * Cuts out every element named `tagName`, so that a long file is parsed in batches and a damaged
- * record costs only itself. An element without an end tag runs to the next one of its name.
- */
-export function splitElements(parent: MarkupFragment, tagName: string): MarkupFragment[] {
-  const text = parent.content;
-  const tagPattern = new RegExp(`<(/?)(?:\\w{1,20}:)?${tagName}(?:\\s[^<>]{0,500})?>`, 'g');
-  const tags = [...text.matchAll(tagPattern)];
+/** With one fragment a record, a long file is parsed in steps and damage affects one record. */
+export function splitRecords(text: string, startTag: RegExp): MarkupFragment[] {
+  const [preamble = '', ...contents] = text.split(startTag);
+  assertWithinLimit('rows', contents.length);
 
-  const fragments: MarkupFragment[] = [];
-  let lineNumber = parent.lineNumber;
-  let countedIndex = 0;
-  tags.forEach((tag, tagIndex) => {
-    if (tag[1] === '/') return;
-    const startIndex = tag.index + tag[0].length;
-    lineNumber += countLineBreaks(text.slice(countedIndex, startIndex));
-    countedIndex = startIndex;
-    fragments.push({ lineNumber, content: text.slice(startIndex, tags[tagIndex + 1]?.index) });
+  let nextLineNumber = 1 + countOccurrences(preamble, '\n');
+  return contents.map((content) => {
+    const lineNumber = nextLineNumber;
+    nextLineNumber += countOccurrences(content, '\n');
+    return { lineNumber, content };
   });
-  return fragments;
 }
 
 /** Every node at `path` in a parsed tree, in which a repeated element is an array. */

@@ -1,17 +1,20 @@
 import { ensureString } from 'ensure-string';
 
+import type { ProgressListener } from '../statement';
 import { openCamt } from './camt';
 import { openCsv } from './csv/open-csv';
+import { assertStatementSize, assertWithinLimit } from './limits';
 import { openOfx } from './ofx';
 import { openQif } from './qif';
-import { createTooLargeError, createWrongFormatError } from './refusals';
+import { createWrongFormatError } from './refusals';
 import type { StatementSource } from './statement-source';
+import { countOccurrences } from '../text';
 
-const MAX_STATEMENT_BYTES = 10 * 1024 * 1024;
 const PREFIX_LENGTH = 4096;
 
 /** Matched against the decoded prefix, where `.` stands for a non-ASCII signature byte. */
 const UNSUPPORTED_FORMATS: readonly [signature: RegExp, cause: string][] = [
+  [/^$/, 'This file is empty.'],
   [/^%PDF-/, 'This file is a PDF, which the app cannot read.'],
   [
     /^PK\x03\x04.*(?:\[Content_Types]|xl\/|spreadsheet|\.iwa)/s,
@@ -28,30 +31,40 @@ const UNSUPPORTED_FORMATS: readonly [signature: RegExp, cause: string][] = [
   [/^:60[FM]:[CD]\d{6}/m, 'This file is an MT940 statement, which the app cannot read.'],
 ];
 
-/** Exported so that a caller can refuse a file before loading it into memory. */
-export function assertStatementSize(byteCount: number): void {
-  if (byteCount > MAX_STATEMENT_BYTES) throw createTooLargeError('is over 10 MB');
-}
+const OFX_SIGNATURE = /OFXHEADER|<OFX[\s>]/i;
+const CAMT_SIGNATURE = /[<:]BkToCstmr|xsd:camt\.05[234]/;
+const QIF_SIGNATURE = /(?:^|\n)!(?:type|account|option)|^D\d[^]*\n\^/i;
+const XML_SIGNATURE = /^<(?:\?xml|!|\w+[^<>]*>\s*<)/;
 
 /** Detects the format from the content, since banks name their files freely. */
-export function openSource(bytes: Uint8Array): StatementSource {
+export async function openSource(
+  bytes: Uint8Array,
+  onProgress: ProgressListener,
+): Promise<StatementSource> {
   assertStatementSize(bytes.length);
-  const text = ensureString(bytes);
+  const sourceText = ensureString(bytes);
+  assertSupportedText(sourceText);
 
-  const prefix = text.trimStart().slice(0, PREFIX_LENGTH);
-  if (prefix === '') throw createWrongFormatError('This file is empty.');
+  const text = sourceText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  const prefix = getPrefix(text);
+  if (OFX_SIGNATURE.test(prefix)) return openOfx(text);
+  if (CAMT_SIGNATURE.test(prefix)) return openCamt(text);
+  if (QIF_SIGNATURE.test(prefix)) return openQif(text);
+  if (XML_SIGNATURE.test(prefix)) {
+    throw createWrongFormatError('This XML file is not a bank statement.');
+  }
+  return openCsv(text, onProgress);
+}
+
+function assertSupportedText(text: string): void {
+  const prefix = getPrefix(text);
   for (const [signature, cause] of UNSUPPORTED_FORMATS) {
     if (signature.test(prefix)) throw createWrongFormatError(cause);
   }
-  return selectFormat(prefix)(text.replace(/\r\n?/g, '\n'));
+  assertWithinLimit('lines', Math.max(countOccurrences(text, '\n'), countOccurrences(text, '\r')));
+  assertWithinLimit('tags', countOccurrences(text, '<'));
 }
 
-function selectFormat(prefix: string): (text: string) => StatementSource {
-  if (/OFXHEADER|<OFX[\s>]/i.test(prefix)) return openOfx;
-  if (/[<:]BkToCstmr|xsd:camt\.05[234]/.test(prefix)) return openCamt;
-  if (/^!(?:type|account|option)/im.test(prefix) || /^D\d[^]*[\r\n]\^/.test(prefix)) return openQif;
-  if (/^<(?:\?xml|!|\w+[^<>]*>\s*<)/.test(prefix)) {
-    throw createWrongFormatError('This XML file is not a bank statement.');
-  }
-  return openCsv;
+function getPrefix(text: string): string {
+  return text.trimStart().slice(0, PREFIX_LENGTH);
 }

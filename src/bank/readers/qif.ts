@@ -1,10 +1,11 @@
 import type { IsoDate } from '../../ledger/dates';
+import { assertWithinLimit } from './limits';
 import { createTruncatedFileError, createWrongFormatError, describeInvalidField } from './refusals';
-import type { RecordResult, StatementSource } from './statement-source';
+import { createRecordReader, type RecordResult, type StatementSource } from './statement-source';
 import { listDecimalMarks, parseBankAmount, type DecimalMark } from './values/amount';
 import { createDateParser } from './values/date';
 import { listDateOrders } from './values/date-order';
-import { collapseWhitespace, joinDescription } from './values/text';
+import { collapseWhitespace, joinDescription } from '../text';
 
 interface QifRecord {
   lineNumber: number;
@@ -31,14 +32,7 @@ export function openQif(text: string): StatementSource {
     createReader(choose) {
       const parseDate = createDateParser(choose('dateOrder', listDateOrders(dateTexts)));
       const decimalMark = choose('decimalMark', listDecimalMarks(records.map(getAmountText)));
-      return {
-        recordCount: records.length,
-        warnings: [],
-        readRecords: (startIndex, endIndex) =>
-          records
-            .slice(startIndex, endIndex)
-            .map((record) => readRecord(record, parseDate, decimalMark)),
-      };
+      return createRecordReader(records, (record) => readRecord(record, parseDate, decimalMark));
     },
   };
 }
@@ -60,6 +54,7 @@ function splitRecords(text: string): QifRecord[] {
       if (!record || (record.fields.D !== undefined && /^D ?\d/.test(line))) {
         record = { lineNumber: lineIndex + 1, fields: {}, isTerminated: false };
         records.push(record);
+        assertWithinLimit('rows', records.length);
       }
       record.fields[code] ??= line.slice(1).trim();
     }

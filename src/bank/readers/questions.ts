@@ -2,7 +2,6 @@ import type { BankTransaction, LayoutAnswers, LayoutQuestion, QuestionTopic } fr
 import type { Choice, RecordReader, StatementSource } from './statement-source';
 
 const PREVIEW_TRANSACTION_COUNT = 4;
-const PREVIEW_RECORD_COUNT = 50;
 
 const PROMPTS: Record<QuestionTopic, string> = {
   dateOrder: 'Which way round are the dates in this file?',
@@ -21,16 +20,24 @@ interface OpenDecision {
 export function applyAnswers(
   source: StatementSource,
   answers: LayoutAnswers,
-): { reader: RecordReader; openDecision: OpenDecision | undefined } {
+): {
+  reader: RecordReader;
+  openDecision: OpenDecision | undefined;
+  answeredTopics: QuestionTopic[];
+} {
   const openDecisions: OpenDecision[] = [];
+  const answeredTopics: QuestionTopic[] = [];
   const reader = source.createReader((topic, choices) => {
+    const [firstChoice] = choices;
+    if (!firstChoice) throw new RangeError(`choices is empty for topic "${topic}"`);
+    if (choices.length === 1) return firstChoice.value;
+
     const answeredChoice = choices.find((choice) => choice.answer === answers[topic]);
-    const choice = answeredChoice ?? choices[0];
-    if (!choice) throw new RangeError(`choices is empty for topic "${topic}"`);
-    if (!answeredChoice && choices.length > 1) openDecisions.push({ topic, choices });
-    return choice.value;
+    if (answeredChoice) answeredTopics.push(topic);
+    else openDecisions.push({ topic, choices });
+    return (answeredChoice ?? firstChoice).value;
   });
-  return { reader, openDecision: openDecisions[0] };
+  return { reader, openDecision: openDecisions[0], answeredTopics };
 }
 
 export function buildQuestion(
@@ -46,9 +53,11 @@ export function buildQuestion(
   return { topic, prompt: PROMPTS[topic], options };
 }
 
-function readPreview(reader: RecordReader): BankTransaction[] {
-  return reader
-    .readRecords(0, PREVIEW_RECORD_COUNT)
-    .filter((result) => result !== null && 'date' in result)
-    .slice(0, PREVIEW_TRANSACTION_COUNT);
+function readPreview({ records }: RecordReader): BankTransaction[] {
+  const transactions: BankTransaction[] = [];
+  for (const record of records) {
+    if (record !== null && 'date' in record) transactions.push(record);
+    if (transactions.length === PREVIEW_TRANSACTION_COUNT) break;
+  }
+  return transactions;
 }

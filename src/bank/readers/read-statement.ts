@@ -1,10 +1,12 @@
-import type { ReadOptions, ReadResult, Statement } from '../statement';
+import type { ProgressListener, ReadOptions, ReadResult, Statement } from '../statement';
 import { openSource } from './open-source';
 import { applyAnswers, buildQuestion } from './questions';
 import { createNoTransactionsError } from './refusals';
 import type { RecordReader } from './statement-source';
 
-const BATCH_SIZE = 250;
+const RECORDS_PER_PROGRESS_STEP = 500;
+/** The part of the progress range for splitting the file into records. Reading them is the rest. */
+const SPLITTING_SHARE = 0.25;
 
 /**
  * Reads a CSV, TSV, OFX, QFX, QIF or CAMT.053 file. After a question, call it again with the
@@ -14,38 +16,43 @@ const BATCH_SIZE = 250;
  */
 export async function readStatement(
   bytes: Uint8Array,
-  options: ReadOptions = {},
+  { answers, getRememberedAnswers, onProgress }: ReadOptions = {},
 ): Promise<ReadResult> {
-  await options.onProgress?.(0);
-  const source = openSource(bytes);
-  const { layoutSignature } = source;
-  const answers = { ...options.getRememberedAnswers?.(layoutSignature), ...options.answers };
+  await onProgress?.(0);
+  const source = await openSource(bytes, (fraction) => onProgress?.(fraction * SPLITTING_SHARE));
+  await onProgress?.(SPLITTING_SHARE);
 
-  const { reader, openDecision } = applyAnswers(source, answers);
+  const { layoutSignature } = source;
+  const allAnswers = { ...getRememberedAnswers?.(layoutSignature), ...answers };
+  const { reader, openDecision, answeredTopics } = applyAnswers(source, allAnswers);
   if (openDecision) {
-    const question = buildQuestion(source, answers, openDecision);
+    const question = buildQuestion(source, allAnswers, openDecision);
     return { kind: 'question', layoutSignature, question };
   }
 
-  const statement = await readAllRecords(reader, options.onProgress);
+  const statement = await readAllRecords(reader, (fraction) =>
+    onProgress?.(SPLITTING_SHARE + fraction * (1 - SPLITTING_SHARE)),
+  );
   if (statement.transactions.length === 0) {
     throw createNoTransactionsError(statement.unreadableRows[0]);
   }
-  return { kind: 'statement', layoutSignature, statement };
+  return { kind: 'statement', layoutSignature, statement, answeredTopics };
 }
 
 async function readAllRecords(
-  { recordCount, warnings, readRecords }: RecordReader,
-  onProgress: ReadOptions['onProgress'],
+  { recordCount, warnings, records }: RecordReader,
+  onProgress: ProgressListener,
 ): Promise<Statement> {
   const statement: Statement = { transactions: [], unreadableRows: [], warnings };
-  for (let startIndex = 0; startIndex < recordCount; startIndex += BATCH_SIZE) {
-    if (startIndex > 0) await onProgress?.(startIndex / recordCount);
-    for (const result of readRecords(startIndex, startIndex + BATCH_SIZE)) {
-      if (result === null) continue;
-      if ('cause' in result) statement.unreadableRows.push(result);
-      else statement.transactions.push(result);
+  let readCount = 0;
+  for (const record of records) {
+    if (++readCount % RECORDS_PER_PROGRESS_STEP === 0) {
+      // A CAMT batch yields several records.
+      await onProgress(Math.min(readCount / recordCount, 1));
     }
+    if (record === null) continue;
+    if ('cause' in record) statement.unreadableRows.push(record);
+    else statement.transactions.push(record);
   }
   return statement;
 }

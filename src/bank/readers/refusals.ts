@@ -11,11 +11,6 @@ export function createWrongFormatError(cause: string): UserError {
   );
 }
 
-/** `predicate` completes the sentence "This file …". */
-export function createTooLargeError(predicate: string): UserError {
-  return new UserError(`This file ${predicate}. Download a statement for fewer months instead.`);
-}
-
 export function createTruncatedFileError(): UserError {
   return new UserError('This file is cut off before its end. Download it from your bank again.');
 }

@@ -18,12 +18,23 @@ export type RecordResult = BankTransaction | UnreadableRow | null;
 export interface RecordReader {
   recordCount: number;
   warnings: string[];
-  /** `endIndex` is exclusive and may exceed `recordCount`. */
-  readRecords: (startIndex: number, endIndex: number) => RecordResult[];
+  /** Evaluated lazily, so that a preview reads only the first few. */
+  records: Iterable<RecordResult>;
 }
 
 /** A file that has been split into records. Each format provides one. */
 export interface StatementSource {
   layoutSignature: string;
   createReader: (choose: Choose) => RecordReader;
+}
+
+export function createRecordReader<Item>(
+  items: readonly Item[],
+  readItem: (item: Item, index: number) => RecordResult,
+): RecordReader {
+  function* readItems(): Generator<RecordResult> {
+    let index = 0;
+    for (const item of items) yield readItem(item, index++);
+  }
+  return { recordCount: items.length, warnings: [], records: readItems() };
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import type { Review } from '../../bank/matching/review';
 import type { UnreadableRow } from '../../bank/statement';
 import type { ImportEntry } from '../../ledger/bank-import';
 import { formatDateRange } from '../../ledger/date-format';
@@ -18,16 +19,16 @@ const UNREADABLE_ROWS_PER_PAGE = 50;
 
 interface ReviewHeaderProps {
   statement: OpenedStatement;
-  entries: readonly ImportEntry[];
+  review: Review;
   onChangeAnswers: () => void;
 }
 
 export function ReviewHeader({
   statement,
-  entries,
+  review: { entries, ledger },
   onChangeAnswers,
 }: ReviewHeaderProps): ReactNode {
-  const { transactions, range, currency, warnings, unreadableRows } = statement;
+  const { transactions, range, currency, warnings, unreadableRows, usedAnswerLabels } = statement;
   const formatMoney = useFormatMoney();
 
   function formatTotal(type: ImportEntry['type']): string {
@@ -48,9 +49,12 @@ export function ReviewHeader({
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}
-      {statement.usesAnswers && (
+      {range.end > ledger.today && (
+        <Notice tone="warning" message="Some lines are dated after today. Check their dates." />
+      )}
+      {usedAnswerLabels.length > 0 && (
         <Notice
-          message="Read with your answers for this kind of file."
+          message={`Read as you answered: ${usedAnswerLabels.join('. ')}.`}
           actions={[{ label: 'Change answers', onPress: onChangeAnswers }]}
         />
       )}

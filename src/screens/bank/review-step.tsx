@@ -89,7 +89,7 @@ export function ReviewStep({ statement, onChangeAnswers }: ReviewStepProps): Rea
         header={
           <ReviewHeader
             statement={statement}
-            entries={review.entries}
+            review={review}
             onChangeAnswers={() => void changeAnswers()}
           />
         }

@@ -16,7 +16,7 @@ export interface AlignedTable {
   typicalCellCount: number;
 }
 
-const NUMBER_HEAD = /^[-+(]?[£$€]?-?\d+$/;
+const NUMBER_HEAD = /^[-+(]?[£$€]?-?\d{1,6}$/;
 const NUMBER_TAIL = /^(?:\d{3}(?:\.\d\d?)?|\d\d)\)?$/;
 
 /** Repairs rows in which an unquoted delimiter has split the description. */

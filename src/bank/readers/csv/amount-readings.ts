@@ -44,6 +44,7 @@ export function readSplit(debitColumn: NumberColumn, creditColumn: NumberColumn)
     const credit = creditColumn.values[index] ?? null;
     if (typeof debit === 'string' || (debit === null && credit === null)) return toRowAmount(debit);
     if (typeof credit === 'string') return toRowAmount(credit);
+    if (debit && credit) return { cause: 'It has both money out and money in, as a total does.' };
     return (credit ?? 0) * creditSign - (debit ?? 0) * debitSign;
   });
   const columns = [debitColumn, creditColumn];

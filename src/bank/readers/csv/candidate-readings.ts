@@ -1,3 +1,4 @@
+import { findCurrency } from '../values/currency';
 import { readMarked, readSigned, readSplit, type AmountReading } from './amount-readings';
 import { isNegative, isPositive, type NumberColumn } from './number-columns';
 import { filterByRole, type Column } from './profile-columns';
@@ -12,8 +13,9 @@ export function listCandidateReadings(
   if (splitReading) return [splitReading];
 
   const amountColumns = filterByRole(numberColumns, 'amount', 'direction').filter(hasAmounts);
-  if (amountColumns.length > 1 && areExclusive(amountColumns))
-    return [readSigned(...amountColumns)];
+  if (amountColumns.length > 1 && areExclusive(amountColumns)) {
+    return [readExclusive(amountColumns)];
+  }
   if (amountColumns.length > 0) return amountColumns.map((column) => readSingle(column, columns));
 
   const loneColumn = filterByRole(numberColumns, 'debit', 'credit').find(hasAmounts);
@@ -34,6 +36,14 @@ function findLabelledSplit(numberColumns: readonly NumberColumn[]): AmountReadin
   const creditColumn = labelledCredit ?? findPartner(labelledDebit);
   if (!debitColumn || !creditColumn || ![debitColumn, creditColumn].some(hasAmounts)) return null;
   return readSplit(debitColumn, creditColumn);
+}
+
+/** Unless they differ by currency, two amount columns of which a row fills one are out and in. */
+function readExclusive(columns: NumberColumn[]): AmountReading {
+  const [first, second, third] = columns;
+  const isPair =
+    first && second && !third && findCurrency(first.header) === findCurrency(second.header);
+  return isPair ? readSplit(first, second) : readSigned(...columns);
 }
 
 function listUnlabelledReadings(

@@ -6,16 +6,14 @@ import { hasDateAndAmount, hasOnlyText } from './row-content';
 import {
   BALANCE_LABEL,
   BARE_BALANCE_LABEL,
+  LABEL_KEYWORD,
   PENDING_DESCRIPTION,
   SUMMARY_LABEL,
   UNBOOKED_STATUS,
 } from './vocabulary';
 
 const STATUS_ROLES: readonly HeaderRole[] = ['status', 'bookingDate', 'date'];
-const NUMERIC_CELL = /^[-+£$€]*\d[-\d/.,: ]*$/;
-const PARTY_ROLES: readonly HeaderRole[] = ['payer', 'payee', 'counterparty'];
-/** Every label that `isSummaryRow` looks for contains one of these, and few transactions do. */
-const LABEL_KEYWORD = /balance|forward|saldo|solde|kontostand|tota|sum|yhteens|turnover/i;
+const PARTY_ROLES: readonly HeaderRole[] = ['payer', 'payee', 'counterparty', 'name'];
 
 /** Removes the rows that are known not to be transactions: notes, totals, balances, pending rows. */
 export function removeNonTransactions(table: AlignedTable): AlignedTable {
@@ -34,11 +32,9 @@ export function removeNonTransactions(table: AlignedTable): AlignedTable {
 
 /** A title, a footnote or a wrapped description: a row that has neither a date nor an amount. */
 function isNote(cells: readonly string[], typicalCellCount: number): boolean {
-  if (cells.some((cell) => NUMERIC_CELL.test(cell))) return false;
+  if (!hasOnlyText(cells)) return false;
   // Digits in two cells of a full row may be a date and an amount that are both damaged.
-  const mayBeDamaged =
-    cells.length >= typicalCellCount && cells.filter((cell) => /\d/.test(cell)).length > 1;
-  return !mayBeDamaged && hasOnlyText(cells);
+  return cells.length < typicalCellCount || cells.filter((cell) => /\d/.test(cell)).length < 2;
 }
 
 function isSummaryRow(cells: readonly string[], partyIndexes: readonly number[]): boolean {

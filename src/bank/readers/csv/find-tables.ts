@@ -1,5 +1,5 @@
 import { createWrongFormatError } from '../refusals';
-import { getHeaderRole, normalizeHeader, type HeaderRole } from './header-roles';
+import { DATE_ROLES, getHeaderRole, normalizeHeader, type HeaderRole } from './header-roles';
 import type { Row } from './parse-rows';
 import { hasDateAndAmount, hasOnlyText } from './row-content';
 import { SUMMARY_LABEL } from './vocabulary';
@@ -14,17 +14,19 @@ const MAX_TABLE_COUNT = 20;
 const MAX_PREAMBLE_ROW_COUNT = 200;
 /** A title block may hold a few dates beside amounts; more than this are transactions. */
 const MAX_DATED_PREAMBLE_ROW_COUNT = 3;
-const DATE_ROLES: readonly HeaderRole[] = ['bookingDate', 'date', 'secondaryDate'];
+/** Finding a row's roles is costly, and a file of prose has nothing but candidates. */
+const MAX_HEADER_CANDIDATE_COUNT = 500;
 const AMOUNT_ROLES: readonly HeaderRole[] = ['amount', 'debit', 'credit', 'direction'];
 const PENDING_TITLE = /^(?:(?:pending|scheduled|uncleared) transactions|vorgemerkte ums\S+):?$/i;
 
 /** One table for each distinct header row: a file may list several accounts, or repeat its header. */
 export function findTables(rows: readonly Row[]): Table[] {
+  const headerRows = findHeaderRows(rows);
   const preamble: Table = { headers: [], rows: [] };
   const tables = new Map<string, Table>();
   let table = preamble;
-  for (const row of removePendingSections(rows)) {
-    if (!isHeaderRow(row)) {
+  for (const row of removePendingSections(rows, headerRows)) {
+    if (!headerRows.has(row)) {
       table.rows.push(row);
       continue;
     }
@@ -47,13 +49,13 @@ export function describeHeaders(headers: readonly string[]): string {
 }
 
 /** A pending section runs from its title to the title or the header of the next section. */
-function removePendingSections(rows: readonly Row[]): Row[] {
+function removePendingSections(rows: readonly Row[], headerRows: ReadonlySet<Row>): Row[] {
   let titleIndex: number | null = null;
   return rows.filter((row, index) => {
     if (PENDING_TITLE.test(row.cells[0] ?? '') && countFilledCells(row) === 1) {
       titleIndex = index;
     } else if (titleIndex !== null && hasOnlyText(row.cells)) {
-      const isSectionHeader = index === titleIndex + 1 && isHeaderRow(row);
+      const isSectionHeader = index === titleIndex + 1 && headerRows.has(row);
       if (!isSectionHeader) titleIndex = null;
       return true;
     }
@@ -61,13 +63,16 @@ function removePendingSections(rows: readonly Row[]): Row[] {
   });
 }
 
+function findHeaderRows(rows: readonly Row[]): Set<Row> {
+  const candidates = rows.filter((row) => hasOnlyText(row.cells) && countFilledCells(row) > 1);
+  return new Set(candidates.slice(0, MAX_HEADER_CANDIDATE_COUNT).filter(isHeaderRow));
+}
+
 function isHeaderRow({ cells }: Row): boolean {
-  if (cells.length < 2 || cells.some((cell) => /^[-+]?\d[^a-z]*$/i.test(cell))) return false;
   const roles = cells.map(getHeaderRole);
   return (
     roles.some((role) => DATE_ROLES.includes(role)) &&
-    roles.some((role) => AMOUNT_ROLES.includes(role)) &&
-    hasOnlyText(cells)
+    roles.some((role) => AMOUNT_ROLES.includes(role))
   );
 }
 

@@ -1,4 +1,4 @@
-import { foldText, joinPatterns } from '../values/text';
+import { foldText, joinPatterns } from '../../text';
 
 export type HeaderRole =
   | 'bookingDate'
@@ -15,10 +15,13 @@ export type HeaderRole =
   | 'payer'
   | 'payee'
   | 'counterparty'
+  | 'name'
   | 'description'
   | 'type'
   | 'ignored'
   | 'unknown';
+
+export const DATE_ROLES: readonly HeaderRole[] = ['bookingDate', 'date', 'secondaryDate'];
 
 const MAX_HEADER_LENGTH = 80;
 
@@ -31,18 +34,19 @@ const BOOKING = joinPatterns(
   /compta|contab|lanc|conclus|\bfin|kirjaus|bo[kg]f/,
 );
 const SECONDARY = joinPatterns(
-  /val[eou]|interest|start|effective|creat|due|statement|\bfrom|\bto\b/,
+  /val(?:[eou]|\b)|interest|start|effective|creat|due|statement|\bfrom|\bto\b/,
   /wert|rente|arvo|debut|begin|ini[cz]io|mandat/,
 );
+/** In these two, `.` also matches an accented letter lost to an encoding error. */
 const DEBIT = joinPatterns(
-  /\b(?:debit(?:s|ed|os?)?|dr|withdrawals?|out|outflow|outgoings?|spent|expenses?)\b/,
-  /\b(?:soll|ausgang|ausgaben?|belastung|lastschrift|debet|af|uttag|ut)\b/,
+  /\b(?:d.bit(?:s|ed|os?)?|dr|withdrawals?|out|outflow|outgoings?|spent|expenses?)\b/,
+  /\b(?:soll|ausgange?|ausgehend|uitgaand|ausgaben?|belastung|lastschrift|debet|af|uttag|ut)\b/,
   /\b(?:retraits?|depenses?|cargos?|debe|addebit[io]|uscite|dare)\b/,
 );
 const CREDIT = joinPatterns(
-  /\b(?:credit(?:s|ed|os?)?|cr|deposits?|lodgements?|inflow|incoming|income|received|receipts)\b/,
+  /\b(?:cr.dit(?:s|ed|os?)?|cr|deposits?|lodgements?|inflow|incoming|income|received|receipts)\b/,
   /(?:^|(?:paid|money|funds|cash|payments?) )in\b|amount in$/,
-  /\b(?:haben|eingang|einnahmen?|gutschrift|kredit|bij|insattning|inn)\b/,
+  /\b(?:haben|eingange?|eingehend|inkomend|einnahmen?|gutschrift|kredit|bij|insattning|inn)\b/,
   /\b(?:depots?|recettes?|abonos?|haber|ingresos?|accredit[io]|entrate|avere)\b/,
 );
 const AMOUNT = joinPatterns(
@@ -52,7 +56,7 @@ const AMOUNT = joinPatterns(
 const DESCRIPTION = joinPatterns(
   /detail|memo|narrat|particular|refer|message|remark|comment|text|purpose|zweck|mededeling/,
   /toelichting|libell|communication|concepto|observaci|causale|viesti|selit|otsikko/,
-  /\b(?:notes?|desc|vwz|info|subject|title|label)\b|^(?:transactions?|operations?|movimiento)$/,
+  /\b(?:notes?|desc|vwz|info|subject|title|label|reason)\d*\b|^(?:transactions?|transactie|operations?|movimiento)$/,
 );
 const PAYER = joinPatterns(
   /\b(?:payer|sender|debtor|remitter)\b|^from$/,
@@ -61,7 +65,9 @@ const PAYER = joinPatterns(
 /** `\S{1,2}` matches an umlaut that is folded, transliterated or lost to an encoding error. */
 const PAYEE = /\b(?:payee|recipient|creditor|beneficia\w+)\b|^to$|empf\S{1,2}nger|nstigte|saaja/;
 const NAME = /name\b|\b(?:naam|nom|nombre|nome|nimi)\b/;
-const OTHER_PARTY = /party|partner|merchant|handelaar|gegen|tegenpartij|contr[eo]part|\btiers/;
+const HOLDER = /holder|houder|inhaber/;
+const MERCHANT = /merchant|handelaar/;
+const OTHER_PARTY = /party|partner|gegen|\btegen|beteiligt|contr[eo]part|\btiers/;
 const IDENTIFIER = joinPatterns(
   /\b(?:id|no|nr|num|code|iban|bban|bic|blz|bsb|swift|cheque|check)\b/,
   /number|nummer|numero|#|account|konto|rekening|compte|cuenta|\btili/,
@@ -94,7 +100,7 @@ const RULES: readonly [HeaderRole, ...RegExp[]][] = [
   ['description', /descri|schreibung|omschrijving/],
   [
     'type',
-    /\btype?\b|\btipo\b|(?:umsatz|buchungs|\b)art\b|soort|laji|tyyppi|^vorgang$|subcategory/,
+    /type?\b|\btipo\b|(?:umsatz|buchungs|\b)art\b|soort|wijze|laji|tyyppi|^vorgang$|subcategory/,
   ],
   ['fee', /^(?:total |amount )?(?:fees?|gebuhr(?:en)?|frais|kosten|comision|commissioni|costo)\b/],
   ['ignored', /(?:debit|credit|deposit) (?:account|ref|id|no|number|slip)/],
@@ -103,14 +109,15 @@ const RULES: readonly [HeaderRole, ...RegExp[]][] = [
   ['amount', AMOUNT],
   ['currency', /currency|\bccy\b|w\S{1,2}hrung|devise|\bmunt|moneda|moeda|divisa|valuu?tt?a/],
   ['amount', /^(?:usd|gbp|eur|cad|aud)$/],
-  ['counterparty', OTHER_PARTY, NAME],
+  ['counterparty', OTHER_PARTY, joinPatterns(NAME, HOLDER)],
   ['ignored', IDENTIFIER],
   ['counterparty', PAYER, PAYEE],
   ['description', DESCRIPTION],
   ['ignored', METADATA],
   ['payer', PAYER],
   ['payee', PAYEE],
-  ['counterparty', joinPatterns(OTHER_PARTY, NAME)],
+  // Beside a counterparty column, a plain "Name" may be the account holder's.
+  ['name', joinPatterns(OTHER_PARTY, MERCHANT, NAME)],
 ];
 
 /** Lower-case words without accents or punctuation: `RunningBal.` becomes `running bal`. */

@@ -153,6 +153,24 @@ const LAYOUTS = {
     '14/3/25,"Fuel","-12.5","1937.5"',
   ],
   'an unclosed quote': ['Date,Memo,Amount', '1/3/25,"Ann,1850', '14/3/25,"Fuel",-12.5'],
+  'spreadsheet serial dates': ['Date,Memo,Amount', '45717,Ann,1850.00', '45730.5,Fuel,-12.50'],
+  'headers that lost their accents': [
+    'Date;Cr\ufffddit;D\ufffdbit',
+    '1/3/25;1850,00;',
+    '14/3/25;;12,50',
+  ],
+  'an overdraft limit': [
+    'Date;Memo;Amount',
+    '1/3/25;Ann;1850',
+    '14/3/25;Fuel;-12.5',
+    'Arranged overdraft limit;31/3/25;500',
+  ],
+  'no header and a balance with gaps': ['1/3/25,Ann,1850.00,4000.00', '14/3/25,Fuel,-12.50,90.00'],
+  'two amount columns in an unknown language': [
+    'Data,Suma wydatki,Suma wplywy,Saldo',
+    '1/3/25,,1850.00,1950.00',
+    '14/3/25,12.50,,1937.50',
+  ],
   'spaces before quotes': [
     'Date, Memo, Amount',
     '1/3/25, "Lee, Ann", "1,850.00"',
@@ -182,12 +200,27 @@ test.each([
   [
     'amountColumns',
     'two unrelated numbers',
-    ['2025-03-01,Shop,-1.50,7.20', '2025-03-02,Fuel,-2.50,3.10'],
+    ['2025-03-01,Shop,-1.50,-7.20', '2025-03-02,Fuel,-2.50,3.10'],
+  ],
+  [
+    'direction',
+    'many small positive amounts and one refund',
+    [...Array(5).fill('2025-03-01,Shop,9.50'), '2025-03-02,Shop,-9.50'],
   ],
   ['amountUnit', 'large bare integers', ['Date,Amount', '2025-03-01,85000', '2025-03-02,-1250']],
   ['decimalMark', 'only three-digit groups', ['Date;Amount', '2025-03-01;-1.200']],
 ])('asks for the %s given %s', async (expectedTopic, _name, lines) => {
   expect((await readQuestion(joinLines(...lines))).topic).toBe(expectedTopic);
+});
+
+test('passes over a settlement date that most rows lack', async () => {
+  const file = joinLines(
+    'Date,Amount,Settlement date',
+    '2025-03-01,-1,2025-03-03',
+    '2025-03-02,-2,',
+    '2025-03-02,-3,',
+  );
+  expect(await readAmounts(file)).toEqual([-100, -200, -300]);
 });
 
 test('takes the date order from the period in a title row', async () => {

@@ -1,5 +1,6 @@
+import type { ProgressListener } from '../../statement';
 import { createTruncatedFileError, createWrongFormatError } from '../refusals';
-import type { StatementSource } from '../statement-source';
+import type { RecordReader, RecordResult, StatementSource } from '../statement-source';
 import { alignRows } from './align-rows';
 import { removeNonTransactions } from './filter-rows';
 import { describeHeaders, findTables } from './find-tables';
@@ -10,8 +11,11 @@ import { isLastRowTruncated } from './truncation';
 
 const NUMERIC_DATES = /\b\d\d?[-/]\d\d?[-/]\d{4}\b/g;
 
-export function openCsv(text: string): StatementSource {
-  const allRows = parseRows(text);
+export async function openCsv(
+  text: string,
+  onProgress: ProgressListener,
+): Promise<StatementSource> {
+  const allRows = await parseRows(text, onProgress);
   const tables = findTables(allRows)
     .map(alignRows)
     .map(removeNonTransactions)
@@ -37,21 +41,20 @@ export function openCsv(text: string): StatementSource {
   return {
     layoutSignature: `csv:${describeLayout(firstTable.columns)}`,
     createReader(choose) {
-      const readers = tables.map(({ rows, columns }) => ({
-        rows,
-        ...createTableReader(rows, columns, fileDateTexts, choose),
-      }));
-      const deferredReads = readers.flatMap(({ rows, readRow }) =>
-        rows.map((row, rowIndex) => () => readRow(row, rowIndex)),
+      const readers = tables.map(({ rows, columns }) =>
+        createTableReader(rows, columns, fileDateTexts, choose),
       );
       return {
-        recordCount: deferredReads.length,
+        recordCount: readers.reduce((count, reader) => count + reader.recordCount, 0),
         warnings: readers.flatMap((reader) => reader.warnings),
-        readRecords: (startIndex, endIndex) =>
-          deferredReads.slice(startIndex, endIndex).map((readRow) => readRow()),
+        records: chainRecords(readers),
       };
     },
   };
+}
+
+function* chainRecords(readers: readonly RecordReader[]): Generator<RecordResult> {
+  for (const { records } of readers) yield* records;
 }
 
 /** The statement period in a title row can prove the date order. */

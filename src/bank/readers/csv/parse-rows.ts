@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
 
-import { createTooLargeError, createTruncatedFileError, createWrongFormatError } from '../refusals';
-import { countLineBreaks } from '../values/text';
+import type { ProgressListener } from '../../statement';
+import { assertWithinLimit } from '../limits';
+import { createTruncatedFileError, createWrongFormatError } from '../refusals';
+import { countOccurrences } from '../../text';
 import { hasDateAndAmount } from './row-content';
 
 export interface Row {
@@ -9,27 +11,42 @@ export interface Row {
   cells: string[];
 }
 
+interface RawRow {
+  /** The source of the row, its line break included. */
+  text: string;
+  cells: string[];
+  errors: Papa.ParseError[];
+}
+
 const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_LINE_COUNT = 300_000;
 const MAX_COLUMN_COUNT = 200;
+/** In characters. It is also the limit for one line. */
+const CHUNK_LENGTH = 100_000;
 const DETECTION_LENGTH = 32_768;
 const DETECTION_ROW_COUNT = 60;
 /** Excel's `="0123"` text wrapper, and quotes that the parser left in place. */
 const QUOTED_CELL = /^=?"([^"]*)"$|^'([^']*)'$/;
 
-/** Splits `text` into rows of trimmed cells, without the blank rows. */
-export function parseRows(text: string): Row[] {
-  if (countLineBreaks(text) > MAX_LINE_COUNT) throw createTooLargeError('has too many lines');
-  const delimiter = detectDelimiter(text.slice(0, DETECTION_LENGTH));
+/** Splits `sourceText` into rows of trimmed cells, without the blank rows. */
+export async function parseRows(sourceText: string, onProgress: ProgressListener): Promise<Row[]> {
+  const delimiter = detectDelimiter(sourceText.slice(0, DETECTION_LENGTH));
+  assertWithinLimit('cells', countOccurrences(sourceText, delimiter));
+  const text = removePaddingBeforeQuotes(sourceText, delimiter);
+
   const rows: Row[] = [];
   let lineNumber = 1;
-  for (const rawCells of parseCells(removePaddingBeforeQuotes(text, delimiter), delimiter)) {
-    if (rawCells.length > MAX_COLUMN_COUNT) {
-      throw createWrongFormatError(`Line ${lineNumber} has over ${MAX_COLUMN_COUNT} columns.`);
+  let parsedLength = 0;
+  while (parsedLength < text.length) {
+    if (parsedLength > 0) await onProgress(parsedLength / text.length);
+    for (const rawRow of parseChunk(text, parsedLength, delimiter)) {
+      repairQuotes(rawRow, delimiter).forEach((rawCells, lineOffset) => {
+        const row = createRow(lineNumber + lineOffset, rawCells);
+        if (row.cells.some(Boolean)) rows.push(row);
+      });
+      lineNumber += countOccurrences(rawRow.text, '\n');
+      parsedLength += rawRow.text.length;
     }
-    const rowText = rawCells.join('');
-    if (rowText.trim() !== '') rows.push({ lineNumber, cells: rawCells.map(cleanCell) });
-    lineNumber += 1 + countLineBreaks(rowText);
+    assertWithinLimit('rows', lineNumber - 1);
   }
   return rows;
 }
@@ -49,33 +66,37 @@ function detectDelimiter(sample: string): string {
   return scores[0]?.delimiter ?? ',';
 }
 
-function parseCells(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  if (errors.length === 0) return data;
-  if (errors.every((error) => error.code === 'MissingQuotes') && !text.endsWith('\n')) {
-    throw createTruncatedFileError();
-  }
-  return parseWithMalformedQuotes(text, delimiter);
-}
+/** The whole rows that lie within `CHUNK_LENGTH` characters of `startIndex`: at least one. */
+function parseChunk(text: string, startIndex: number, delimiter: string): RawRow[] {
+  const isLastChunk = startIndex + CHUNK_LENGTH >= text.length;
+  const endIndex = isLastChunk
+    ? text.length
+    : text.lastIndexOf('\n', startIndex + CHUNK_LENGTH) + 1;
+  if (endIndex <= startIndex) throw createWrongFormatError('A line of this file is far too long.');
 
-/** A malformed quote absorbs the cells and rows after it, so such a row is redone line by line. */
-function parseWithMalformedQuotes(text: string, delimiter: string): string[][] {
-  const rows: string[][] = [];
+  const chunk = text.slice(startIndex, endIndex);
+  const rows: RawRow[] = [];
   let rowStartIndex = 0;
-  Papa.parse<string[]>(text, {
+  // Papa would strip a leading byte order mark, and its cursor would then be off by one.
+  Papa.parse<string[]>(chunk.replace(/^\ufeff/, ' '), {
     delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
-      if (errors.length === 0) {
-        rows.push(data);
-      } else {
-        const lines = text.slice(rowStartIndex, meta.cursor).replace(/\n$/, '').split('\n');
-        for (const line of lines) rows.push(parseMalformedLine(line, delimiter));
-      }
+      rows.push({ text: chunk.slice(rowStartIndex, meta.cursor), cells: data, errors });
       rowStartIndex = meta.cursor;
     },
   });
-  return rows;
+  // The chunk may end inside a quoted cell of several lines.
+  return isLastChunk || rows.length === 1 ? rows : rows.slice(0, -1);
+}
+
+/** A malformed quote absorbs the cells and rows after it, so such a row is redone line by line. */
+function repairQuotes({ text, cells, errors }: RawRow, delimiter: string): string[][] {
+  if (errors.length === 0) return [cells];
+  if (errors.every((error) => error.code === 'MissingQuotes') && !text.endsWith('\n')) {
+    throw createTruncatedFileError();
+  }
+  return text.split('\n').map((line) => parseMalformedLine(line, delimiter));
 }
 
 function parseMalformedLine(line: string, delimiter: string): string[] {
@@ -90,6 +111,13 @@ function parseMalformedLine(line: string, delimiter: string): string[] {
 /** Papa recognises a quote only directly after the delimiter. */
 function removePaddingBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(new RegExp(`[${delimiter}] +"`, 'g'), `${delimiter}"`);
+}
+
+function createRow(lineNumber: number, rawCells: readonly string[]): Row {
+  if (rawCells.length > MAX_COLUMN_COUNT) {
+    throw createWrongFormatError(`Line ${lineNumber} has over ${MAX_COLUMN_COUNT} columns.`);
+  }
+  return { lineNumber, cells: rawCells.map(cleanCell) };
 }
 
 function cleanCell(rawCell: string): string {

@@ -1,9 +1,9 @@
-import { createTooLargeError } from '../refusals';
+import { assertWithinLimit } from '../limits';
 import { isAmountText } from '../values/amount';
 import { parseCurrency } from '../values/currency';
-import { isDateText } from '../values/date';
+import { expandSerialDate, isDateText } from '../values/date';
 import type { AlignedTable } from './align-rows';
-import { getHeaderRole, type HeaderRole } from './header-roles';
+import { DATE_ROLES, getHeaderRole, type HeaderRole } from './header-roles';
 import { getShare, takeSample } from './statistics';
 import { parseDirectionMarker, UNBOOKED_STATUS } from './vocabulary';
 
@@ -18,8 +18,6 @@ export interface Column {
   cells: string[];
 }
 
-/** Short rows under a wide header would otherwise expand far beyond the file's size. */
-const MAX_CELL_COUNT = 4_000_000;
 /** Leaves room for damaged cells and footer text. */
 const MIN_TYPE_SHARE = 0.5;
 const MIN_MARKER_SHARE = 0.8;
@@ -33,13 +31,16 @@ const PLACEHOLDER = /^(?:[£$€]? ?[-–—]*|n\/?a|null|none)$/i;
 
 export function profileColumns({ headers, rows, typicalCellCount }: AlignedTable): Column[] {
   const columnCount = Math.max(headers.length, typicalCellCount);
-  if (columnCount * rows.length > MAX_CELL_COUNT) throw createTooLargeError('has too many cells');
+  // Short rows under a wide header would otherwise expand far beyond the file's size.
+  assertWithinLimit('cells', columnCount * rows.length);
   return Array.from({ length: columnCount }, (_, index) => {
     const header = headers[index] ?? '';
-    const cells = rows.map((row) => (row.isMisaligned ? '' : (row.cells[index] ?? '')));
+    const role = getHeaderRole(header);
+    const rawCells = rows.map((row) => (row.isMisaligned ? '' : (row.cells[index] ?? '')));
+    const cells = DATE_ROLES.includes(role) ? rawCells.map(expandSerialDate) : rawCells;
     // Sampling after the filter finds the only deposit in a long column of blanks.
     const contentType = detectContentType(takeSample(cells.filter(Boolean)));
-    return { index, header, role: getHeaderRole(header), contentType, cells };
+    return { index, header, role, contentType, cells };
   });
 }
 
@@ -49,7 +50,7 @@ export function findBookingDateColumn(columns: readonly Column[]): Column | unde
   const rankedColumns = DATE_ROLE_PRIORITY.flatMap((role) => filterByRole(columns, role));
   const dateColumns = rankedColumns.filter(holdsDates);
   return (
-    dateColumns.find((column) => !isSortCode(column)) ??
+    dateColumns.find((column) => !isSortCode(column) && isMostlyFilled(column)) ??
     dateColumns[0] ??
     columns.find((column) => column.contentType === 'date')
   );
@@ -69,6 +70,11 @@ export function describeColumn({ header, index }: Column): string {
 
 export function isBlankCell(cell: string): boolean {
   return cell === '' || PLACEHOLDER.test(cell);
+}
+
+/** A settlement date may be given for only a few kinds of transaction. */
+function isMostlyFilled({ cells }: Column): boolean {
+  return getShare(takeSample(cells), Boolean) >= MIN_TYPE_SHARE;
 }
 
 /** A UK sort code such as 20-11-22 reads as a date. */

@@ -1,5 +1,10 @@
 import { describeInvalidField } from '../refusals';
-import type { Choose, RecordResult } from '../statement-source';
+import {
+  type Choose,
+  createRecordReader,
+  type RecordReader,
+  type RecordResult,
+} from '../statement-source';
 import { applySign } from '../values/amount';
 import { createDateParser, removeTime } from '../values/date';
 import { listDateOrders } from '../values/date-order';
@@ -12,11 +17,6 @@ import { createTextReader } from './row-text';
 import { createRunningBalance, isReconciled, type BalanceCheck } from './running-balance';
 import { resolveAmountUnit, selectAmountReading } from './select-amounts';
 
-export interface TableReader {
-  warnings: string[];
-  readRow: (row: AlignedRow, rowIndex: number) => RecordResult;
-}
-
 const MISALIGNED_CAUSE = 'The row does not line up with the columns.';
 
 /** Settles the dates, then the amount columns, then the direction. */
@@ -25,46 +25,46 @@ export function createTableReader(
   columns: readonly Column[],
   fileDateTexts: readonly string[],
   choose: Choose,
-): TableReader {
+): RecordReader {
   const dateTexts = findBookingDateColumn(columns)?.cells.map(removeTime);
-  if (!dateTexts) return createFailingReader('No column holds dates with a day, month and year.');
+  if (!dateTexts)
+    return createFailingReader(rows, 'No column holds dates with a day, month and year.');
   const dateOrder = choose('dateOrder', listDateOrders(dateTexts, fileDateTexts));
   const dates = dateTexts.map(createDateParser(dateOrder));
 
   const numberColumns = parseNumberColumns(columns, choose);
   const balance = createRunningBalance(filterByRole(numberColumns, 'balance', 'unknown'), dates);
   const selectedReading = selectAmountReading(columns, numberColumns, balance, choose);
-  if (!selectedReading) return createFailingReader('No column holds amounts.');
+  if (!selectedReading) return createFailingReader(rows, 'No column holds amounts.');
   const directedReading = resolveDirection(selectedReading, columns, balance, choose);
   const reading = resolveAmountUnit(directedReading, choose);
 
   const readText = createTextReader(columns);
   const readCurrency = createCurrencyReader(columns, reading);
-  return {
-    warnings: describeBalanceGaps(balance.checkAll(directedReading), rows),
-    readRow({ lineNumber, isMisaligned }, rowIndex) {
-      if (isMisaligned) return { lineNumber, cause: MISALIGNED_CAUSE };
-      const date = dates[rowIndex];
-      if (!date)
-        return { lineNumber, cause: describeInvalidField('date', dateTexts[rowIndex] ?? '') };
-      const amount = reading.amounts[rowIndex] ?? 0;
-      if (typeof amount !== 'number') return { lineNumber, cause: amount.cause };
 
-      const { description, counterparty } = readText(rowIndex, amount > 0);
-      const currency = readCurrency(rowIndex);
-      return { date, amountMinor: applySign(amount, 1), description, counterparty, currency };
-    },
-  };
+  function readRow({ lineNumber, isMisaligned }: AlignedRow, rowIndex: number): RecordResult {
+    if (isMisaligned) return { lineNumber, cause: MISALIGNED_CAUSE };
+    const date = dates[rowIndex];
+    if (!date) {
+      return { lineNumber, cause: describeInvalidField('date', dateTexts?.[rowIndex] ?? '') };
+    }
+    const amount = reading.amounts[rowIndex] ?? 0;
+    if (typeof amount !== 'number') return { lineNumber, cause: amount.cause };
+
+    const { description, counterparty } = readText(rowIndex, amount > 0);
+    const currency = readCurrency(rowIndex);
+    return { date, amountMinor: applySign(amount, 1), description, counterparty, currency };
+  }
+
+  const warnings = describeBalanceGaps(balance.checkAll(directedReading), rows);
+  return { ...createRecordReader(rows, readRow), warnings };
 }
 
-function createFailingReader(cause: string): TableReader {
-  return {
-    warnings: [],
-    readRow: ({ lineNumber, isMisaligned }) => ({
-      lineNumber,
-      cause: isMisaligned ? MISALIGNED_CAUSE : cause,
-    }),
-  };
+function createFailingReader(rows: readonly AlignedRow[], cause: string): RecordReader {
+  return createRecordReader(rows, ({ lineNumber, isMisaligned }) => ({
+    lineNumber,
+    cause: isMisaligned ? MISALIGNED_CAUSE : cause,
+  }));
 }
 
 function describeBalanceGaps(check: BalanceCheck, rows: readonly AlignedRow[]): string[] {

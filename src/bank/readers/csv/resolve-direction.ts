@@ -2,7 +2,7 @@ import type { Choice, Choose } from '../statement-source';
 import type { Sign } from '../values/amount';
 import { negateReading, readMarked, type AmountReading } from './amount-readings';
 import { isNegative, isPositive } from './number-columns';
-import { describeColumn, type Column } from './profile-columns';
+import { describeColumn, filterByRole, type Column } from './profile-columns';
 import { hasBothSigns } from './row-signs';
 import { isReconciled, type RunningBalance } from './running-balance';
 import { getShare, takeSample } from './statistics';
@@ -17,12 +17,14 @@ interface DirectionEvidence {
   /** Samples of the rows that the reading makes positive and negative. */
   positiveRows: SampleRow[];
   negativeRows: SampleRow[];
-  isMostlyPositive: boolean;
+  positiveShare: number;
   /** 1 where the running balance follows the reading, -1 where it follows its negation. */
   balanceSign: Sign | null;
   hasCardHeader: boolean;
 }
 
+/** Purchases are at least this share of a card's rows, even in a month with refunds. */
+const MIN_CARD_PURCHASE_SHARE = 0.8;
 const MIN_INCOME_WORD_SHARE = 1 / 3;
 /** Nearly all rents reach this amount, and most card purchases do not. */
 const MIN_RENT_MINOR = 15_000;
@@ -47,7 +49,7 @@ export function resolveDirection(
 }
 
 function isDirectionExplicit({ kind, columns }: AmountReading): boolean {
-  if (kind === 'split') return columns.some((column) => column.role !== 'unknown');
+  if (kind === 'split') return filterByRole(columns, 'debit', 'credit').length > 0;
   return kind === 'marked';
 }
 
@@ -92,7 +94,8 @@ function inferSplitSign({ columns }: AmountReading, evidence: DirectionEvidence)
 }
 
 function inferSignedSign(evidence: DirectionEvidence): Sign | null {
-  const { positiveRows, negativeRows, isMostlyPositive, balanceSign, hasCardHeader } = evidence;
+  const { positiveRows, negativeRows, positiveShare, balanceSign, hasCardHeader } = evidence;
+  const isMostlyPositive = positiveShare >= 0.5;
   const repaymentSign = findRepaymentSign(evidence);
   if (repaymentSign === 1) return 1;
   // A bank account's payment to a card may carry the card issuer's wording too.
@@ -103,9 +106,10 @@ function inferSignedSign(evidence: DirectionEvidence): Sign | null {
   if (!isMostlyPositive) return 1;
   if (hasCardHeader) return null;
   if (balanceSign === 1) return 1;
-  if (negativeRows.length === 0 && positiveRows.some(({ text }) => SPENDING.test(text)))
-    return null;
-  return negativeRows.every(mayBeCardCredit) && !isIncome(positiveRows) ? null : 1;
+  const isUnsignedSpending =
+    negativeRows.length === 0 && positiveRows.some(({ text }) => SPENDING.test(text));
+  const mayBeCard = positiveShare >= MIN_CARD_PURCHASE_SHARE || negativeRows.every(mayBeCardCredit);
+  return isUnsignedSpending || (mayBeCard && !isIncome(positiveRows)) ? null : 1;
 }
 
 function findRepaymentSign({ positiveRows, negativeRows }: DirectionEvidence): Sign | null {
@@ -140,7 +144,7 @@ function collectEvidence(
   return {
     positiveRows: takeSample(positiveIndexes).map(getSampleRow),
     negativeRows: takeSample(negativeIndexes).map(getSampleRow),
-    isMostlyPositive: positiveIndexes.length >= negativeIndexes.length,
+    positiveShare: positiveIndexes.length / (positiveIndexes.length + negativeIndexes.length),
     balanceSign: findBalanceSign(reading, balance),
     hasCardHeader: columns.some((column) => CARD_HEADER.test(column.header)),
   };

@@ -1,6 +1,8 @@
 import { isAmountText } from '../values/amount';
 import { isDateText } from '../values/date';
 
+const NUMERIC_CELL = /^[-+£$€]*\d[-\d/.,: ]*$/;
+
 /** Whether `cells` hold a date and, in another cell, an amount. */
 export function hasDateAndAmount(cells: readonly string[]): boolean {
   const dateIndex = cells.findIndex(isDateText);
@@ -8,5 +10,7 @@ export function hasDateAndAmount(cells: readonly string[]): boolean {
 }
 
 export function hasOnlyText(cells: readonly string[]): boolean {
-  return !cells.some((cell) => isDateText(cell) || isAmountText(cell));
+  // The pattern alone settles nearly every transaction row, and parsing costs far more.
+  if (cells.some((cell) => NUMERIC_CELL.test(cell))) return false;
+  return !cells.some((cell) => /\d/.test(cell) && (isDateText(cell) || isAmountText(cell)));
 }

@@ -1,10 +1,9 @@
-import { parseCurrency } from '../values/currency';
+import { findCurrency, parseCurrency } from '../values/currency';
 import { findFilledColumn, type AmountReading } from './amount-readings';
 import { filterByRole, type Column } from './profile-columns';
 import { findMaxima } from './statistics';
 
 const CURRENCY_CODE = /^[A-Z]{3}$/;
-const CURRENCY_TOKENS = /[a-z]+\$?|[£€]/gi;
 
 /** Reads a row's currency from its amount cell, that column's header, or a currency column. */
 export function createCurrencyReader(
@@ -32,8 +31,4 @@ function findCurrencyColumn(columns: readonly Column[], amountIndex: number): Co
       contentType === 'currency' || (role === 'currency' && contentType === 'text'),
   );
   return findMaxima(candidates, (column) => -Math.abs(column.index - amountIndex)).at(-1);
-}
-
-function findCurrency(text: string): string | null {
-  return text.match(CURRENCY_TOKENS)?.map(parseCurrency).find(Boolean) ?? null;
 }

@@ -27,6 +27,11 @@ test.each(['2025-03', '2025-03-03,Roo', '2025-03-03,"Roo', '2025-03-03,Roofer,-3
   },
 );
 
+test('reports a row that is both a debit and a credit', async () => {
+  const file = joinLines('Date,Memo,Debit,Credit', '2025-03-01,Shop,5,', '2025-03-31,Total,5,9');
+  expect((await readText(file)).unreadableRows).toMatchObject([{ lineNumber: 3 }]);
+});
+
 test('accepts a complete last row without a line break', async () => {
   expect(await readAmounts(VALID_LINES.join('\n'))).toEqual([-100, -200]);
 });
@@ -47,6 +52,27 @@ test('names the payer of money in and the payee of money out', async () => {
     { counterparty: 'Ann', description: 'Ann Rent' },
     { counterparty: 'Roofer', description: 'Roofer Tiles' },
   ]);
+});
+
+test.each([
+  ["the holder's own name", 'Name,Counterparty name', 'Owner,Ann'],
+  ['an account number', 'Counterparty,Name', 'NL02ABNA0123456789,Ann'],
+  ['the other account', 'Tegenrekening,Tegenrekeninghouder', '123,Ann'],
+])('finds the payer beside %s', async (_name, headers, cells) => {
+  const file = joinLines(`Date,${headers},Amount`, `2025-03-01,${cells},850`);
+  expect((await readText(file)).transactions[0].counterparty).toBe('Ann');
+});
+
+test('describes a row that names no party by its unknown columns too', async () => {
+  const file = joinLines('Date,Action,Memo,Amount', '2025-03-01,From Ann,Rent,850');
+  expect((await readText(file)).transactions[0].description).toBe('Rent From Ann');
+});
+
+test('keeps cells of several lines whole, and counts their lines, across chunks', async () => {
+  const lines = Array(5000).fill('2025-03-01,"Shop\nHigh St\nLeeds\nEngland",-1.00');
+  const statement = await readText(joinLines('Date,Memo,Amount', ...lines, '2025-03-02,Fuel,'));
+  expect(statement.transactions).toHaveLength(5000);
+  expect(statement.unreadableRows).toMatchObject([{ lineNumber: 20_002 }]);
 });
 
 test('describes a row without a memo by its type', async () => {

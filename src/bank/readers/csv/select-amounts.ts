@@ -63,6 +63,9 @@ function narrowReadings(allReadings: AmountReading[], balance: RunningBalance): 
   if (readings.some((reading) => hasCents(reading) && reading.amounts.some(isNegative))) {
     readings = readings.filter((reading) => !reading.columns.some(isCodeColumn));
   }
+  // An amount precedes the balance, which is rarely the only one of the two to be negative.
+  const hasDebits = readings.map((reading) => reading.amounts.some(isNegative));
+  if (hasDebits.lastIndexOf(true) === 0) return readings.slice(0, 1);
 
   const keys = readings.map((reading) => reading.amounts.map(Number).join());
   return readings.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);

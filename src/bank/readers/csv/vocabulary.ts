@@ -1,5 +1,5 @@
 import type { Sign } from '../values/amount';
-import { foldText, joinPatterns } from '../values/text';
+import { foldText, joinPatterns } from '../../text';
 
 const MONEY_IN_MARKER = joinPatterns(
   /^(?:\+|c|cr|crdt|in|[ck]redito?|deposit|income|incoming|money in|paid in|received)\.?$/,
@@ -24,10 +24,12 @@ export const PENDING_DESCRIPTION = /^pending(?:$| ?[-:] | transaction)|^umsatz v
 const BALANCE_NAME = joinPatterns(
   /(?:opening|closing|beginning|starting|ending|previous|daily)(?: ledger| available)? balance/,
   /(?:ledger|available) balance|(?:balance )?(?:brought|carried) forward/,
+  /(?:arranged )?(?:overdraft|credit) limit/,
   /balance (?:[bc]\/?f(?:wd)?|forward|as (?:of|at))/,
-  /(?:anfangs|end|schluss|begin|eind|alku|loppu|tages)saldo|(?:alter |neuer )?kontostand/,
+  /(?:anfangs|end|schluss|begin|eind|alku|loppu|alg|lõpp|tages)saldo|(?:alter |neuer )?kontostand/,
   /(?:ancien|nouveau) solde|solde (?:initial|final|au|pr[ée]c[ée]dent)/,
   /saldo (?:ini[cz]iale?|finale?|anterior|contabile|do dia)/,
+  /likutis (?:prad.iai|pabaigai)|(?:s.kuma|beigu) atlikums/,
 );
 const OPTIONAL_DATE = /(?: (?:as of|as at|on|am|vom|au|al))?(?:[^a-z]|\b[a-z]{3}\b){0,30}/;
 
@@ -35,7 +37,12 @@ const OPTIONAL_DATE = /(?: (?:as of|as at|on|am|vom|au|al))?(?:[^a-z]|\b[a-z]{3}
 export const BALANCE_LABEL = new RegExp(`^(?:${BALANCE_NAME.source})${OPTIONAL_DATE.source}$`, 'i');
 
 /** Marks a balance row only where it is the row's only text. */
-export const BARE_BALANCE_LABEL = /^(?:balance|saldo|solde|turnover|totals):?$/i;
+export const BARE_BALANCE_LABEL =
+  /^(?:balance|saldo|solde|turnover|totals|apyvarta|apgroz.jums|käive):?$/i;
+
+/** Every balance or summary label contains one of these, and few transactions do. */
+export const LABEL_KEYWORD =
+  /balance|forward|limit|saldo|solde|kontostand|liku|tota|sum|yhteens|turnover|apyv|apgr|käive/i;
 
 /** Looser than `BALANCE_LABEL`, so it applies only to rows that lack a date or an amount. */
 export const SUMMARY_LABEL =
@@ -52,7 +59,7 @@ export const INCOME =
   /\b(?:rent|deposit|dep|salary|payroll|paycheck|wages?|income|from|credit|fpi|bgc|zelle|standing order|transfer|interest|miete|gehalt|gutschrift|loyer|salaire|vir|virement|huur|salaris|alquiler|nomina|affitto|renda|vuokra)\b/i;
 
 export const SPENDING =
-  /\b(?:purchase|withdrawal|debit|pos|atm|fee|bill|(?:payment|transfer) to|card payment|lastschrift)\b/i;
+  /\b(?:purchase|withdrawal|debit|pos|atm|fee|bill|(?:payment|transfer) to|card payment|lastschrift|kartenzahlung)\b/i;
 
 export const CARD_HEADER = /card ?(?:member|holder|no\b|number)|purchased by|appears on your/i;
 

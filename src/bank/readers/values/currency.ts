@@ -21,7 +21,14 @@ const CURRENCY_BY_TOKEN = new Map([
   }),
 ]);
 
+const CURRENCY_TOKENS = /[a-z]+\$?|[£€]/gi;
+
 /** The ISO 4217 code for a code, name or symbol. A bare `$` identifies no currency. */
 export function parseCurrency(token: string): string | null {
   return CURRENCY_BY_TOKEN.get(token.toUpperCase()) ?? null;
+}
+
+/** The first currency that `text` names, as a header or an amount may. */
+export function findCurrency(text: string): string | null {
+  return text.match(CURRENCY_TOKENS)?.map(parseCurrency).find(Boolean) ?? null;
 }

@@ -1,5 +1,5 @@
-import { createDate, isIsoDate, type IsoDate } from '../../../ledger/dates';
-import { foldText } from './text';
+import { addDays, createDate, isIsoDate, type IsoDate } from '../../../ledger/dates';
+import { foldText } from '../../text';
 
 export type DateOrder = 'day-first' | 'month-first' | 'year-first';
 
@@ -36,6 +36,11 @@ const NAME_SECOND =
   /^(\d{4}|\d\d?)(?:st|nd|rd|th|er)?[-/. ]*(?:de )?([a-z]{3,11})[-/., ']*(?:de )?(\d{4}|\d\d?)$/;
 const NAME_FIRST = /^([a-z]{3,11})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ']+(\d{4}|\d\d)$/;
 
+/** A spreadsheet's day number from 1982 to 2064, with the time as an optional fraction. */
+const SERIAL_DATE = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+const UNIX_EPOCH = createDate({ year: 1970, month: 1, day: 1 });
+const UNIX_EPOCH_SERIAL = 25_569;
+
 /** Ignores any time and zone. `order` only decides dates whose own form leaves it open. */
 export function parseBankDate(text: string, order: DateOrder): IsoDate | null {
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return null;
@@ -60,6 +65,12 @@ export function removeTime(text: string): string {
   return text.length > MAX_TEXT_LENGTH ? text : text.replace(TIME_SUFFIX, '');
 }
 
+/** Only for a column whose header names a date: anywhere else such a number is an amount. */
+export function expandSerialDate(text: string): string {
+  if (!SERIAL_DATE.test(text)) return text;
+  return addDays(UNIX_EPOCH, parseInt(text, 10) - UNIX_EPOCH_SERIAL);
+}
+
 export function isDateText(text: string): boolean {
   return (parseBankDate(text, 'day-first') ?? parseBankDate(text, 'month-first')) !== null;
 }
@@ -78,7 +89,8 @@ function parseNamedMonthDate(text: string): IsoDate | null {
   if (!match) return null;
   const [, first = '', monthName = '', third = ''] = match;
   const month = MONTH_NAMES.findIndex((pattern) => pattern.test(monthName)) + 1;
-  return first.length === 4 ? buildDate(first, month, third) : buildDate(third, month, first);
+  if (first.length === 4) return buildDate(first, month, third);
+  return buildDate(third.padStart(2, '0'), month, first);
 }
 
 function buildDate(yearDigits: string, month: number, dayDigits: string): IsoDate | null {

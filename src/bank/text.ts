@@ -6,10 +6,12 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Control characters count as whitespace: fixed-width exports pad with NUL. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(WHITESPACE, ' ').trim();
+  // Runs for every row, and the test costs far less than the replacement.
+  const isPlain = !text.includes('  ') && !NON_ASCII.test(text);
+  return (isPlain ? text : text.replace(WHITESPACE, ' ')).trim();
 }
 
-/** Lower case without accents: the form in which every vocabulary of the readers is written. */
+/** Lower case without accents: the form in which every vocabulary is written. */
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (!NON_ASCII.test(lowerCaseText)) return lowerCaseText;
@@ -38,8 +40,13 @@ export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
 }
 
-export function countLineBreaks(text: string): number {
+/** Unlike `split`, it allocates nothing. */
+export function countOccurrences(text: string, character: string): number {
   let count = 0;
-  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) count++;
+  let index = text.indexOf(character);
+  while (index >= 0) {
+    count++;
+    index = text.indexOf(character, index + 1);
+  }
   return count;
 }
