@@ -43,6 +43,7 @@ test.each([
   ['H CARTER', 'J CARTER'],
   ['CARTER', 'JAMES CARTER'],
   ['CASH DEPOSIT 0101', 'CASH DEPOSIT 0103'],
+  ['TELLER DEPOSIT', 'TELLER DEPOSIT'],
   ['CITY HOUSING NORTH', 'CITY HOUSING SOUTH'],
 ])('a payer confirmed as "%s" is not ticked as "%s"', (confirmed, description) => {
   confirmRent(confirmed);

@@ -9,6 +9,7 @@ export type MatchReason =
   | `${PayerEvidence}_only`
   | 'similar_name'
   | 'amount_only'
+  | 'deposit_wording'
   | 'payee_and_amount'
   | 'payee_only'
   | 'payee_of_several'

@@ -2,7 +2,7 @@ import type { PayeeGroup } from '../../ledger/bank-import';
 import { compareDates } from '../../ledger/dates';
 import { negateAmount } from '../../ledger/money';
 import type { MatchReason, Verdict } from './line-match';
-import { createPartyFinder, selectClosestMatches } from './party';
+import { createPartyFinder, type PartyMatch, selectClosestMatches } from './party';
 import type { StatementLine } from './statement-line';
 import { splitWords } from './words';
 
@@ -18,28 +18,18 @@ export function matchExpenseLines(
   for (const line of lines) {
     if (line.amountMinor >= 0) continue;
     const matches = findPayees(splitWords(line.description));
-    if (matches.length === 0) continue;
-
-    const certainMatches = matches.filter((match) => match.isCertain);
-    const isCertain = certainMatches.length > 0;
-    const closestMatches = selectClosestMatches(isCertain ? certainMatches : matches);
-    verdicts.set(
-      line,
-      matchPayee(
-        line,
-        closestMatches.map(({ party }) => party),
-        isCertain,
-      ),
-    );
+    if (matches.length > 0) verdicts.set(line, matchPayee(line, matches));
   }
   return verdicts;
 }
 
-/** One payee may have several `candidates`: an insurer with a policy for each unit. */
-function matchPayee(line: StatementLine, candidates: PayeeGroup[], isCertain: boolean): Verdict {
-  const latestFirst = candidates.sort((first, second) =>
-    compareDates(second.lastSeenOn, first.lastSeenOn),
-  );
+/** One payee may have several `matches`: an insurer with a policy for each unit. */
+function matchPayee(line: StatementLine, matches: readonly PartyMatch<PayeeGroup>[]): Verdict {
+  const certainMatches = matches.filter((match) => match.isCertain);
+  const isCertain = certainMatches.length > 0;
+  const latestFirst = selectClosestMatches(isCertain ? certainMatches : matches)
+    .map(({ party }) => party)
+    .sort((first, second) => compareDates(second.lastSeenOn, first.lastSeenOn));
   const sameAmount = latestFirst.filter(
     ({ amountMinor }) => amountMinor === negateAmount(line.amountMinor),
   );

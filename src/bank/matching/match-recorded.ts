@@ -54,33 +54,36 @@ function listPairs(
   groupBy(candidateLines, (line) => line.amountMinor).forEach((equalLines, amountMinor) => {
     const windowsByBucket = indexWindows(recordsByAmount.get(amountMinor) ?? []);
     for (const line of equalLines) {
-      const { epochDay } = line;
-      let previousRecord: LedgerRecord | undefined;
-      windowsByBucket.get(getBucket(epochDay))?.forEach(({ record, startDay, endDay }) => {
-        // One record's windows are adjacent in a bucket, and may overlap.
-        if (epochDay < startDay || epochDay > endDay || record === previousRecord) return;
-        previousRecord = record;
+      for (const record of findRecordsOnDay(windowsByBucket, line.epochDay)) {
         const rank = rankRecordOwner(record, identifyPayer(line));
-        if (rank === null) return;
-        const distance = Math.abs(getEpochDay(record.date) - epochDay);
+        if (rank === null) continue;
+        const distance = Math.abs(getEpochDay(record.date) - line.epochDay);
         pairs.push({ left: line, right: record, rank, distance });
-      });
+      }
     }
   });
   return pairs;
 }
 
 function indexWindows(records: readonly LedgerRecord[]): Map<number, RecordWindow[]> {
-  const windowsByBucket = new Map<number, RecordWindow[]>();
-  for (const recordWindow of records.flatMap(listWindows)) {
-    const lastBucket = getBucket(recordWindow.endDay);
-    for (let bucket = getBucket(recordWindow.startDay); bucket <= lastBucket; bucket++) {
-      const windows = windowsByBucket.get(bucket);
-      if (windows === undefined) windowsByBucket.set(bucket, [recordWindow]);
-      else windows.push(recordWindow);
-    }
-  }
-  return windowsByBucket;
+  const entries = records.flatMap(listWindows).flatMap((recordWindow) => {
+    const firstBucket = getBucket(recordWindow.startDay);
+    const length = getBucket(recordWindow.endDay) - firstBucket + 1;
+    return Array.from({ length }, (_, index) => ({ ...recordWindow, bucket: firstBucket + index }));
+  });
+  return groupBy(entries, (entry) => entry.bucket);
+}
+
+function findRecordsOnDay(
+  windowsByBucket: ReadonlyMap<number, RecordWindow[]>,
+  epochDay: number,
+): Set<LedgerRecord> {
+  const windows = windowsByBucket.get(getBucket(epochDay)) ?? [];
+  return new Set(
+    windows
+      .filter(({ startDay, endDay }) => startDay <= epochDay && epochDay <= endDay)
+      .map(({ record }) => record),
+  );
 }
 
 function listWindows(record: LedgerRecord): RecordWindow[] {

@@ -32,6 +32,20 @@ describe("a line with one tenant's name", () => {
     });
   });
 
+  test('is suggested as the deposit where it says so, even for the amount of the rent', () => {
+    expect(getVerdict(ledger, '2025-01-01', 1000_00, 'JOHN SMITH SECURITY DEPOSIT')).toMatchObject({
+      status: 'suggested',
+      assignment: { type: 'deposit', tenancyId },
+    });
+  });
+
+  test.each(['JO SMITH', 'PETER JONES FLAT J SMITH ROAD'])(
+    'is not assumed in %s',
+    (description) => {
+      expect(getVerdict(ledger, '2025-01-01', 1000_00, description).status).toBe('suggested');
+    },
+  );
+
   test('is suggested for another amount', () => {
     expect(getVerdict(ledger, '2025-01-01', 999_99, 'JOHN SMITH')).toEqual({
       status: 'suggested',

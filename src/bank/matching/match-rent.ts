@@ -5,6 +5,10 @@ import { OpenCharges } from './open-charges';
 import type { IdentifyPayer, PayerIdentity } from './payer-identity';
 import type { StatementLine } from './statement-line';
 
+/** Not "deposit" alone, which many banks write for any money in. */
+const DEPOSIT_WORDING =
+  /\b(?:(?:security|tenancy|damage|holding) deposit|rental bond|(?:miet)?kaution|waarborgsom|fianza)\b/i;
+
 /**
  * Matches money in to tenancies: first the lines that point to one tenancy, then those that point
  * to several, then the rest. Each ticked line lowers what its tenancy has open for the next.
@@ -70,10 +74,17 @@ function groupByPayerType(
 }
 
 function matchKnownPayer(
-  { amountMinor, epochDay }: StatementLine,
+  { amountMinor, epochDay, description }: StatementLine,
   { tenancies, evidence }: PayerIdentity,
   openCharges: OpenCharges,
 ): Verdict {
+  // A deposit often equals one month's rent.
+  const newTenancy = tenancies.find(({ hasDeposit }) => !hasDeposit);
+  if (newTenancy && DEPOSIT_WORDING.test(description)) {
+    const assignment = { type: 'deposit', tenancyId: newTenancy.id } as const;
+    return { status: 'suggested', assignment, reason: 'deposit_wording' };
+  }
+
   const fitting = tenancies.filter((candidate) =>
     openCharges.isExactAmount(candidate, amountMinor, epochDay),
   );

@@ -1,6 +1,6 @@
 import type { ImportTenancy } from '../../ledger/bank-import';
 import { groupBy } from '../../ledger/group-by';
-import { CONJUNCTIONS, PARTICLES, STOP_WORDS } from './stop-words';
+import { CONJUNCTIONS, PARTICLES, SHORT_NAMES, STOP_WORDS, STREET_TYPES } from './stop-words';
 import { listPersonNames, type PersonName } from './tenant-name';
 import { isInitial, isNameWord } from './words';
 
@@ -140,7 +140,8 @@ function findInitial(
   word: string,
   previousWord = '',
 ): PartMatch | undefined {
-  if (word.length > 2 || !isNameWord(word) || isInitial(previousWord)) return undefined;
+  const mayBeInitials = word.length <= 2 && isNameWord(word) && !SHORT_NAMES.has(word);
+  if (!mayBeInitials || isInitial(previousWord)) return undefined;
   const partIndex = person.initials.findIndex(
     (initial, index) => scores[index] === 0 && word.startsWith(initial),
   );
@@ -148,7 +149,8 @@ function findInitial(
 }
 
 function getStrength(span: NameSpan, words: readonly string[]): NameMatch['strength'] {
-  if (sumScores(span) < SCORES.exact) return 'weak';
+  const isStreetName = STREET_TYPES.has(words[span.endIndex + 1] ?? '');
+  if (isStreetName || sumScores(span) < SCORES.exact) return 'weak';
   if (span.scores.length === 1) return 'short';
 
   const givenNameScore = span.scores[0] ?? 0;

@@ -21,6 +21,12 @@ export const MONTHS = createWordSet(`
 
 export const UNIT_WORDS = createWordSet('flat apt apartment unit room whg wohnung');
 
+/** A name before one of these is a street's. */
+export const STREET_TYPES = createWordSet('road rd street st lane ln avenue ave drive close court');
+
+/** Two letters that are a name of their own, rather than two initials. */
+export const SHORT_NAMES = createWordSet('bo di ed jo li lu mo qi vi wu xi xu yi yu');
+
 const BANKING_TERMS = `
   ac account ach atm auto autodeposit automated bacs bank bgc bill bo bp bpay branch card cash
   chaps check cheque chq conf confirmation counter cr credit date dd ddr deb debit dep deposit des
@@ -34,11 +40,16 @@ const BANKING_TERMS = `
   incasso kenmerk naam omschrijving overboeking overschrijving concepto recibo transferencia
   bonifico`;
 
+/** Cash and cheques arrive without a payer, so these must not be learned as one. */
+const COUNTER_DEPOSIT_TERMS = `
+  abm banking checks cheques customer edeposit lodgement lodgment machine office post remote teller
+  bargeldeinzahlung geldautomat especes versement storting ingreso efectivo versamento contanti`;
+
 const RENT_TERMS = `
   rent rental arrears balance late part rest month monthly months week weekly thanks
   miete kaltmiete warmmiete nebenkosten loyer huur alquiler affitto`;
 
-const PREPOSITIONS = 'at by for from of on the to via with fur fuer pour voor';
+const PREPOSITIONS = 'at by for from in of on the to via with fur fuer pour voor';
 
 /** Words that say nothing about who paid or was paid. */
 export const STOP_WORDS = new Set([
@@ -47,7 +58,7 @@ export const STOP_WORDS = new Set([
   ...PARTICLES,
   ...MONTHS,
   ...UNIT_WORDS,
-  ...createWordSet(`${BANKING_TERMS} ${RENT_TERMS} ${PREPOSITIONS}`),
+  ...createWordSet(`${BANKING_TERMS} ${COUNTER_DEPOSIT_TERMS} ${RENT_TERMS} ${PREPOSITIONS}`),
 ]);
 
 function createWordSet(text: string): ReadonlySet<string> {

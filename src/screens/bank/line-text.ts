@@ -26,6 +26,7 @@ const REASON_TEXTS: Record<MatchReason, string> = {
   learned_only: 'Payer confirmed before, but this is not the amount due',
   similar_name: 'The amount matches, but the name is not certain',
   amount_only: 'Only the amount matches',
+  deposit_wording: 'The description says that it is a deposit',
   payee_and_amount: 'Same payee and amount as last time',
   payee_only: 'Payee confirmed before, at another amount',
   payee_of_several: 'Payee confirmed before, for more than one expense',
