@@ -155,7 +155,7 @@ test('9. Packet export', async ({ page }) => {
   const text = (await readPdfPages(pdf.buffer)).join(' ').replace(/\s+/g, ' ');
   expect(pdf.name).toBe('tax-packet-2025-20250315.pdf');
   // Totals are due, collected, arrears, expenses and net.
-  expect(text).toContain('Total GBP 17,000.00 400.00 1,300.00 250.00 150.00');
+  expect(text).toContain('Grand total GBP 17,000.00 400.00 1,300.00 250.00 150.00');
   expect(text).toContain('Flat 1 GBP 10,000.00 400.00 600.00 250.00 150.00');
   expect(text).toContain('Garden flat GBP 7,000.00 0.00 700.00 0.00 0.00');
   expect(text).toContain('March 2025 14 Mar 2025 1,000.00 400.00 600.00 overdue (part-paid)');

@@ -37,7 +37,7 @@ test("the PDF's first page has the totals that the screen shows", async ({ page 
 
   expect(name).toBe(PACKET_FILE_NAME);
   const [firstPage] = await readPdfPages(buffer);
-  expect(firstPage).toContain('Total GBP 27,855.00 19,575.00 1,800.00 5,279.60 14,295.40');
+  expect(firstPage).toContain('Grand total GBP 27,855.00 19,575.00 1,800.00 5,279.60 14,295.40');
 });
 
 test('an earlier export opens again after a restart', async ({ page }) => {

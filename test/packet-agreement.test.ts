@@ -42,8 +42,12 @@ async function exportAllYears({ seed, unitCount, region, taxYearStart: [month, d
 const sumColumn = (rows, column) => sumAmounts(rows, (row) => parseMinorUnits(row[column]));
 const listDatedRows = (rows = [], column = 0) => rows.filter((row) => /\d{4}$/.test(row[column]));
 const readLastAmounts = (row) => row.slice(-5).map(parseMinorUnits);
+/** The waived column is absent from a table without waivers. */
+const readTotals = (cells) =>
+  (cells.length === 5 ? cells.toSpliced(1, 0, '0') : cells).map(parseMinorUnits);
 const listTotals = (totals) => [
   totals.dueMinor,
+  totals.waivedMinor,
   totals.collectedMinor,
   totals.arrearsMinor,
   totals.expensesMinor,
@@ -64,15 +68,17 @@ beforeAll(async () => {
 test("the PDF prints each unit's totals as the screen has them", () => {
   for (const { pdf, unit, totals } of unitYears) {
     const summaryRow = pdf.Summary['Totals per unit'].find(([name]) => name === unit.name);
-    expect(readLastAmounts(summaryRow)).toEqual(listTotals(totals));
-    expect(readLastAmounts(pdf[unit.name].Totals[0])).toEqual(listTotals(totals));
+    expect(readTotals(summaryRow.slice(2))).toEqual(listTotals(totals));
+    expect(readTotals(pdf[unit.name].Totals[0].slice(1))).toEqual(listTotals(totals));
   }
 });
 
 test("the PDF prints each currency's totals as the screen has them", () => {
   for (const { pdf, currency, totals } of currencyYears) {
-    const row = pdf.Summary['Grand totals'].find(([label]) => label === `Total ${currency}`);
-    expect(readLastAmounts(row)).toEqual(listTotals(totals));
+    const row = pdf.Summary['Totals per unit'].find(
+      ([label, code]) => label === 'Grand total' && code === currency,
+    );
+    expect(readTotals(row.slice(2))).toEqual(listTotals(totals));
   }
 });
 

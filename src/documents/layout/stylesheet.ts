@@ -11,7 +11,7 @@ export interface TextStyle {
 
 export const TEXT_STYLES = {
   pageHeader: { fontSize: 7.5, lineHeight: 10, isBold: false, paddingTop: 0, paddingBottom: 0 },
-  title: { fontSize: 20, lineHeight: 25, isBold: true, paddingTop: 14, paddingBottom: 1 },
+  title: { fontSize: 20, lineHeight: 25, isBold: true, paddingTop: 8, paddingBottom: 1 },
   subtitle: { fontSize: 10, lineHeight: 14, isBold: false, paddingTop: 0, paddingBottom: 0 },
   heading: { fontSize: 13, lineHeight: 17, isBold: true, paddingTop: 20, paddingBottom: 2 },
   tableTitle: { fontSize: 9.5, lineHeight: 13, isBold: true, paddingTop: 11, paddingBottom: 1 },

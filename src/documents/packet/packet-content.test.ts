@@ -1,4 +1,6 @@
+import { generateLedger } from '../../../dev/sample-data/generate-ledger';
 import { readTables, renderPacket } from '../../../test/documents';
+import { US_REGION } from '../../../test/regions';
 import { createTestLedger, UK_TAX_YEAR } from '../../../test/test-ledger';
 import { DISCLAIMER } from '../../ledger/labels';
 import { createOneOffCharge, setChargeWaived } from '../../store/commands/charges';
@@ -48,13 +50,12 @@ describe('the balance line', () => {
 });
 
 describe("a unit's totals", () => {
-  test('count a waived charge in due and name it', async () => {
+  test('count a waived charge in due, with the waived part beside it', async () => {
     const { ledger, charges } = await createLetUnit({ paidCount: 11 });
     ledger.run(setChargeWaived, charges[11].id, true);
 
     expect((await readPacketTables(ledger))['Flat 1'].Totals).toEqual([
-      ['2025', '12,000.00', '11,000.00', '0.00', '0.00', '11,000.00'],
-      ['of which waived', '1,000.00', '', '', '', ''],
+      ['2025', '12,000.00', '1,000.00', '11,000.00', '0.00', '0.00', '11,000.00'],
     ]);
   });
 
@@ -160,9 +161,17 @@ test.each([
     ledger.run(archiveUnit, unitId, {});
 
     const { Summary } = await readPacketTables(ledger, startYear);
-    expect(Summary['Totals per unit'].map(([name]) => name)).toEqual(expected);
+    expect(Summary['Totals per unit'].map(([name]) => name)).toEqual([...expected, 'Grand total']);
   },
 );
+
+test('page one holds the summary of 20 units in five currencies, also on Letter paper', async () => {
+  const ledger = await createTestLedger({ today: '2027-01-07' });
+  ledger.run(generateLedger, { seed: 2, unitCount: 20, yearCount: 3 });
+
+  const [firstPage] = (await renderPacket(ledger, 2026, US_REGION)).html.split('Page 2 of');
+  expect(firstPage.match(/Grand total/g)).toHaveLength(5);
+});
 
 test('each chart has a text alternative in one currency', async () => {
   const { ledger, unitId } = await createLetUnit({ paidCount: 1 });

@@ -3,7 +3,7 @@ import type { Packet } from '../../ledger/packet';
 import type { Region } from '../../ledger/region';
 import type { DocumentContent } from '../layout/content';
 import { createCurrencySection } from './currency-section';
-import { createSummarySection } from './summary-section';
+import { createNotesSection, createSummarySection } from './summary-section';
 import { createUnitSection } from './unit-section';
 
 export function createPacketContent(packet: Packet, region: Region): DocumentContent {
@@ -13,6 +13,7 @@ export function createPacketContent(packet: Packet, region: Region): DocumentCon
     subtitle: `${formatDateRange(taxYear)} · Created ${formatDate(createdOn)}`,
     sections: [
       createSummarySection(packet),
+      createNotesSection(packet),
       ...packet.currencies.map((summary) => createCurrencySection(summary, region)),
       ...packet.units.map((unit) => createUnitSection(unit, packet)),
     ],

@@ -12,7 +12,7 @@ import {
   type Table,
 } from '../layout/content';
 
-interface TotalsEntry {
+export interface TotalsEntry {
   /** One for each label column. */
   labels: string[];
   totals: Totals;
@@ -27,21 +27,43 @@ interface TotalsTableOptions {
   createdOn: IsoDate;
 }
 
+interface DetailLine {
+  labels: [string];
+  totals: Partial<Totals>;
+  variant: 'detail';
+}
+
+const TOTALS_COLUMNS: { key: keyof Totals; heading: string }[] = [
+  { key: 'dueMinor', heading: 'Due' },
+  { key: 'waivedMinor', heading: 'of which waived' },
+  { key: 'collectedMinor', heading: 'Collected' },
+  { key: 'arrearsMinor', heading: 'Arrears' },
+  { key: 'expensesMinor', heading: 'Expenses' },
+  { key: 'netMinor', heading: 'Net' },
+];
+
 export function createTotalsTable({
   title,
   labelColumns,
   entries,
   createdOn,
 }: TotalsTableOptions): Table {
+  const hasWaivers = entries.some(({ totals }) => totals.waivedMinor !== 0);
+  const columns = TOTALS_COLUMNS.filter(({ key }) => hasWaivers || key !== 'waivedMinor');
   return {
     type: 'table',
     title,
     caption: `Arrears as of ${formatDate(createdOn)} · Net is collected minus expenses`,
-    columns: [
-      ...labelColumns,
-      ...createAmountColumns('Due', 'Collected', 'Arrears', 'Expenses', 'Net'),
-    ],
-    rows: entries.flatMap(listTotalsRows),
+    columns: [...labelColumns, ...createAmountColumns(...columns.map(({ heading }) => heading))],
+    rows: entries
+      .flatMap((entry) => [entry, ...listDetailLines(entry)])
+      .map(({ variant, labels, totals }) => ({
+        variant,
+        cells: [
+          ...labelColumns.map((_, index) => labels[index] ?? ''),
+          ...columns.map(({ key }) => totals[key] ?? ''),
+        ],
+      })),
   };
 }
 
@@ -59,24 +81,20 @@ export function createCategoryTable(categories: readonly CategoryTotal[], totals
   };
 }
 
-function listTotalsRows({ labels, totals, otherYearsArrearsMinor, variant }: TotalsEntry): Row[] {
-  const { dueMinor, collectedMinor, arrearsMinor, expensesMinor, netMinor } = totals;
-  const rows: Row[] = [
+/** Only a total has them, so that the summary of 20 units in five currencies fits one page. */
+function listDetailLines({ totals, otherYearsArrearsMinor, variant }: TotalsEntry): DetailLine[] {
+  if (variant !== 'total') return [];
+  const lines: DetailLine[] = [
     {
-      variant,
-      cells: [...labels, dueMinor, collectedMinor, arrearsMinor, expensesMinor, netMinor],
+      variant: 'detail',
+      labels: ['of which not rent'],
+      totals: { dueMinor: totals.dueNotRentMinor, collectedMinor: totals.collectedNotRentMinor },
+    },
+    {
+      variant: 'detail',
+      labels: ['plus arrears of other years'],
+      totals: { arrearsMinor: otherYearsArrearsMinor },
     },
   ];
-  function addDetailRow(label: string, amounts: Cell[]): void {
-    rows.push({ variant: 'detail', cells: [label, ...labels.slice(1).fill(''), ...amounts] });
-  }
-
-  if (totals.waivedMinor !== 0) addDetailRow('of which waived', [totals.waivedMinor]);
-  if (totals.dueNotRentMinor !== 0 || totals.collectedNotRentMinor !== 0) {
-    addDetailRow('of which not rent', [totals.dueNotRentMinor, totals.collectedNotRentMinor]);
-  }
-  if (otherYearsArrearsMinor) {
-    addDetailRow('plus arrears of other years', ['', '', otherYearsArrearsMinor]);
-  }
-  return rows;
+  return lines.filter((line) => Object.values(line.totals).some(Boolean));
 }
