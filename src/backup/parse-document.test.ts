@@ -18,7 +18,6 @@ describe('the header', () => {
     [{ version: 2, newList: [] }, 'made by a newer version'],
     [{ version: '1' }, 'version number is missing'],
     [{ createdAt: 'yesterday' }, 'the creation time is "yesterday"'],
-    [{ depositz: [] }, 'It holds "depositz"'],
     [{ settings: undefined }, 'settings are missing'],
     [{ payments: undefined }, 'list "payments" is missing'],
     [{ deposits: {} }, 'list "deposits" is missing or can\'t be read'],
@@ -63,6 +62,22 @@ describe('optional content', () => {
   });
 });
 
+describe('unknown content', () => {
+  test('each unknown list and field is reported once', () => {
+    json.depositz = [];
+    json.settings.theme = 'dark';
+    for (const payment of json.payments) payment.bouncee = true;
+
+    expect(parseDocument(json).unknownKeys).toEqual(['depositz', 'theme', 'bouncee']);
+  });
+
+  test("another phone's packet exports and cached flags are omitted without a report", () => {
+    const localLists = { packetExports: [{ fileUri: 'a.pdf' }], cachedFlags: [{ key: 'a' }] };
+
+    expect(parseDocument({ ...json, ...localLists }).unknownKeys).toEqual([]);
+  });
+});
+
 describe('a record at fault', () => {
   test('is named by its position, date, tenant and unit', () => {
     json.payments[2].amountMinor = -5;
@@ -94,7 +109,6 @@ describe('a record at fault', () => {
     ['charges', 0, { label: 'Late fee' }, "isn't a one-off charge"],
     ['payments', 0, { amountMinor: 10.5 }, 'must be a whole number'],
     ['payments', 0, { amountMinor: 1_000_000_000 }, 'from 1 to 999999999'],
-    ['payments', 0, { bouncee: true }, 'it has a field "bouncee"'],
     ['payments', 0, { chargeId: 'unknown' }, "its charge isn't in the backup"],
     ['payments', 0, { paidOn: '2025-01-02' }, 'other parts of the same payment'],
     ['payments', 2, { bounced: true }, "can't bounce"],

@@ -19,14 +19,16 @@ import {
   createNotABackupError,
   quoteValue,
 } from './refusals';
+import { listUnknownKeys } from './unknown-keys';
 
 export interface BackupDocument {
   createdAt: string | null;
   snapshot: LedgerSnapshot;
+  /** Lists and fields that `snapshot` omits. One may be the damaged name of an optional one. */
+  unknownKeys: string[];
 }
 
 const HEADER_FIELDS = { createdAt: allowNull(defineTimestamp('creation time')) };
-const DOCUMENT_KEYS = new Set(['format', 'version', 'createdAt', 'settings', ...LIST_NAMES]);
 /** Every other list is optional. */
 const REQUIRED_LISTS = new Set<ListName>(['units', 'tenancies', 'charges', 'payments', 'expenses']);
 
@@ -34,12 +36,6 @@ const REQUIRED_LISTS = new Set<ListName>(['units', 'tenancies', 'charges', 'paym
 export function parseDocument(json: unknown): BackupDocument {
   if (!isJsonObject(json) || json.format !== BACKUP_FORMAT) throw createNotABackupError();
   assertSupportedVersion(json.version);
-
-  // An unknown key may be the damaged name of an optional one, so ignoring it could lose records.
-  const unknownKey = Object.keys(json).find((key) => !DOCUMENT_KEYS.has(key));
-  if (unknownKey !== undefined) {
-    throw createBackupError(`It holds ${quoteValue(unknownKey)}, which this app doesn't know`);
-  }
 
   const { createdAt } = parseRecord({ createdAt: json.createdAt }, HEADER_FIELDS, (fault) =>
     createBackupError(`File header: ${fault}`),
@@ -49,7 +45,7 @@ export function parseDocument(json: unknown): BackupDocument {
     ...createRecordLists((listName) => parseList(json, listName)),
   };
   checkConsistency(snapshot);
-  return { createdAt, snapshot };
+  return { createdAt, snapshot, unknownKeys: listUnknownKeys(json) };
 }
 
 function assertSupportedVersion(version: unknown): void {
@@ -86,11 +82,6 @@ function parseRecord<Shape>(
   createError: (fault: string) => Error,
 ): Shape {
   if (!isJsonObject(source)) throw createError(`${quoteValue(source)} isn't a record`);
-  for (const key in source) {
-    if (!Object.hasOwn(fields, key)) {
-      throw createError(`it has a field ${quoteValue(key)}, which this app doesn't know`);
-    }
-  }
 
   const record: Partial<Shape> = {};
   for (const key in fields) {

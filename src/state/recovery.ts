@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { SafetyCopy } from '../ledger/safety-copies';
 import type { Services } from '../ports/services';
@@ -22,6 +22,7 @@ export type RecoveryOutcome = Promise<TaskOutcome<void> | null>;
 export interface Recovery {
   copies: CopyListing;
   isRunning: boolean;
+  importProgress: { label: string; progress: number } | null;
   retryOpening: () => RecoveryOutcome;
   restoreCopy: (copy: SafetyCopy) => RecoveryOutcome;
   importBackup: (confirmBackup: (backup: PickedBackup) => Promise<boolean>) => RecoveryOutcome;
@@ -36,6 +37,7 @@ export function useRecovery(session: Session): Recovery {
     useCallback((task: RecoveryTask) => task(session.services), [session]),
     "That didn't work. Check that the phone has free space, then try again.",
   );
+  const [importProgress, setImportProgress] = useState<Recovery['importProgress']>(null);
 
   async function reopenLedger(message?: string): Promise<void> {
     const runtime = await session.restart();
@@ -46,6 +48,7 @@ export function useRecovery(session: Session): Recovery {
     // A failed recovery may have added the quarantined database to the list.
     copies: useCopyListing(session.services.files, isRunning),
     isRunning,
+    importProgress,
     retryOpening: () => run(() => reopenLedger()),
     restoreCopy: (copy) =>
       run(async (services) => {
@@ -54,16 +57,20 @@ export function useRecovery(session: Session): Recovery {
       }),
     importBackup: (confirmBackup) =>
       run(async (services) => {
-        const backup = await pickBackup(services);
+        const backup = await pickBackup(services, (progress) =>
+          setImportProgress({ label: 'Checking the backup…', progress }),
+        );
         if (backup === null) return;
         try {
           if (!(await confirmBackup(backup))) return;
-          await recoverFromBackup(services, backup);
+          await recoverFromBackup(services, backup, (progress) =>
+            setImportProgress({ label: 'Restoring your records…', progress }),
+          );
         } finally {
           await backup.release();
         }
         await reopenLedger('Backup imported');
-      }),
+      }).finally(() => setImportProgress(null)),
     startEmptyLedger: () =>
       run(async (services) => {
         await startEmptyLedger(services);

@@ -8,6 +8,9 @@ import { replaceSnapshot } from '../store/snapshot';
 import type { ProgressListener, TaskContext } from './task-context';
 import { yieldToEventLoop } from './yield-to-event-loop';
 
+/** The transaction reports no progress, so its share of the work is a single step. */
+const PHOTO_PROGRESS_RATIO = 0.7;
+
 /** A backup that passed every check. */
 export interface PickedBackup extends Backup {
   /** Photos that are in neither the file nor this phone. `snapshot` omits their records. */
@@ -43,8 +46,11 @@ export async function restoreBackup(
   backup: Backup,
   onProgress?: ProgressListener,
 ): Promise<void> {
+  const storedFileNames = await storePhotos(services, backup, (fraction) =>
+    onProgress?.(fraction * PHOTO_PROGRESS_RATIO),
+  );
+  onProgress?.(PHOTO_PROGRESS_RATIO);
   await yieldToEventLoop();
-  const storedFileNames = await storePhotos(services, backup, onProgress);
   const expensePhotos = backup.snapshot.expensePhotos.map((photo) => ({
     ...photo,
     fileName: storedFileNames.get(photo.fileName) ?? photo.fileName,
@@ -73,12 +79,12 @@ function omitMissingPhotos(
 async function storePhotos(
   services: Services,
   { photoReaders }: Backup,
-  onProgress?: ProgressListener,
+  onProgress: ProgressListener,
 ): Promise<Map<string, string>> {
   const storedFileNames = new Map<string, string>();
   for (const [fileName, readPhoto] of photoReaders) {
     storedFileNames.set(fileName, await storePhoto(services, fileName, await readPhoto()));
-    onProgress?.(storedFileNames.size / photoReaders.size);
+    onProgress(storedFileNames.size / photoReaders.size);
   }
   return storedFileNames;
 }

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 
 import { formatDate } from '../../ledger/date-format';
 import { getLocalDate } from '../../ledger/dates';
-import { formatCount } from '../../ledger/labels';
 import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
 import { type ImportPreview, useReplaceLedger } from '../../state/backup';
 import { useToast } from '../../state/toast';
@@ -10,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Dialog } from '../../ui/overlays/dialog';
 import { ProgressBar } from '../../ui/progress-bar';
+import { listBackupWarnings } from './backup-warnings';
 import { SummaryTable } from './summary-table';
 
 interface ImportDialogProps {
@@ -22,14 +22,14 @@ export function ImportDialog({ preview, onDismissed }: ImportDialogProps): React
   const replaceTask = useReplaceLedger();
   const { showSuccess } = useToast();
   const [isVisible, setIsVisible] = useState(true);
-  const [progress, setProgress] = useState<number | null>(null);
+  const [progress, setProgress] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function replaceLedger(): Promise<void> {
     setErrorMessage(null);
     const outcome = await replaceTask.run(backup, setProgress);
     if (outcome === null) return;
-    setProgress(null);
+    setProgress(0);
     if (outcome.ok) {
       setIsVisible(false);
       showSuccess('Backup imported');
@@ -52,14 +52,11 @@ export function ImportDialog({ preview, onDismissed }: ImportDialogProps): React
       }}
     >
       <SummaryTable fileSummary={fileSummary} phoneSummary={phoneSummary} />
-      {backup.missingPhotoCount > 0 && (
-        <Notice
-          tone="warning"
-          message={`This file is missing ${formatCount(backup.missingPhotoCount, 'receipt photo')}. If you have the original zip, import that instead.`}
-        />
-      )}
+      {listBackupWarnings(backup).map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-      {progress !== null && <ProgressBar label="Restoring photos…" progress={progress} />}
+      {replaceTask.isRunning && <ProgressBar label="Restoring your records…" progress={progress} />}
       <Button
         label="Replace my data"
         variant="destructive"

@@ -11,12 +11,7 @@ import { Text } from '../../ui/text';
 /** Replaces the navigator after a screen throws. The backup helps when the Dashboard itself does. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const backupTask = useShareBackup();
-  const { showError } = useToast();
-
-  async function exportBackup(): Promise<void> {
-    const outcome = await backupTask.run();
-    if (outcome?.ok === false) showError(outcome.message);
-  }
+  const { showFailure } = useToast();
 
   return (
     <Screen>
@@ -29,7 +24,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
         label="Export backup"
         variant="outline"
         busy={backupTask.isRunning}
-        onPress={() => void exportBackup()}
+        onPress={() => void backupTask.run().then(showFailure)}
       />
     </Screen>
   );

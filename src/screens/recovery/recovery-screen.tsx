@@ -12,9 +12,11 @@ import { DownloadIcon, PlusIcon, ShareIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { useConfirm } from '../../ui/overlays/question';
+import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { ScreenTitle, Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { listBackupWarnings } from '../backup/backup-warnings';
 import { formatRecordCounts, SafetyCopyList } from '../safety/safety-copy-list';
 import { PROBLEM_TEXT } from './problem-text';
 
@@ -45,6 +47,7 @@ export function RecoveryScreen({ session, problem }: RecoveryScreenProps): React
     <Screen
       footer={
         <>
+          {recovery.importProgress && <ProgressBar {...recovery.importProgress} />}
           {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
           <Button
             label="Try again"
@@ -85,10 +88,11 @@ interface RecoveryOptionsProps {
 function RecoveryOptions({ recovery, hasFile, showOutcome }: RecoveryOptionsProps): ReactNode {
   const confirm = useConfirm();
 
-  function confirmBackup({ snapshot }: PickedBackup): Promise<boolean> {
+  function confirmBackup(backup: PickedBackup): Promise<boolean> {
+    const contents = `It holds ${formatRecordCounts(summarizeLedger(backup.snapshot))}.`;
     return confirm({
       title: 'Import this backup?',
-      message: `It holds ${formatRecordCounts(summarizeLedger(snapshot))}. ${QUARANTINE_NOTE}`,
+      message: [contents, ...listBackupWarnings(backup), QUARANTINE_NOTE].join(' '),
       confirmLabel: 'Replace my data',
     });
   }

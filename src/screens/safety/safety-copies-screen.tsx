@@ -18,22 +18,14 @@ export function SafetyCopiesScreen({ navigation }: ScreenProps<'SafetyCopies'>):
   const listing = useSafetyCopies();
   const restoreTask = useRestoreSafetyCopy();
   const shareTask = useShareCopyFile();
-  const { showError, showSuccess } = useToast();
+  const { showFailure, showSuccess } = useToast();
 
   async function restoreCopy(copy: SafetyCopy): Promise<void> {
     const outcome = await restoreTask.run(copy);
-    if (outcome === null) return;
-    if (outcome.ok) {
-      navigation.popToTop();
-      showSuccess('Safety copy restored');
-    } else {
-      showError(outcome.message);
-    }
-  }
-
-  async function shareCopy(copy: SafetyCopy): Promise<void> {
-    const outcome = await shareTask.run(copy);
-    if (outcome?.ok === false) showError(outcome.message);
+    showFailure(outcome);
+    if (!outcome?.ok) return;
+    navigation.popToTop();
+    showSuccess('Safety copy restored');
   }
 
   return (
@@ -50,7 +42,7 @@ export function SafetyCopiesScreen({ navigation }: ScreenProps<'SafetyCopies'>):
           emptyMessage="No safety copies yet. The first is made when you record something."
           restoreNote={`What you have now is kept as a safety copy for ${COPY_RETENTION_DAYS} days.`}
           onRestore={(copy) => void restoreCopy(copy)}
-          onShare={(copy) => void shareCopy(copy)}
+          onShare={(copy) => void shareTask.run(copy).then(showFailure)}
         />
       )}
       <Text variant="caption" tone="muted">

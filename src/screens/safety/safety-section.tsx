@@ -12,14 +12,12 @@ import { DeleteAllDialog } from './delete-all-dialog';
 export function SafetySection(): ReactNode {
   const navigation = useAppNavigation();
   const deleteTask = useDeleteAllData();
-  const { showError } = useToast();
+  const { showFailure } = useToast();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function finishDialog(isConfirmed: boolean): Promise<void> {
     setIsDialogOpen(false);
-    if (!isConfirmed) return;
-    const outcome = await deleteTask.run();
-    if (outcome?.ok === false) showError(outcome.message);
+    if (isConfirmed) showFailure(await deleteTask.run());
   }
 
   return (
