@@ -103,6 +103,14 @@ describe('clearCache', () => {
     expect(listFilePaths(Paths.cache)).toEqual([]);
   });
 
+  test("removes the system's own copy of a picked document", async () => {
+    const copy = writeTestFile(Paths.document.parentDirectory, 'tmp/app-Inbox/statement.csv', '');
+
+    await files.clearCache();
+
+    expect(copy.exists).toBe(false);
+  });
+
   test('removes an interrupted write and keeps stored files', async () => {
     writeTestFile(dataDirectory, '.staging/interrupted', '');
     writeTestFile(dataDirectory, 'photos/a.jpg', '');

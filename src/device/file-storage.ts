@@ -52,8 +52,23 @@ export function createFileStorage(dataDirectory: Directory): FileStorage {
         for (const name of MODULE_CACHE_DIRECTORIES) {
           deleteIfExists(new Directory(Paths.cache, name));
         }
+        for (const entry of listInboxEntries()) entry.delete();
       }),
   };
+}
+
+/**
+ * iOS copies each picked document to tmp/<bundle id>-Inbox. expo-document-picker copies it from
+ * there to the cache directory, and leaves the first copy. Android has no such directory.
+ */
+function listInboxEntries(): (File | Directory)[] {
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (!temporaryDirectory.exists) return [];
+  return temporaryDirectory
+    .list()
+    .flatMap((entry) =>
+      entry instanceof Directory && entry.name.endsWith('-Inbox') ? entry.list() : [],
+    );
 }
 
 function listFileNames(directory: Directory): string[] {

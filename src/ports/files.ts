@@ -22,7 +22,7 @@ export interface FileStorage {
   deleteAllExcept(fileName: string): Promise<void>;
   /** A URI that an `Image` can display. */
   getImageUri(path: string): Promise<string>;
-  /** Removes the copies that pickers and the printer leave in the system's cache directory. */
+  /** Removes interrupted writes, and the copies that the pickers and the printer leave behind. */
   clearCache(): Promise<void>;
 }
 

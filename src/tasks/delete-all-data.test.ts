@@ -1,12 +1,18 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { createStoredLedger, interruptAfter, tryOpenLedger } from '../../test/stored-ledger';
+import { ALL_DATES } from '../ledger/dates';
 import { updateSettings } from '../store/commands/settings';
 import { requestDeletion } from './delete-all-data';
+import { shareBackup } from './export-backup';
 import { createPacketPdf, sharePacketCsv } from './export-packet';
+import { closeStore } from './ledger-database';
 import { maintainStorage } from './maintain-storage';
 import { recoverFromSafetyCopy } from './recover-ledger';
+import { listCopies } from './safety-copy-files';
+import { shareStatement } from './share-tenant-documents';
 
 const PRIVATE_TEXT = 'Zebedee';
 
@@ -88,4 +94,43 @@ test('the next launch completes a deletion that was interrupted at any storage c
 
     expect(listFilesContaining(services, PRIVATE_TEXT)).toEqual([]);
   }
+});
+
+test.each([
+  ['packet', (ledger) => createPacketPdf(ledger, 2025)],
+  ['statement', (ledger, tenancyId) => shareStatement(ledger, tenancyId, ALL_DATES)],
+  ['backup', (ledger) => shareBackup(ledger)],
+])('a %s that is still being written is deleted too', async (_name, writeDocument) => {
+  const ledger = await createStoredLedger();
+  const { services } = ledger;
+  const tenancyId = ledger.addTenancy({ tenantName: PRIVATE_TEXT });
+  await requestDeletion(services);
+  const { writeFile } = services.files;
+  const writeStart = Promise.withResolvers();
+  services.files.writeFile = async (...args) => {
+    writeStart.resolve();
+    await setTimeout(200);
+    await writeFile(...args);
+  };
+  const pendingWrite = writeDocument(ledger, tenancyId);
+  await writeStart.promise;
+
+  await closeStore(ledger.store);
+  await Promise.allSettled([tryOpenLedger(services), pendingWrite]);
+
+  expect(listFilesContaining(services, PRIVATE_TEXT)).toEqual([]);
+});
+
+test('a disk that the safety copies have filled does not prevent the deletion', async () => {
+  const services = await createFilledDirectory();
+  const { writeFile } = services.files;
+  services.files.writeFile = async (...args) => {
+    if ((await listCopies(services.files)).length > 0) throw new Error('ENOSPC');
+    await writeFile(...args);
+  };
+
+  await requestDeletion(services);
+  await tryOpenLedger(services);
+
+  expect(listFilesContaining(services, PRIVATE_TEXT)).toEqual([]);
 });

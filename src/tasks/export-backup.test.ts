@@ -3,7 +3,7 @@ import { unzipSync } from 'fflate';
 import { createFilledPhone, createTestPhone, PHOTO_NAME } from '../../test/backup-files';
 import { getSettings } from '../store/queries/settings';
 import { saveBackupToDirectory, shareBackup } from './export-backup';
-import { TEMPORARY_DIRECTORY } from './share-temporary-file';
+import { TEMPORARY_DIRECTORY } from './temporary-files';
 
 test('a ledger without photos is shared as a dated JSON file', async () => {
   const phone = await createTestPhone({ today: '2025-03-15' });

@@ -8,8 +8,8 @@ import { getPhotoPath } from '../ledger/photo-files';
 import type { FileStorage } from '../ports/files';
 import { recordBackup } from '../store/change-dates';
 import { readSnapshot } from '../store/snapshot';
-import { prepareTemporaryPath } from './share-temporary-file';
 import type { ProgressListener, TaskContext } from './task-context';
+import { createTemporaryFile } from './temporary-files';
 import { yieldToEventLoop } from './yield-to-event-loop';
 
 interface BackupFile {
@@ -59,12 +59,14 @@ async function writeBackupFile(
   const isZip = photoFileNames.length > 0;
 
   const stem = `rent-ledger-backup-${formatCompactDate(getLocalDate(now))}`;
-  const path = await prepareTemporaryPath(files, `${stem}.${isZip ? 'zip' : 'json'}`);
+  const fileName = `${stem}.${isZip ? 'zip' : 'json'}`;
   const chunks = isZip
     ? writeZip(openZipInputs(files, jsonChunks, photoFileNames, onProgress), now)
     : jsonChunks;
-  await files.writeFile(path, chunks);
-  return { path, createdAt };
+  return {
+    path: await createTemporaryFile(files, fileName, (path) => files.writeFile(path, chunks)),
+    createdAt,
+  };
 }
 
 async function* openZipInputs(

@@ -8,8 +8,9 @@ import { recordPacketExport } from '../store/commands/packet-exports';
 import { getPacket } from '../store/queries/packet';
 import { runCommand } from '../store/run-command';
 import { runQuery } from '../store/run-query';
-import { shareTemporaryFile } from './share-temporary-file';
+import { storageMutex } from './ledger-database';
 import type { TaskContext } from './task-context';
+import { shareTemporaryFile } from './temporary-files';
 import { yieldToEventLoop } from './yield-to-event-loop';
 
 const PACKET_DIRECTORY = 'packets';
@@ -23,7 +24,15 @@ export interface PacketProgress {
   ratio: number;
 }
 
-export async function createPacketPdf(
+export function createPacketPdf(
+  context: TaskContext,
+  startYear: number,
+  onProgress?: (progress: PacketProgress) => void,
+): Promise<PacketExport> {
+  return storageMutex.runExclusive(() => writePacketPdf(context, startYear, onProgress));
+}
+
+async function writePacketPdf(
   { services, store }: TaskContext,
   startYear: number,
   onProgress?: (progress: PacketProgress) => void,

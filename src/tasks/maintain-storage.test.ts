@@ -134,3 +134,14 @@ describe('a photo', () => {
     expect(await ledger.listPhotos()).toEqual(['a.jpg']);
   });
 });
+
+test('a full disk does not keep expired copies from being deleted', async () => {
+  const unitId = ledger.addUnit();
+  await runWithSafetyCopy(ledger, 'unit-deletion', () => ledger.run(deleteUnit, unitId));
+  ledger.setToday('2025-04-01');
+  jest.spyOn(ledger.services.files, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
+
+  await expect(maintainStorage(ledger)).rejects.toThrow('ENOSPC');
+
+  expect(await ledger.listCopies()).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import { getLocalDate } from '../ledger/dates';
 import { selectRetainedCopies } from '../ledger/safety-copies';
 import { findChangeDates } from '../store/change-dates';
+import { getDatabaseProblem } from '../store/database-error';
 import { verifyStructureOnce } from '../store/integrity';
 import { storageMutex } from './ledger-database';
 import { deleteUnusedPhotos } from './photos';
@@ -24,7 +25,11 @@ export function maintainStorage(
     const copies = await listCopies(context.services.files);
     const hasDailyCopy = copies.some((copy) => copy.changeDate === changeDate);
     if (changeDate !== undefined && (shouldUpdateDailyCopy || !hasDailyCopy)) {
-      await createSafetyCopy(context, 'daily');
+      await createSafetyCopy(context, 'daily').catch(async (error: unknown) => {
+        // On a full disk this frees space for the next run. After damage, every copy stays.
+        if (getDatabaseProblem(error) === 'unavailable') await deleteExpiredFiles(context);
+        throw error;
+      });
     }
     await deleteExpiredFiles(context);
   });

@@ -163,3 +163,15 @@ describe('a pending migration', () => {
     await expectRefusalWithoutWrite('migration-failed');
   });
 });
+
+test('a launch deletes the temporary files of the previous one', async () => {
+  const { services, close } = await createStoredLedger();
+  await services.files.writeFile('temporary/backup.zip', [Buffer.from('zip')]);
+  jest.spyOn(services.files, 'clearCache');
+  close();
+
+  await tryOpenLedger(services);
+
+  expect(await services.files.listFiles('temporary')).toEqual([]);
+  expect(services.files.clearCache).toHaveBeenCalled();
+});

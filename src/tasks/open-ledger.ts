@@ -15,10 +15,12 @@ import { closeStore, openStore } from './ledger-database';
 import { runWithSafetyCopy } from './safety-copies';
 import { listCopies } from './safety-copy-files';
 import type { TaskContext } from './task-context';
+import { deleteTemporaryFiles } from './temporary-files';
 
 /** After a rejection the file is closed and unchanged; `getDatabaseProblem` classifies the error. */
 export async function openLedger(services: Services): Promise<Store> {
   await completeRequestedDeletion(services);
+  await deleteTemporaryFiles(services.files).catch(console.warn);
   const store = await openStore(services);
   try {
     await prepareLedger({ services, store });

@@ -13,7 +13,8 @@ import { restoreBackup } from './import-backup';
 import { closeStore, DATABASE_NAME, openStore } from './ledger-database';
 import { readSafetyCopy } from './safety-copies';
 import { getImagePath, writeCopy } from './safety-copy-files';
-import { shareTemporaryFile } from './share-temporary-file';
+import type { ProgressListener } from './task-context';
+import { shareTemporaryFile } from './temporary-files';
 
 const SHARED_FILE_NAME = 'rent-ledger.db';
 
@@ -25,10 +26,14 @@ export async function recoverFromSafetyCopy(services: Services, copy: SafetyCopy
   });
 }
 
-export function recoverFromBackup(services: Services, backup: Backup): Promise<void> {
+export function recoverFromBackup(
+  services: Services,
+  backup: Backup,
+  onProgress?: ProgressListener,
+): Promise<void> {
   return replaceDatabase(services, async (store) => {
     await applyMigrations(store);
-    await restoreBackup({ services, store }, backup);
+    await restoreBackup({ services, store }, backup, onProgress);
   });
 }
 

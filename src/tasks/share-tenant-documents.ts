@@ -11,8 +11,8 @@ import { getCharge } from '../store/queries/charges';
 import { getReceipt } from '../store/queries/payments';
 import { getLease } from '../store/queries/tenancies';
 import { createQueryContext, runQuery } from '../store/run-query';
-import { prepareTemporaryPath } from './share-temporary-file';
 import type { TaskContext } from './task-context';
+import { createTemporaryFile } from './temporary-files';
 
 export async function shareStatement(
   { services, store }: TaskContext,
@@ -51,8 +51,9 @@ async function sharePdf(
   fileName: string,
   content: DocumentContent,
 ): Promise<void> {
-  const { html, page } = await renderDocument(content, services.region);
-  const outputPath = await prepareTemporaryPath(services.files, fileName);
-  await services.printer.printToFile({ html, page, outputPath });
-  await services.shareSheet.shareFile(outputPath);
+  const path = await createTemporaryFile(services.files, fileName, async (outputPath) => {
+    const { html, page } = await renderDocument(content, services.region);
+    await services.printer.printToFile({ html, page, outputPath });
+  });
+  await services.shareSheet.shareFile(path);
 }

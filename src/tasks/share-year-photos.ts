@@ -4,19 +4,19 @@ import type { TaxYear } from '../ledger/tax-year';
 import { UserError } from '../ledger/user-error';
 import { listYearPhotos } from '../store/queries/photos';
 import { runQuery } from '../store/run-query';
-import { shareTemporaryFile } from './share-temporary-file';
-import type { TaskContext } from './task-context';
+import type { ProgressListener, TaskContext } from './task-context';
+import { shareTemporaryFile } from './temporary-files';
 
 export interface SharedPhotos {
   /** Photos that were omitted because their file does not exist. */
   missingCount: number;
 }
 
-/** Streams a tax year's receipt photos into one zip and shares it. `progress` runs from 0 to 1. */
+/** Streams a tax year's receipt photos into one zip and shares it. */
 export async function shareYearPhotos(
   { services, store }: TaskContext,
   year: TaxYear,
-  onProgress: (progress: number) => void,
+  onProgress: ProgressListener,
 ): Promise<SharedPhotos> {
   const photos = assignExportNames(runQuery(store, listYearPhotos, year.startYear));
   let missingCount = 0;

@@ -1,5 +1,5 @@
 import { createTestServices } from '../../dev/node/test-services';
-import { shareTemporaryFile, TEMPORARY_DIRECTORY } from './share-temporary-file';
+import { shareTemporaryFile, TEMPORARY_DIRECTORY } from './temporary-files';
 
 test('the file is still readable after the share resolves', async () => {
   const services = createTestServices();
