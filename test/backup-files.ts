@@ -4,6 +4,7 @@ import { getPhotoPath } from '../src/ledger/photo-files';
 import { createOneOffCharge } from '../src/store/commands/charges';
 import { saveDeposit, settleDeposit } from '../src/store/commands/deposits';
 import { recordRefund } from '../src/store/commands/refunds';
+import { changeRent } from '../src/store/commands/rent-change';
 import { createRepeatingBill } from '../src/store/commands/repeating-expenses';
 import * as schema from '../src/store/schema';
 import { readSnapshot } from '../src/store/snapshot';
@@ -70,6 +71,11 @@ export async function createFilledPhone(options = {}) {
   phone.addTenancy({ unitId: euroUnitId, tenantName: 'Jonas Müller' });
 
   addPayments(phone, tenancyId);
+  phone.run(changeRent, tenancyId, {
+    rentMinor: 1050_00,
+    fromDate: '2025-12-01',
+    selectedPeriodStarts: ['2025-12-01'],
+  });
   phone.addExpense({ unitIds, photoFileNames: [PHOTO_NAME] });
   await phone.writePhoto(PHOTO_NAME, PHOTO_BYTES);
   phone.run(createRepeatingBill, createBillFields({ unitIds }), 'yearly');

@@ -108,6 +108,11 @@ export const RECORD_FORMATS: { [Name in ListName]: RecordFormat<RecordTypes[Name
       recordsFrom: allowNull(defineDate('start of the records')),
     },
   },
+  pastRents: {
+    noun: 'Rent change',
+    titleKey: 'replacedOn',
+    fields: { id, tenancyId, rentMinor: defineAmount('old rent'), replacedOn: defineDate('date') },
+  },
   charges: {
     noun: 'Charge',
     titleKey: 'dueDate',

@@ -1,6 +1,7 @@
 import { createTestLedger } from '../../test/test-ledger';
 import { setLeaseEnd } from '../store/commands/lease-end';
 import { changeRent } from '../store/commands/rent-change';
+import { updateUnit } from '../store/commands/units';
 import { findLease } from '../store/queries/tenancies';
 import { previewLeaseEnd } from './lease-end-preview';
 
@@ -82,13 +83,9 @@ describe('when a later end date brings a period back', () => {
     tenancyId = ledger.addTenancy();
   });
 
-  test('at a rent that was to start later, the previous rent is reported', () => {
-    const fromDate = '2025-12-01';
-    ledger.run(changeRent, tenancyId, {
-      rentMinor: 1050_00,
-      fromDate,
-      selectedPeriodStarts: [fromDate],
-    });
+  test('at a new rent from the unit, the previous rent is reported', () => {
+    const { unit } = ledger.query(findLease, tenancyId);
+    ledger.run(updateUnit, unit.id, { ...unit, monthlyRentMinor: 1050_00 });
     ledger.run(setLeaseEnd, tenancyId, { leaseEnd: '2025-05-31' });
 
     expect(previewEnd('2025-06-30').previousRentMinor).toBe(1000_00);

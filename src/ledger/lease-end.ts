@@ -7,7 +7,7 @@ import {
   isAfterLeaseEnd,
   isScheduledRent,
   type Lease,
-  planCharges,
+  planLeaseCharges,
   type PlannedCharge,
 } from './lease';
 import type { MinorUnits } from './money';
@@ -48,7 +48,7 @@ export function planLeaseEnd(lease: Lease, leaseEnd: IsoDate | null): LeaseEndPl
     charge.kind === 'closing_rent' && leaseEnd !== lease.tenancy.leaseEnd;
 
   return {
-    added: planCharges(listMissingPeriods(lease, leaseEnd), lease.tenancy.rentMinor),
+    added: planLeaseCharges(lease, listMissingPeriods(lease, leaseEnd)),
     removed: lease.charges.filter(
       (charge) => (isAfterEnd(charge) || isStaleClosingRent(charge)) && !hasPayments(lease, charge),
     ),

@@ -1,7 +1,7 @@
 import type { AssessedCharge } from './charge-status';
 import { addDays, type DateRange } from './dates';
 import type { MinorUnits } from './money';
-import type { Charge, Payment, Tenancy, Unit } from './records';
+import type { Charge, PastRent, Payment, Tenancy, Unit } from './records';
 import {
   findFirstIndexDueFrom,
   getPeriod,
@@ -15,6 +15,8 @@ export interface Lease {
   unit: Unit;
   tenancy: Tenancy;
   terms: ScheduleTerms;
+  /** Oldest first. */
+  pastRents: PastRent[];
   /** Every kind of charge, oldest first. */
   charges: AssessedCharge[];
   /** Oldest first; bounced payments and refunds included. */
@@ -31,6 +33,18 @@ export function planCharges(
   amountDueMinor: MinorUnits,
 ): PlannedCharge[] {
   return periods.map((period) => ({ ...period, amountDueMinor }));
+}
+
+/** Prices each period at the rent in force on its due date. */
+export function planLeaseCharges(
+  { tenancy, pastRents }: Lease,
+  periods: readonly RentPeriod[],
+  latestRentMinor = tenancy.rentMinor,
+): PlannedCharge[] {
+  return periods.map((period) => {
+    const pastRent = pastRents.find(({ replacedOn }) => period.dueDate < replacedOn);
+    return { ...period, amountDueMinor: pastRent?.rentMinor ?? latestRentMinor };
+  });
 }
 
 export function isScheduledRent(charge: Pick<Charge, 'kind'>): boolean {

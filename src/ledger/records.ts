@@ -38,6 +38,15 @@ export interface Tenancy {
   recordsFrom: IsoDate | null;
 }
 
+/** A rent that "Change rent" replaced. It prices an earlier period that is charged afterwards. */
+export interface PastRent {
+  id: string;
+  tenancyId: string;
+  rentMinor: MinorUnits;
+  /** The first due date to which it no longer applies. */
+  replacedOn: IsoDate;
+}
+
 /**
  * Only "rent" charges form the schedule. "opening_arrears" (owed before the records begin) and
  * "closing_rent" (days at the end that no period covers) count as rent; "one_off" does not.

@@ -4,7 +4,7 @@ import {
   getNextPeriodIndex,
   isScheduledRent,
   type Lease,
-  planCharges,
+  planLeaseCharges,
   type PlannedCharge,
 } from './lease';
 import { type MinorUnits, ZERO_AMOUNT } from './money';
@@ -31,7 +31,8 @@ export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan 
   if (lastCharge === undefined) return { extension: [], candidates: [] };
 
   const chargedRent = getChargedRent(lease);
-  const extension = planCharges(
+  const extension = planLeaseCharges(
+    lease,
     listExtensionsWhile(lease.terms, lastCharge, ({ dueDate }) => dueDate < fromDate),
     chargedRent,
   );
@@ -61,6 +62,12 @@ export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan 
     }),
   );
   return { extension, candidates };
+}
+
+/** The rent that a change from `fromDate` replaces. */
+export function getReplacedRent(lease: Lease, fromDate: IsoDate): MinorUnits {
+  const pastRent = lease.pastRents.find(({ replacedOn }) => replacedOn >= fromDate);
+  return pastRent?.rentMinor ?? getChargedRent(lease);
 }
 
 /**

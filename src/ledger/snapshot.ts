@@ -4,6 +4,7 @@ import type {
   Deposit,
   Expense,
   ExpensePhoto,
+  PastRent,
   Payment,
   RepeatingExpense,
   Settings,
@@ -15,6 +16,7 @@ import type {
 export interface RecordTypes {
   units: Unit;
   tenancies: Tenancy;
+  pastRents: PastRent;
   charges: Charge;
   payments: Payment;
   deposits: Deposit;
@@ -32,6 +34,7 @@ export type ListName = keyof RecordTypes;
 export const LIST_NAMES: readonly ListName[] = [
   'units',
   'tenancies',
+  'pastRents',
   'charges',
   'payments',
   'deposits',

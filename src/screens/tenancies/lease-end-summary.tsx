@@ -22,9 +22,12 @@ export function LeaseEndSummary({
   lease: Lease;
   preview: LeaseEndPreview;
 }): ReactNode {
-  const { frequency, rentMinor } = tenancy;
+  const { frequency } = tenancy;
   const formatMoney = useFormatMoney();
   const addedNames = joinNames(added.map((charge) => formatPeriodName(charge, frequency)));
+  const addedRents = new Set(
+    added.map((charge) => formatMoney(charge.amountDueMinor, unit.currency)),
+  );
   const outdatedWarning = describeOutdatedCharges(outdated, frequency);
 
   return (
@@ -37,7 +40,7 @@ export function LeaseEndSummary({
           <ListRow
             icon={PlusIcon}
             title={`${formatCount(added.length, 'charge')} will be added`}
-            subtitle={`${addedNames}, at ${formatMoney(rentMinor, unit.currency)}`}
+            subtitle={`${addedNames}, at ${[...addedRents].join(', then ')}`}
           />
         )}
         {removed.length > 0 && (

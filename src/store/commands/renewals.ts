@@ -1,4 +1,4 @@
-import { getNextPeriodIndex, planCharges } from '../../ledger/lease';
+import { getNextPeriodIndex, planLeaseCharges } from '../../ledger/lease';
 import { isRenewalDue, listRollingExtensions } from '../../ledger/renewal';
 import { listTwelveMonths } from '../../ledger/schedule';
 import { listOpenSchedules } from '../queries/renewals';
@@ -11,8 +11,7 @@ import { insertRentCharges } from './charges';
 export function extendTenancy(context: CommandContext, tenancyId: string): number {
   const lease = getLease(context, tenancyId);
   const periods = listTwelveMonths(lease.terms, getNextPeriodIndex(lease));
-  return insertRentCharges(context, lease.tenancy, planCharges(periods, lease.tenancy.rentMinor))
-    .length;
+  return insertRentCharges(context, lease.tenancy, planLeaseCharges(lease, periods)).length;
 }
 
 /** "Keep extending". */
@@ -32,8 +31,8 @@ export function extendRollingTenancies(context: CommandContext): void {
     ({ rolling, lastCharge }) => rolling && isRenewalDue(lastCharge, today),
   );
   for (const { tenancyId, lastCharge } of dueSchedules) {
-    const { tenancy, terms } = getLease(context, tenancyId);
-    const periods = listRollingExtensions(terms, lastCharge, today);
-    insertRentCharges(context, tenancy, planCharges(periods, tenancy.rentMinor));
+    const lease = getLease(context, tenancyId);
+    const periods = listRollingExtensions(lease.terms, lastCharge, today);
+    insertRentCharges(context, lease.tenancy, planLeaseCharges(lease, periods));
   }
 }

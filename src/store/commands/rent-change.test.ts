@@ -93,3 +93,13 @@ test('a rise that is brought forward ticks the charges that are still at the old
 
   expect(candidates.filter((charge) => !charge.isPreselected)).toEqual([]);
 });
+
+test('periods that an end date removed come back at the rent of their own date', () => {
+  const tenancyId = ledger.addTenancy();
+  raiseRentFromJuly(tenancyId);
+  ledger.run(setLeaseEnd, tenancyId, { leaseEnd: '2025-04-30' });
+
+  ledger.run(setLeaseEnd, tenancyId, { leaseEnd: null });
+
+  expect(ledger.getYearTotals(2025).dueMinor).toBe(12300_00);
+});

@@ -1,10 +1,10 @@
 import type { IsoDate } from '../../ledger/dates';
-import { isScheduledRent } from '../../ledger/lease';
+import { isScheduledRent, type Lease } from '../../ledger/lease';
 import type { MinorUnits } from '../../ledger/money';
-import { planRentChange } from '../../ledger/rent-change';
+import { getReplacedRent, planRentChange } from '../../ledger/rent-change';
 import { getLease } from '../queries/tenancies';
 import type { CommandContext } from '../run-command';
-import { tenancies } from '../schema';
+import { pastRents, tenancies } from '../schema';
 import { insertRentCharges, setAmountDue } from './charges';
 
 export interface RentChange {
@@ -31,4 +31,18 @@ export function changeRent(
     if (selected.has(charge.periodStart)) setAmountDue(context, charge.id, rentMinor);
   }
   context.rows.update(tenancies, tenancyId, { rentMinor });
+  recordReplacedRent(context, lease, fromDate);
+}
+
+/** A change supersedes those that were to start on or after its date. */
+function recordReplacedRent(
+  { rows, createId }: CommandContext,
+  lease: Lease,
+  replacedOn: IsoDate,
+): void {
+  for (const pastRent of lease.pastRents) {
+    if (pastRent.replacedOn >= replacedOn) rows.delete(pastRents, pastRent.id);
+  }
+  const rentMinor = getReplacedRent(lease, replacedOn);
+  rows.insert(pastRents, { id: createId(), tenancyId: lease.tenancy.id, rentMinor, replacedOn });
 }

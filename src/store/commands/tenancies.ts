@@ -16,7 +16,7 @@ import {
 import { UserError } from '../../ledger/user-error';
 import { getLease } from '../queries/tenancies';
 import type { CommandContext } from '../run-command';
-import { charges, tenancies, units } from '../schema';
+import { charges, pastRents, tenancies, units } from '../schema';
 import { getRow } from '../table-statements';
 import { insertCharge, insertRentCharges } from './charges';
 import { recordPayment } from './payments';
@@ -68,6 +68,7 @@ export function updateTenancy(
     const recordsFrom = normalizeRecordsFrom(terms, lease.tenancy.recordsFrom);
     context.rows.update(tenancies, tenancyId, { recordsFrom });
     for (const charge of listReplacedCharges(lease)) context.rows.delete(charges, charge.id);
+    for (const pastRent of lease.pastRents) context.rows.delete(pastRents, pastRent.id);
     insertRentCharges(context, lease.tenancy, rebuilt);
   }
   extendRollingTenancies(context);

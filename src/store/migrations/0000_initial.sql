@@ -204,6 +204,17 @@ CREATE TABLE `deposits` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `deposits_by_tenancy` ON `deposits` (`tenancy_id`);--> statement-breakpoint
+CREATE TABLE `past_rents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`tenancy_id` text NOT NULL,
+	`rent_minor` integer NOT NULL,
+	`replaced_on` text NOT NULL,
+	FOREIGN KEY (`tenancy_id`) REFERENCES `tenancies`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "rent_minor_in_range" CHECK(typeof("past_rents"."rent_minor") in ('integer', 'null') and "past_rents"."rent_minor" between 1 and 999999999),
+	CONSTRAINT "replaced_on_is_date" CHECK(date("past_rents"."replaced_on", '+0 days') is "past_rents"."replaced_on" and "past_rents"."replaced_on" between '1900-01-01' and '2199-12-31')
+);
+--> statement-breakpoint
+CREATE INDEX `past_rents_by_tenancy` ON `past_rents` (`tenancy_id`,`replaced_on`);--> statement-breakpoint
 CREATE TABLE `tenancies` (
 	`id` text PRIMARY KEY NOT NULL,
 	`unit_id` text NOT NULL,

@@ -5,7 +5,7 @@ import type { Deposit, Tenancy } from '../../ledger/records';
 import { getScheduleTerms } from '../../ledger/schedule';
 import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
-import { deposits, tenancies, units } from '../schema';
+import { deposits, pastRents, tenancies, units } from '../schema';
 import { prepareOnce } from '../store';
 import { findRow, getRow } from '../table-statements';
 import { listTenancyCharges } from './charges';
@@ -25,6 +25,15 @@ const selectUnexpired = prepareSelect(getTableColumns(tenancies), (select) =>
     .from(tenancies)
     .where(or(isNull(tenancies.leaseEnd), gte(tenancies.leaseEnd, sql.placeholder('today'))))
     .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id),
+);
+
+const selectPastRents = prepareOnce(({ db }) =>
+  db
+    .select()
+    .from(pastRents)
+    .where(eq(pastRents.tenancyId, sql.placeholder('tenancyId')))
+    .orderBy(pastRents.replacedOn)
+    .prepare(),
 );
 
 const selectDeposit = prepareOnce(({ db }) =>
@@ -71,6 +80,7 @@ function loadLease(context: QueryContext, tenancy: Tenancy): Lease {
     unit,
     tenancy,
     terms: getScheduleTerms(tenancy, unit),
+    pastRents: selectPastRents(context.store).all({ tenancyId: tenancy.id }),
     charges: listTenancyCharges(context, tenancy.id),
     payments: listTenancyPayments(context, tenancy.id),
   };

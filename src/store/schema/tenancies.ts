@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { MAX_DUE_DAY, MAX_TENANT_NAME_LENGTH } from '../../ledger/limits';
 import { RENT_FREQUENCIES, TENANCY_STATUSES } from '../../ledger/records';
@@ -49,6 +49,23 @@ export const tenancies = sqliteTable(
       'status_matches_lease_end',
       sql`(${table.status} = 'ended') = (${table.leaseEnd} is not null)`,
     ),
+  ],
+);
+
+export const pastRents = sqliteTable(
+  'past_rents',
+  {
+    id: idColumn(),
+    tenancyId: text('tenancy_id')
+      .notNull()
+      .references(() => tenancies.id, { onDelete: 'cascade' }),
+    rentMinor: amountColumn('rent_minor'),
+    replacedOn: dateColumn('replaced_on').notNull(),
+  },
+  (table) => [
+    index('past_rents_by_tenancy').on(table.tenancyId, table.replacedOn),
+    checkPositiveAmount(table.rentMinor),
+    checkDate(table.replacedOn),
   ],
 );
 

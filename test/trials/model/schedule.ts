@@ -20,13 +20,18 @@ export function listRentCharges(tenancy) {
 
 export const getLastRentCharge = (tenancy) => listRentCharges(tenancy).at(-1);
 
+export function findPastRent(tenancy, dueDate) {
+  return tenancy.pastRents.find(({ lastDate }) => dueDate <= lastDate)?.rentMinor;
+}
+
 /** Charges each period that starts on or before `date` and has no charge. */
-export function chargeThrough(tenancy, date, amountDueMinor = tenancy.rentMinor) {
+export function chargeThrough(tenancy, date, latestRentMinor = tenancy.rentMinor) {
   const chargedStarts = listRentCharges(tenancy).map((charge) => charge.periodStart);
   for (let index = tenancy.firstIndex; ; index += 1) {
     const period = getPeriod(tenancy, index);
     if (period.periodStart > date) return;
     if (chargedStarts.includes(period.periodStart)) continue;
+    const amountDueMinor = findPastRent(tenancy, period.dueDate) ?? latestRentMinor;
     addCharge(tenancy, { kind: 'rent', ...period, amountDueMinor });
   }
 }

@@ -5,6 +5,7 @@ import {
   chargeThroughLeaseYear,
   extendRollingSchedules,
   extendSchedule,
+  findPastRent,
   getLastRentCharge,
   getLeaseYear,
   listRentCharges,
@@ -27,6 +28,7 @@ export function createTenancy(model, unitId, { history, firstChargeMinor, ...fie
     unit: findById(model.units, unitId),
     leaseEnd: null,
     recordsFrom: history?.recordsFrom ?? null,
+    pastRents: [],
     charges: [],
     receipts: [],
     deposit: null,
@@ -70,6 +72,7 @@ export function updateTenancy(model, tenancyId, fields) {
   const leaseYearCount = getLeaseYear(tenancy);
   Object.assign(tenancy, fields);
   if (isRebuilt) {
+    tenancy.pastRents = [];
     removeCharges(tenancy, ({ kind }) => ['rent', 'closing_rent'].includes(kind));
     buildSchedule(tenancy, model.today, leaseYearCount);
   }
@@ -133,6 +136,11 @@ export function changeRent(model, tenancyId, { rentMinor, fromDate, selectedPeri
   for (const charge of listRentCharges(tenancy)) {
     if (selectedPeriodStarts.includes(charge.periodStart)) charge.amountDueMinor = rentMinor;
   }
+  const lastDate = addDays(fromDate, -1);
+  tenancy.pastRents = [
+    ...tenancy.pastRents.filter((pastRent) => pastRent.lastDate < lastDate),
+    { lastDate, rentMinor: findPastRent(tenancy, lastDate) ?? previousRentMinor },
+  ];
   tenancy.rentMinor = rentMinor;
 }
 
