@@ -147,7 +147,7 @@ test.describe('the tenancy screen', () => {
   test('undoes an end date', async ({ page }) => {
     await tapButton(page, 'End tenancy');
     await tapButton(page, 'Save');
-    await expect(getFigure(page, 'Lease end 15 Mar 2025')).toBeVisible();
+    await expect(getFigure(page, 'End date 15 Mar 2025')).toBeVisible();
 
     await tapButton(page, 'Undo');
 

@@ -59,7 +59,7 @@ describe('a screen reader', () => {
   test('hears a payment confirmed', async () => {
     await tapButton(/^Mark Jan.* paid/);
 
-    expectAnnouncement('£1,000.00 recorded for January 2025');
+    expectAnnouncement('£1,000.00 recorded for January 2025, Flat 1');
   });
 
   test('hears an error notice', async () => {

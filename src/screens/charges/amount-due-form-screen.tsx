@@ -39,7 +39,7 @@ function AmountDueForm({ charge, lease }: ChargeDetail): ReactNode {
       form={form}
       title="Edit amount due"
       onSubmit={({ amountDueMinor }) =>
-        finishForm(setAmountDue(charge.id, amountDueMinor), 'Amount due changed')
+        finishForm(setAmountDue(charge.id, amountDueMinor), 'Amount due saved')
       }
     >
       <LargeAmountField

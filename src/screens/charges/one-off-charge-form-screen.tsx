@@ -46,10 +46,10 @@ function OneOffChargeForm({ lease, charge }: { lease: Lease; charge?: Charge }):
   return (
     <FormScreen
       form={form}
-      title={charge ? 'Edit charge' : 'One-off charge'}
+      title={charge ? 'Edit charge' : 'Add one-off charge'}
       onSubmit={(input) =>
         charge
-          ? finishForm(updateCharge(charge.id, input), 'Charge changed')
+          ? finishForm(updateCharge(charge.id, input), 'Charge saved')
           : finishForm(createCharge(lease.tenancy.id, input), 'Charge added')
       }
     >

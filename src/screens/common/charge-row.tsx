@@ -43,7 +43,7 @@ export const ChargeRow = memo(function ChargeRow({
     <SwipeRow action={isUnpaid(charge) ? swipeAction : null}>
       <ListRow
         title={name}
-        subtitle={[tenantName, ...facts].filter(Boolean).join(factSeparator)}
+        subtitle={[tenantName, facts.join(factSeparator)].filter(Boolean).join('\n')}
         value={formatAmount(charge.amountDueMinor)}
         charge={charge}
         onPress={() => navigation.navigate('ChargeDetail', { chargeId: charge.id })}

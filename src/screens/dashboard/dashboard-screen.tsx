@@ -60,7 +60,7 @@ function EmptyDashboard({ addUnitAction }: { addUnitAction: Action }): ReactNode
       <EmptyState
         icon={HouseIcon}
         title="No units yet"
-        message="Add a flat, house or room that you let. Everything stays on this phone."
+        message="Add a flat, house or room that you rent out. Everything stays on this phone."
         action={addUnitAction}
       />
       <Text variant="caption" tone="muted" align="center">

@@ -71,6 +71,8 @@ function MarkPaidButton({ charge, unit }: { charge: PayableCharge; unit: Unit })
   const markPaid = useMarkPaid();
   const formatMoney = useFormatMoney();
   const { isLocked, runOnce } = useTapGuard();
+  // Many rows have the same month and amount, so the confirmation also names the unit.
+  const name = `${charge.name}, ${unit.name}`;
   return (
     <Button
       variant="outline"
@@ -78,7 +80,7 @@ function MarkPaidButton({ charge, unit }: { charge: PayableCharge; unit: Unit })
       label={`Mark ${charge.shortName} paid`}
       accessibilityHint={`Records ${formatMoney(charge.balanceMinor, unit.currency)} for ${unit.name}`}
       disabled={isLocked}
-      onPress={() => runOnce(() => markPaid(charge, unit.currency))}
+      onPress={() => runOnce(() => markPaid({ ...charge, name }, unit.currency))}
     />
   );
 }

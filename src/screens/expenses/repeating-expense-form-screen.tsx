@@ -63,7 +63,7 @@ function RepeatingExpenseForm({ series, currency }: RepeatingExpenseFormProps): 
       form={form}
       title="Repeating expense"
       onSubmit={(input) =>
-        finishForm(updateRepeatingBill(seriesId, input), 'Repeating expense changed')
+        finishForm(updateRepeatingBill(seriesId, input), 'Repeating expense saved')
       }
       actions={[
         {

@@ -94,7 +94,7 @@ function PaymentForm({ detail, receipt }: { detail: ChargeDetail; receipt?: Rece
 
     const fields = { ...input, excess };
     if (receipt) {
-      return finishForm(updatePayment(receipt.receiptId, fields, charge.id), 'Payment changed');
+      return finishForm(updatePayment(receipt.receiptId, fields, charge.id), 'Payment saved');
     }
     const outcome = recordPayment(charge.id, fields);
     if (outcome.ok) playHaptic();

@@ -44,7 +44,7 @@ export function PaymentHistoryFields({ form: { control }, context }: TenantFormP
           <SelectField
             control={control}
             name="schedule.history.method"
-            label="Paid by"
+            label="Method"
             options={METHOD_OPTIONS}
           />
           <AmountField

@@ -97,7 +97,7 @@ function Terms({ lease }: { lease: Lease }): ReactNode {
 }
 
 function ScheduleEndRow({ lease: { tenancy, charges } }: { lease: Lease }): ReactNode {
-  if (tenancy.leaseEnd) return <DetailRow label="Lease end" value={formatDate(tenancy.leaseEnd)} />;
+  if (tenancy.leaseEnd) return <DetailRow label="End date" value={formatDate(tenancy.leaseEnd)} />;
   if (tenancy.rolling) return <DetailRow label="Schedule" value="Keeps extending" />;
 
   const lastCharge = charges.findLast(isScheduledRent);

@@ -38,7 +38,7 @@ export function UnitActions({
     if (tenancies.some(({ leaseEnd }) => leaseEnd === null)) {
       navigation.navigate('ArchiveUnitForm', { unitId: unit.id });
     } else {
-      showUndoable(archiveUnit(unit.id, {}), `${unit.name} archived`);
+      showUndoable(archiveUnit(unit.id, {}), 'Unit archived');
     }
   }
 
@@ -66,7 +66,7 @@ export function UnitActions({
   const archiveAction = unit.archived
     ? {
         label: 'Bring back from archive',
-        onPress: () => showUndoable(unarchiveUnit(unit.id), `${unit.name} is active again`),
+        onPress: () => showUndoable(unarchiveUnit(unit.id), 'Unit brought back'),
       }
     : { label: 'Archive', onPress: startArchiving };
 

@@ -50,7 +50,7 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
     }
     const outcome = updateUnit(unitId, fields);
     if (outcome.ok) {
-      showUndoable(outcome, 'Unit updated');
+      showUndoable(outcome, 'Unit saved');
       navigation.goBack();
     }
     return outcome;
