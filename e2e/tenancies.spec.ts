@@ -50,6 +50,19 @@ test('a unit and its paid-up tenant of five years take at most 8 taps', async ({
   await expect(getButton(page, /^July 2026.*paid$/)).toBeVisible();
 });
 
+test("choosing the country's tax year in the Tenant Form records all of that year", async ({
+  page,
+}) => {
+  await openApp(page, { today: '2027-01-07' });
+  await startTenant(page, { rent: '1200', leaseStart: '2021-03-15' });
+  await page.getByRole('switch', { name: 'Rent has been paid so far' }).click();
+
+  await tapButton(page, 'Use 6 April');
+  await tapButton(page, 'Save');
+
+  await expect(getFigure(page, 'Collected £10,800.00')).toBeVisible();
+});
+
 test.describe('the Tenant Form', () => {
   test.beforeEach(({ page }) => openApp(page, { today: '2025-03-15' }));
 

@@ -4,11 +4,13 @@ import { arbitraryDate } from '../../test/arbitraries';
 import { addDays, isInRange } from './dates';
 import { createTaxYearStartSchema } from './forms/tax-year-start-form';
 import {
+  CALENDAR_YEAR_START,
   getMaxStartDay,
   getTaxYear,
   getTaxYearContaining,
   listQuarters,
   listTaxMonths,
+  suggestTaxYearStart,
 } from './tax-year';
 
 const UK_START = { taxYearStartMonth: 4, taxYearStartDay: 6 };
@@ -73,4 +75,21 @@ test('months cover consecutive tax years without a gap or an overlap', async () 
       ]);
     }),
   );
+});
+
+describe('the suggested tax year start', () => {
+  test.each([
+    ['GB', UK_START],
+    ['AU', { taxYearStartMonth: 7, taxYearStartDay: 1 }],
+    ['US', undefined],
+    [null, undefined],
+  ])('for country code %s is %j', (countryCode, expected) => {
+    expect(suggestTaxYearStart(CALENDAR_YEAR_START, { countryCode })).toEqual(expected);
+  });
+
+  test('is absent once the setting has left its default', () => {
+    const currentStart = { taxYearStartMonth: 4, taxYearStartDay: 1 };
+
+    expect(suggestTaxYearStart(currentStart, { countryCode: 'GB' })).toBeUndefined();
+  });
 });

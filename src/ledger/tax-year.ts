@@ -1,3 +1,4 @@
+import { formatMonthName } from './date-format';
 import {
   addDays,
   addMonths,
@@ -9,6 +10,7 @@ import {
   MONTHS_PER_YEAR,
 } from './dates';
 import type { Settings } from './records';
+import type { Region } from './region';
 
 export type TaxYearStart = Pick<Settings, 'taxYearStartMonth' | 'taxYearStartDay'>;
 
@@ -19,14 +21,32 @@ export interface TaxYear extends DateRange {
   label: string;
 }
 
+interface NationalTaxYear {
+  countryCode: string;
+  countryName: string;
+  start: TaxYearStart;
+}
+
+export const CALENDAR_YEAR_START: TaxYearStart = { taxYearStartMonth: 1, taxYearStartDay: 1 };
+
+export const NATIONAL_TAX_YEARS: readonly NationalTaxYear[] = [
+  { countryCode: 'GB', countryName: 'UK', start: { taxYearStartMonth: 4, taxYearStartDay: 6 } },
+  {
+    countryCode: 'AU',
+    countryName: 'Australia',
+    start: { taxYearStartMonth: 7, taxYearStartDay: 1 },
+  },
+];
+
 const COMMON_YEAR = 2001;
 const MONTHS_PER_QUARTER = 3;
 
 export function getTaxYear(startYear: number, taxYearStart: TaxYearStart): TaxYear {
-  const isCalendarYear = taxYearStart.taxYearStartMonth === 1 && taxYearStart.taxYearStartDay === 1;
   return {
     startYear,
-    label: isCalendarYear ? String(startYear) : `${startYear}-${String(startYear + 1).slice(2)}`,
+    label: isCalendarYear(taxYearStart)
+      ? String(startYear)
+      : `${startYear}-${String(startYear + 1).slice(2)}`,
     start: getStartDate(startYear, taxYearStart),
     end: addDays(getStartDate(startYear + 1, taxYearStart), -1),
   };
@@ -42,6 +62,20 @@ export function getTaxYearContaining(date: IsoDate, taxYearStart: TaxYearStart):
   return getTaxYear(getTaxStartYear(date, taxYearStart), taxYearStart);
 }
 
+/** "6 April" */
+export function formatTaxYearStart({ taxYearStartMonth, taxYearStartDay }: TaxYearStart): string {
+  return `${taxYearStartDay} ${formatMonthName(taxYearStartMonth)}`;
+}
+
+/** The usual start in `region`, for as long as `currentStart` is the default. */
+export function suggestTaxYearStart(
+  currentStart: TaxYearStart,
+  region: Region,
+): TaxYearStart | undefined {
+  if (!isCalendarYear(currentStart)) return undefined;
+  return NATIONAL_TAX_YEARS.find(({ countryCode }) => countryCode === region.countryCode)?.start;
+}
+
 /** The last day of `month` that every year has, and so the last that can start a tax year. */
 export function getMaxStartDay(month: number): number {
   return countDaysInMonth(COMMON_YEAR, month);
@@ -54,6 +88,10 @@ export function listQuarters(taxYear: TaxYear): DateRange[] {
 /** The twelve one-month spans from the tax year's start, such as 6 April to 5 May. */
 export function listTaxMonths(taxYear: TaxYear): DateRange[] {
   return splitTaxYear(taxYear, 1);
+}
+
+function isCalendarYear({ taxYearStartMonth, taxYearStartDay }: TaxYearStart): boolean {
+  return taxYearStartMonth === 1 && taxYearStartDay === 1;
 }
 
 function splitTaxYear({ start }: TaxYear, monthsPerSpan: number): DateRange[] {

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatMonthName } from '../../ledger/date-format';
 import { formatCount } from '../../ledger/labels';
 import { MAX_GRACE_DAYS } from '../../ledger/limits';
 import type { Settings } from '../../ledger/records';
+import { formatTaxYearStart } from '../../ledger/tax-year';
 import { useSettings, useUpdateSettings } from '../../state/settings';
 import { useToast } from '../../state/toast';
 import { CardList } from '../../ui/card';
@@ -34,7 +34,7 @@ export function LedgerSettings(): ReactNode {
     <CardList>
       <ListRow
         title="Tax year start"
-        value={`${settings.taxYearStartDay} ${formatMonthName(settings.taxYearStartMonth)}`}
+        value={formatTaxYearStart(settings)}
         valueTone="accent"
         trailingIcon={ChevronRightIcon}
         onPress={() => navigation.navigate('TaxYearStartForm')}

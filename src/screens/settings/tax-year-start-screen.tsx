@@ -1,9 +1,15 @@
+import { dequal } from 'dequal/lite';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { MONTH_NAMES } from '../../ledger/date-format';
 import { createTaxYearStartSchema } from '../../ledger/forms/tax-year-start-form';
-import type { TaxYearStart } from '../../ledger/tax-year';
+import {
+  CALENDAR_YEAR_START,
+  formatTaxYearStart,
+  NATIONAL_TAX_YEARS,
+  type TaxYearStart,
+} from '../../ledger/tax-year';
 import { useSettings, useUpdateSettings } from '../../state/settings';
 import { ChoiceInput } from '../../ui/forms/choice-field';
 import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
@@ -12,15 +18,12 @@ import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
 import { useFinishForm } from '../common/use-finish-form';
 
-interface TypedStart {
-  month: string;
-  day: string;
-}
-
 const SHORTCUTS = [
-  { label: '1 January', value: { month: '1', day: '1' } },
-  { label: '6 April (UK)', value: { month: '4', day: '6' } },
-  { label: '1 July (Australia)', value: { month: '7', day: '1' } },
+  { label: formatTaxYearStart(CALENDAR_YEAR_START), value: CALENDAR_YEAR_START },
+  ...NATIONAL_TAX_YEARS.map(({ countryName, start }) => ({
+    label: `${formatTaxYearStart(start)} (${countryName})`,
+    value: start,
+  })),
 ];
 
 const MONTH_OPTIONS = MONTH_NAMES.map((label, index) => ({ value: String(index + 1), label }));
@@ -38,11 +41,15 @@ export function TaxYearStartScreen(): ReactNode {
   });
   const { control } = form;
   const [month, day] = useWatch({ control, name: ['taxYearStartMonth', 'taxYearStartDay'] });
-  const shortcut = SHORTCUTS.find(({ value }) => value.month === month && value.day === day);
+  const typedStart = { taxYearStartMonth: Number(month), taxYearStartDay: Number(day) };
+  const shortcut = SHORTCUTS.find(({ value }) => dequal(value, typedStart));
 
-  function applyShortcut(start: TypedStart): void {
-    form.setValue('taxYearStartMonth', start.month, { shouldDirty: true });
-    form.setValue('taxYearStartDay', start.day, { shouldDirty: true, shouldValidate: true });
+  function applyShortcut(start: TaxYearStart): void {
+    form.setValue('taxYearStartMonth', String(start.taxYearStartMonth), { shouldDirty: true });
+    form.setValue('taxYearStartDay', String(start.taxYearStartDay), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   function saveStart(start: TaxYearStart): SubmitOutcome {
@@ -54,7 +61,7 @@ export function TaxYearStartScreen(): ReactNode {
       <ChoiceInput
         label="Usual dates"
         options={SHORTCUTS}
-        value={shortcut?.value ?? { month, day }}
+        value={shortcut?.value ?? typedStart}
         onChange={applyShortcut}
       />
       <SelectField

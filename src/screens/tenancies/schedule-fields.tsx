@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { formatDate } from '../../ledger/date-format';
-import { getDefaultRecordsFrom } from '../../ledger/forms/tenant-form';
 import { RENT_FREQUENCY_LABELS } from '../../ledger/labels';
 import { getFirstPartPeriod } from '../../ledger/part-period';
 import { planNewSchedule } from '../../ledger/schedule-plan';
-import { useSettings } from '../../state/settings';
 import { AmountField } from '../../ui/forms/amount-field';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { DateField } from '../../ui/forms/date-field';
@@ -28,17 +26,7 @@ interface LockableProps extends TenantFormProps {
 const FREQUENCY_OPTIONS = listOptions(RENT_FREQUENCY_LABELS);
 
 export function LeaseStartField({ form, context, isLocked }: LockableProps): ReactNode {
-  const { tenancy, today } = context;
-  const settings = useSettings();
-
-  // "Keep records from" follows the lease start until it is set to another date.
-  useFieldChange(form, 'schedule.leaseStart', (leaseStart, previousLeaseStart) => {
-    const name = 'schedule.history.recordsFrom';
-    if (form.getValues(name) === getDefaultRecordsFrom(previousLeaseStart, today, settings)) {
-      form.setValue(name, getDefaultRecordsFrom(leaseStart, today, settings));
-    }
-  });
-
+  const { tenancy } = context;
   const label = 'Lease start date';
   return isLocked && tenancy ? (
     <LockedField label={label} value={formatDate(tenancy.leaseStart)} />
