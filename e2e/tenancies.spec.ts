@@ -145,6 +145,15 @@ test.describe('the tenancy screen', () => {
     await expect(getFigure(page, 'Arrears £1,000.00')).toBeVisible();
   });
 
+  test('records past rent as paid after the tenant was saved', async ({ page }) => {
+    await tapButton(page, 'Edit tenancy');
+    await page.getByRole('switch', { name: 'Rent has been paid so far' }).click();
+
+    await tapButton(page, 'Save');
+
+    await expect(getFigure(page, 'Arrears £0.00')).toBeVisible();
+  });
+
   test('ends a tenancy with a prorated last charge', async ({ page }) => {
     await tapButton(page, 'End tenancy');
     await fillField(page, 'End date', '2025-02-14');

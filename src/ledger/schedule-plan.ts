@@ -94,17 +94,24 @@ export function listReplacedCharges(lease: Lease): AssessedCharge[] {
 export function planRebuiltSchedule(
   lease: Lease,
   rentTerms: RentTerms,
+  history: PaymentHistory | null,
   today: IsoDate,
 ): PlannedCharge[] | null {
-  const hasChanged = RENT_TERM_FIELDS.some((field) => rentTerms[field] !== lease.tenancy[field]);
+  const hasChanged =
+    history !== null || RENT_TERM_FIELDS.some((field) => rentTerms[field] !== lease.tenancy[field]);
   if (!hasChanged || hasRentPayments(lease)) return null;
 
   const terms = getScheduleTerms({ ...lease.tenancy, ...rentTerms }, lease.unit);
-  return planCharges(listRebuiltPeriods(lease, terms, today), rentTerms.rentMinor);
+  const recordsFrom = history?.recordsFrom ?? lease.tenancy.recordsFrom;
+  return planCharges(listRebuiltPeriods(lease, terms, recordsFrom, today), rentTerms.rentMinor);
 }
 
-function listRebuiltPeriods(lease: Lease, terms: ScheduleTerms, today: IsoDate): RentPeriod[] {
-  const { recordsFrom } = lease.tenancy;
+function listRebuiltPeriods(
+  lease: Lease,
+  terms: ScheduleTerms,
+  recordsFrom: IsoDate | null,
+  today: IsoDate,
+): RentPeriod[] {
   if (terms.leaseEnd !== null) {
     return listPeriodsWhile(
       terms,

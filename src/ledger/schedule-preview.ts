@@ -14,7 +14,6 @@ import {
   planNewSchedule,
   planOpeningArrears,
   planRebuiltSchedule,
-  type RentTerms,
 } from './schedule-plan';
 
 /** One save that adds more months of rent than this suggests a mistyped year. */
@@ -52,12 +51,12 @@ export function previewNewSchedule(
 
 export function previewScheduleEdit(
   lease: Lease,
-  edited: RentTerms & Pick<Tenancy, 'rolling'>,
+  edited: Omit<NewSchedule, 'firstChargeMinor'>,
   context: StatusContext,
 ): ScheduleEditPreview {
   const { tenancy, unit, charges } = lease;
   const terms = getScheduleTerms({ ...tenancy, ...edited }, unit);
-  const rebuilt = planRebuiltSchedule(lease, edited, context.today);
+  const rebuilt = planRebuiltSchedule(lease, edited, edited.history, context.today);
   const replaced = rebuilt === null ? [] : listReplacedCharges(lease);
   const lastCharge = rebuilt === null ? charges.findLast(isScheduledRent) : rebuilt.at(-1);
   const extension = planRollingExtension(edited, terms, lastCharge, context.today);
@@ -67,7 +66,7 @@ export function previewScheduleEdit(
   );
 
   return {
-    ...assessAddedCharges([...(rebuilt ?? []), ...extension], terms, null, context),
+    ...assessAddedCharges([...(rebuilt ?? []), ...extension], terms, edited.history, context),
     replacedCount: replaced.length,
     adjustedCount: adjusted.length,
     affectsLaterChargesOnly:

@@ -60,7 +60,11 @@ export interface TenantFormContext {
   today: IsoDate;
 }
 
-export function getTenantValues({ unit, tenancy, region, today }: TenantFormContext): TenantValues {
+export function getTenantValues(
+  { unit, tenancy, region, today }: TenantFormContext,
+  taxYearStart: TaxYearStart,
+): TenantValues {
+  const leaseStart = tenancy?.leaseStart ?? '';
   const hasOwnRent =
     tenancy !== undefined &&
     (tenancy.frequency !== 'monthly' || tenancy.rentMinor !== unit.monthlyRentMinor);
@@ -68,7 +72,7 @@ export function getTenantValues({ unit, tenancy, region, today }: TenantFormCont
     tenantName: tenancy?.tenantName ?? '',
     contactNote: tenancy?.contactNote ?? '',
     schedule: {
-      leaseStart: tenancy?.leaseStart ?? '',
+      leaseStart,
       rentMinor: hasOwnRent ? formatPlainAmount(tenancy.rentMinor, region) : '',
       frequency: tenancy?.frequency ?? 'monthly',
       dueDay: String(tenancy?.dueDay ?? ''),
@@ -76,7 +80,7 @@ export function getTenantValues({ unit, tenancy, region, today }: TenantFormCont
       firstChargeMinor: '',
       isPaidSoFar: false,
       history: {
-        recordsFrom: '',
+        recordsFrom: getDefaultRecordsFrom(leaseStart, today, taxYearStart),
         paidUpTo: today,
         method: DEFAULT_PAYMENT_METHOD,
         owedFromBeforeMinor: '',
@@ -139,10 +143,13 @@ function createScheduleSchema(values: ScheduleValues, context: TenantFormContext
   });
 }
 
-function createHistorySchema(leaseStart: string, { unit, region }: TenantFormContext) {
+function createHistorySchema(leaseStart: string, { unit, tenancy, region }: TenantFormContext) {
   return type({
     recordsFrom: createField(
-      createBoundedDateParser({ min: isIsoDate(leaseStart) ? leaseStart : null }),
+      createBoundedDateParser({
+        min: isIsoDate(leaseStart) ? leaseStart : null,
+        max: tenancy?.leaseEnd,
+      }),
     ),
     paidUpTo: createField(parseDate),
     method: type.enumerated(...PAYMENT_METHODS),

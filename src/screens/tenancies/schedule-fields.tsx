@@ -122,7 +122,10 @@ export function FirstChargeField({ form, context }: TenantFormProps): ReactNode 
 
 function LockedField({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <FieldFrame label={label} hint="This can't change once a rent payment is recorded.">
+    <FieldFrame
+      label={label}
+      hint="Fixed, because rent has been paid. If it is wrong, delete the tenancy and add it again."
+    >
       <Text>{value}</Text>
     </FieldFrame>
   );

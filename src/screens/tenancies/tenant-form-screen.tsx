@@ -7,7 +7,7 @@ import {
 } from '../../ledger/forms/tenant-form';
 import { hasRentPayments, type Lease } from '../../ledger/lease';
 import type { Unit } from '../../ledger/records';
-import { useToday } from '../../state/settings';
+import { useSettings, useToday } from '../../state/settings';
 import { useLease } from '../../state/tenancies';
 import { useUnit } from '../../state/units';
 import { FormScreen } from '../../ui/forms/form-screen';
@@ -32,10 +32,11 @@ export function TenantFormScreen({ route }: ScreenProps<'TenantForm'>): ReactNod
 function TenantForm({ unit, lease }: { unit: Unit; lease: Lease | undefined }): ReactNode {
   const region = useRegion();
   const today = useToday();
+  const settings = useSettings();
   const saveTenant = useSaveTenant(unit, lease);
   const context: TenantFormContext = { unit, tenancy: lease?.tenancy, region, today };
   const form = useLedgerForm({
-    defaultValues: getTenantValues(context),
+    defaultValues: getTenantValues(context, settings),
     getSchema: (values) => createTenantSchema(values, context),
   });
   const isNew = lease === undefined;
@@ -59,8 +60,8 @@ function TenantForm({ unit, lease }: { unit: Unit; lease: Lease | undefined }): 
         autoCorrect={false}
       />
       <LeaseStartField form={form} context={context} isLocked={arePeriodsLocked} />
+      {!arePeriodsLocked && <PaymentHistoryFields form={form} context={context} />}
       <RentField form={form} context={context} />
-      {isNew && <PaymentHistoryFields form={form} context={context} />}
       <Stack gap="sm">
         <MoreOptions>
           <ScheduleOptions form={form} context={context} isLocked={arePeriodsLocked} />

@@ -33,7 +33,10 @@ export function useSaveTenant(
       return finishForm(createTenancy(unit.id, { ...contact, ...schedule }), 'Tenant added');
     }
     const { firstChargeMinor, history, ...terms } = schedule;
-    return finishForm(updateTenancy(lease.tenancy.id, { ...contact, ...terms }), 'Tenancy saved');
+    return finishForm(
+      updateTenancy(lease.tenancy.id, { ...contact, ...terms }, history),
+      'Tenancy saved',
+    );
   };
 }
 

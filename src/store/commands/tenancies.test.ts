@@ -73,6 +73,34 @@ describe('a tenant who is already there', () => {
   });
 });
 
+describe('a payment history added to a saved tenancy', () => {
+  let ledger;
+  let tenancyId;
+  beforeEach(async () => {
+    ledger = await createTestLedger({ today: '2027-01-07', settings: UK_TAX_YEAR });
+    tenancyId = ledger.addTenancy({ leaseStart: '2021-03-15' });
+    ledger.run(updateTenancy, tenancyId, ledger.query(findLease, tenancyId).tenancy, {
+      recordsFrom: '2026-11-06',
+      paidUpTo: '2027-01-07',
+      method: 'cash',
+      owedFromBeforeMinor: 400_00,
+    });
+  });
+
+  test('replaces the unpaid schedule', () => {
+    expect(ledger.listCharges(tenancyId).map(({ dueDate, status }) => [dueDate, status])).toEqual([
+      ['2026-11-05', 'overdue'],
+      ['2026-12-01', 'paid'],
+      ['2027-01-01', 'paid'],
+      ['2027-02-01', 'due'],
+    ]);
+  });
+
+  test('stores where the records begin', () => {
+    expect(ledger.query(findLease, tenancyId).tenancy.recordsFrom).toBe('2026-11-06');
+  });
+});
+
 describe('rent terms', () => {
   test("a tenancy's own due day overrides the unit's", async () => {
     const ledger = await createTestLedger();

@@ -50,26 +50,31 @@ export function createTenancy(
 }
 
 /**
- * While no rent has been paid, changed terms rebuild the schedule. After that, the lease start and
- * frequency are fixed, and a new rent or due day reaches only the charges generated later.
+ * While no rent has been paid, changed terms or a `history` rebuild the schedule. After that, the
+ * lease start and frequency are fixed, and a new rent or due day reaches only later charges.
  */
 export function updateTenancy(
   context: CommandContext,
   tenancyId: string,
   fields: TenancyFields,
+  history: PaymentHistory | null = null,
 ): void {
   const lease = getLease(context, tenancyId);
   assertTermsCanChange(lease, fields);
   context.rows.update(tenancies, tenancyId, fields);
 
-  const rebuilt = planRebuiltSchedule(lease, fields, context.today);
+  const rebuilt = planRebuiltSchedule(lease, fields, history, context.today);
   if (rebuilt !== null) {
     const terms = getScheduleTerms({ ...lease.tenancy, ...fields }, lease.unit);
-    const recordsFrom = normalizeRecordsFrom(terms, lease.tenancy.recordsFrom);
+    const recordsFrom = normalizeRecordsFrom(
+      terms,
+      history?.recordsFrom ?? lease.tenancy.recordsFrom,
+    );
     context.rows.update(tenancies, tenancyId, { recordsFrom });
     for (const charge of listReplacedCharges(lease)) context.rows.delete(charges, charge.id);
     for (const pastRent of lease.pastRents) context.rows.delete(pastRents, pastRent.id);
-    insertRentCharges(context, lease.tenancy, rebuilt);
+    const rentCharges = insertRentCharges(context, lease.tenancy, rebuilt);
+    if (history !== null) recordHistory(context, lease.tenancy, rentCharges, history);
   }
   extendRollingTenancies(context);
 }
