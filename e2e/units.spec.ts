@@ -6,6 +6,7 @@ import {
   fillField,
   getButton,
   getField,
+  getFigure,
   goBack,
   swipeRow,
   tapButton,
@@ -73,6 +74,28 @@ test.describe('a unit whose tenant owes March', () => {
 
     await page.getByText('No expenses in 2025').waitFor();
     await expect(expensesTab).toBeFocused();
+  });
+
+  test('passes an edited rent on to "Change rent"', async ({ page }) => {
+    await tapButton(page, 'Edit unit');
+    await fillField(page, 'Monthly rent', '900');
+    await tapButton(page, 'Save');
+
+    await tapButton(page, 'More actions');
+    await tapButton(page, 'Change rent');
+    await tapButton(page, 'Save');
+
+    await expect(getFigure(page, 'Due £8,900.00')).toBeVisible();
+  });
+
+  test('offers "Add tenant" in its ledger once the tenant has left', async ({ page }) => {
+    await tapButton(page, 'More actions');
+    await tapButton(page, 'End tenancy');
+    await fillField(page, 'End date', '2025-03-14');
+
+    await tapButton(page, 'Save');
+
+    await expect(getButton(page, 'Add tenant')).toBeVisible();
   });
 
   test('keeps its arrears on the Dashboard once archived', async ({ page }) => {

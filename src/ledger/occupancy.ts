@@ -22,11 +22,19 @@ export function describeLeaseDates({ leaseStart, leaseEnd }: LeaseDates): string
     : formatDateRange({ start: leaseStart, end: leaseEnd });
 }
 
-/** The current tenants, else the next one, else "Vacant". `tenancies` are ordered by lease start. */
-export function describeOccupancy(tenancies: readonly Tenancy[], today: IsoDate): string {
+/** The current tenancies, else the next one. `tenancies` are ordered by lease start. */
+export function listOccupants<Dated extends LeaseDates>(
+  tenancies: readonly Dated[],
+  today: IsoDate,
+): Dated[] {
   const current = tenancies.filter((tenancy) => isCurrentTenancy(tenancy, today));
-  if (current.length > 0) return current.map((tenancy) => tenancy.tenantName).join(', ');
+  if (current.length > 0) return current;
+  return tenancies.filter((tenancy) => tenancy.leaseStart > today).slice(0, 1);
+}
 
-  const next = tenancies.find((tenancy) => tenancy.leaseStart > today);
-  return next === undefined ? 'Vacant' : `${next.tenantName} from ${formatDate(next.leaseStart)}`;
+export function describeOccupancy(tenancies: readonly Tenancy[], today: IsoDate): string {
+  const names = listOccupants(tenancies, today).map(({ tenantName, leaseStart }) =>
+    leaseStart > today ? `${tenantName} from ${formatDate(leaseStart)}` : tenantName,
+  );
+  return names.length === 0 ? 'Vacant' : names.join(', ');
 }

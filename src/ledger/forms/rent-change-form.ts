@@ -9,7 +9,9 @@ import {
 } from '../input-fields';
 import type { Lease } from '../lease';
 import type { MinorUnits } from '../money';
+import { formatPlainAmount } from '../money-format';
 import type { Region } from '../region';
+import { getChargedRent } from '../rent-change';
 import { findFirstIndexDueFrom, getPeriod } from '../schedule';
 
 export interface RentChangeInput {
@@ -17,14 +19,23 @@ export interface RentChangeInput {
   fromDate: IsoDate;
 }
 
-/** The date starts as the next rent date, or empty when the lease ends before it. */
+/**
+ * The date starts as the next rent date, or empty when the lease ends before it. The amount starts
+ * empty, unless an edit has given the tenancy a rent that no charge has yet.
+ */
 export function getRentChangeValues(
-  { terms }: Lease,
+  lease: Lease,
   today: IsoDate,
+  region: Region,
 ): Record<keyof RentChangeInput, string> {
+  const { terms, tenancy } = lease;
   const { dueDate } = getPeriod(terms, findFirstIndexDueFrom(terms, addDays(today, 1)));
   const isWithinLease = terms.leaseEnd === null || dueDate <= terms.leaseEnd;
-  return { rentMinor: '', fromDate: isWithinLease ? dueDate : '' };
+  const isRentCharged = tenancy.rentMinor === getChargedRent(lease);
+  return {
+    rentMinor: isRentCharged ? '' : formatPlainAmount(tenancy.rentMinor, region),
+    fromDate: isWithinLease ? dueDate : '',
+  };
 }
 
 export function createRentChangeSchema(

@@ -43,7 +43,7 @@ function RentChangeForm({ lease }: { lease: Lease }): ReactNode {
   const confirmLongSchedule = useConfirmLongSchedule();
   const finishForm = useFinishForm();
   const form = useLedgerForm({
-    defaultValues: getRentChangeValues(lease, today),
+    defaultValues: getRentChangeValues(lease, today, region),
     getSchema: () => createRentChangeSchema(lease, region),
   });
   const fromDate = useWatch({ control: form.control, name: 'fromDate' });

@@ -4,11 +4,14 @@ import { formatCount } from '../../ledger/labels';
 import type { LedgerRow, UnitDetail } from '../../store/queries/unit-detail';
 import { Disclosure } from '../../ui/disclosure';
 import { ChargeRow } from '../common/charge-row';
-import { NoTenants } from './no-tenants';
+import { NoTenants, useAddTenantAction } from './no-tenants';
 import type { UnitTab } from './unit-tab';
 
-export function useLedgerTab({ unit, ledger, occupancy, tenancies }: UnitDetail): UnitTab {
+export function useLedgerTab(detail: UnitDetail): UnitTab {
+  const { unit, ledger, occupancy, occupants, tenancies } = detail;
   const [showsLater, setShowsLater] = useState(false);
+  const addTenantAction = useAddTenantAction(unit);
+  const isBetweenTenants = tenancies.length > 0 && occupants.length === 0;
 
   function renderCharge(charge: LedgerRow): ReactElement {
     // The header already names the current tenant.
@@ -37,5 +40,6 @@ export function useLedgerTab({ unit, ledger, occupancy, tenancies }: UnitDetail)
   return {
     rows: ledger.later.length > 0 ? [laterToggle, ...chargeRows] : chargeRows,
     empty: <NoTenants unit={unit} />,
+    addAction: isBetweenTenants ? addTenantAction : undefined,
   };
 }

@@ -1,30 +1,34 @@
 import { type ReactNode, useState } from 'react';
 
 import { formatCount } from '../../ledger/labels';
-import type { Tenancy, Unit } from '../../ledger/records';
+import type { Tenancy } from '../../ledger/records';
 import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
 import { useDeleteUnit } from '../../state/deletion';
 import { useToast } from '../../state/toast';
 import { useArchiveUnit, useUnarchiveUnit, useUnitRecordCounts } from '../../state/units';
+import type { UnitDetail } from '../../store/queries/unit-detail';
 import type { UnitRecordCounts } from '../../store/queries/units';
 import { IconButton } from '../../ui/button';
 import { HeaderButtons } from '../../ui/header-buttons';
-import { ArchiveIcon, EllipsisIcon, PencilIcon, TrashIcon } from '../../ui/icons';
-import { ActionSheet } from '../../ui/overlays/action-sheet';
+import {
+  ArchiveIcon,
+  CalendarIcon,
+  EllipsisIcon,
+  PencilIcon,
+  PlusIcon,
+  TrashIcon,
+} from '../../ui/icons';
+import { ActionSheet, type SheetAction } from '../../ui/overlays/action-sheet';
 import { useAskQuestion } from '../../ui/overlays/question';
 import { useAppNavigation } from '../routes';
 
 const DELETE_CHOICE = { value: 'delete', label: 'Delete unit', variant: 'destructive' } as const;
 const ARCHIVE_CHOICE = { value: 'archive', label: 'Archive instead', variant: 'outline' } as const;
 
-/** The header buttons of Unit Detail: edit, and a menu to archive or delete. */
-export function UnitActions({
-  unit,
-  tenancies,
-}: {
-  unit: Unit;
-  tenancies: readonly Tenancy[];
-}): ReactNode {
+/** The header buttons of Unit Detail: edit, and a menu of the less frequent actions. */
+export function UnitActions({ detail }: { detail: UnitDetail }): ReactNode {
+  const { unit, tenancies, occupants } = detail;
+  const tenancyActions = useTenancyShortcuts(occupants);
   const navigation = useAppNavigation();
   const recordCounts = useUnitRecordCounts(unit.id);
   const archiveUnit = useArchiveUnit();
@@ -85,6 +89,7 @@ export function UnitActions({
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         actions={[
+          ...tenancyActions,
           { ...archiveAction, icon: ArchiveIcon },
           {
             label: 'Delete',
@@ -96,6 +101,31 @@ export function UnitActions({
       />
     </>
   );
+}
+
+/** Empty unless the unit has exactly one occupant for the actions to apply to. */
+function useTenancyShortcuts([tenancy, ...otherTenancies]: readonly Tenancy[]): SheetAction[] {
+  const navigation = useAppNavigation();
+  if (tenancy === undefined || otherTenancies.length > 0) return [];
+
+  const params = { tenancyId: tenancy.id };
+  return [
+    {
+      label: 'Change rent',
+      icon: PencilIcon,
+      onPress: () => navigation.navigate('RentChangeForm', params),
+    },
+    {
+      label: 'Add one-off charge',
+      icon: PlusIcon,
+      onPress: () => navigation.navigate('OneOffChargeForm', params),
+    },
+    {
+      label: tenancy.leaseEnd === null ? 'End tenancy' : 'Change end date',
+      icon: CalendarIcon,
+      onPress: () => navigation.navigate('LeaseEndForm', params),
+    },
+  ];
 }
 
 function describeDeletion({

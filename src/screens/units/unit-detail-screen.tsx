@@ -24,7 +24,7 @@ export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNod
 
   return (
     <>
-      <UnitActions unit={detail.unit} tenancies={detail.tenancies} />
+      <UnitActions detail={detail} />
       <UnitTabs detail={detail} />
     </>
   );

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { createUnitSchema, type UnitFields } from '../../ledger/forms/unit-form';
 import { MAX_DUE_DAY } from '../../ledger/limits';
+import type { Currency } from '../../ledger/money';
 import { formatPlainAmount } from '../../ledger/money-format';
 import { useSettings } from '../../state/settings';
 import { useToast } from '../../state/toast';
@@ -15,6 +16,14 @@ import { useLedgerForm } from '../../ui/forms/use-ledger-form';
 import { useRegion } from '../../ui/ui-provider';
 import { CURRENCY_OPTIONS } from '../common/currency-options';
 import type { ScreenProps } from '../routes';
+
+const EDITED_RENT_HINT =
+  "Applies to charges added from now on. For those already listed, use Change rent in the unit's menu.";
+
+// Most Australian rents are weekly or fortnightly.
+const NEW_RENT_HINTS: Partial<Record<Currency, string>> = {
+  AUD: 'For weekly rent, an estimate will do. Set the real figure when you add the tenant, under More options.',
+};
 
 export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): ReactNode {
   const { unitId } = route.params;
@@ -83,17 +92,18 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
         name="monthlyRentMinor"
         label="Monthly rent"
         currency={currency}
-        hint={
-          unit &&
-          'Applies to charges added from now on. For those already listed, open the tenant and use Change rent.'
-        }
+        hint={unit ? EDITED_RENT_HINT : NEW_RENT_HINTS[currency]}
       />
       <TextField
         control={control}
         name="dueDay"
         label="Rent due day"
         inputMode="numeric"
-        hint={`The day of the month, 1 to ${MAX_DUE_DAY}.`}
+        hint={
+          unit
+            ? 'Applies to charges added from now on.'
+            : `The day of the month, 1 to ${MAX_DUE_DAY}.`
+        }
       />
     </FormScreen>
   );

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
 import type { MinorUnits } from '../../ledger/money';
-import { isCurrentTenancy } from '../../ledger/occupancy';
-import { useToday } from '../../state/settings';
 import type { UnitDetail } from '../../store/queries/unit-detail';
 import { Card } from '../../ui/card';
 import { Inline } from '../../ui/layout';
@@ -14,25 +12,23 @@ import { useFormatMoney } from '../../ui/ui-provider';
 import { TaxYearPicker } from '../common/tax-year-picker';
 
 export function UnitSummary({ detail }: { detail: UnitDetail }): ReactNode {
-  const { unit, occupancy, tenancies, totals, otherYearsArrearsMinor } = detail;
-  const today = useToday();
+  const { unit, occupancy, occupants, totals, otherYearsArrearsMinor } = detail;
   const formatMoney = useFormatMoney();
   const formatAmount = (amount: MinorUnits): string => formatMoney(amount, unit.currency);
 
-  const [tenancy, ...otherTenancies] = tenancies.filter((candidate) =>
-    isCurrentTenancy(candidate, today),
-  );
+  const [tenancy, ...otherTenancies] = occupants;
   const { currentRentMinor, frequency } =
     tenancy && otherTenancies.length === 0
       ? tenancy
       : ({ currentRentMinor: unit.monthlyRentMinor, frequency: 'monthly' } as const);
   const rent = `${formatAmount(currentRentMinor)} ${unit.currency} ${RENT_PERIOD_SUFFIXES[frequency]}`;
+  const tenantAndRent = `${unit.archived ? 'Archived' : occupancy} · ${rent}`;
 
   return (
     <>
       <ScreenTitle
         title={unit.name}
-        subtitle={`${unit.archived ? 'Archived' : occupancy} · ${rent}`}
+        subtitle={[unit.addressLabel, tenantAndRent].filter(Boolean).join('\n')}
       />
       <Card gap="xs">
         <Inline>

@@ -42,3 +42,13 @@ test('the current rent ignores a change that is still to come', async () => {
 
   expect(ledger.query(findUnitDetail, unitId, 2025).tenancies[0].currentRentMinor).toBe(1000_00);
 });
+
+test('the occupant of an empty unit is the tenant to come, at their own rent', async () => {
+  const ledger = await createTestLedger({ today: '2025-02-10' });
+  const unitId = ledger.addUnit();
+  ledger.addTenancy({ unitId, leaseStart: '2025-03-14', rentMinor: 1150_00 });
+
+  const { occupants } = ledger.query(findUnitDetail, unitId, 2025);
+
+  expect(occupants).toMatchObject([{ currentRentMinor: 1150_00 }]);
+});

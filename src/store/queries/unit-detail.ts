@@ -5,7 +5,7 @@ import { groupBy } from '../../ledger/group-by';
 import { isAfterLeaseEnd } from '../../ledger/lease';
 import { type FoldedLedger, foldLaterCharges } from '../../ledger/ledger-order';
 import { type MinorUnits, subtractAmounts } from '../../ledger/money';
-import { describeOccupancy } from '../../ledger/occupancy';
+import { describeOccupancy, listOccupants } from '../../ledger/occupancy';
 import { getSignedAmount } from '../../ledger/receipt';
 import type { Tenancy, Unit } from '../../ledger/records';
 import { getCurrentRent } from '../../ledger/rent-change';
@@ -33,6 +33,8 @@ export interface UnitDetail {
   occupancy: string;
   /** Ordered by lease start. */
   tenancies: UnitTenancy[];
+  /** The tenancies that `occupancy` names. */
+  occupants: UnitTenancy[];
   totals: Totals;
   /** Arrears on charges due outside the selected tax year. */
   otherYearsArrearsMinor: MinorUnits;
@@ -52,13 +54,16 @@ export function findUnitDetail(
   const rows = listLedgerRows(context, unitId, tenancies);
   const totals =
     getTotalsByUnit(context, getTaxYear(startYear, context.settings)).get(unitId) ?? ZERO_TOTALS;
+  const unitTenancies = tenancies.map((tenancy) => {
+    const charges = rows.filter((row) => row.tenancyId === tenancy.id);
+    return { ...tenancy, currentRentMinor: getCurrentRent({ tenancy, charges }, context.today) };
+  });
+
   return {
     unit,
     occupancy: describeOccupancy(tenancies, context.today),
-    tenancies: tenancies.map((tenancy) => {
-      const charges = rows.filter((row) => row.tenancyId === tenancy.id);
-      return { ...tenancy, currentRentMinor: getCurrentRent({ tenancy, charges }, context.today) };
-    }),
+    tenancies: unitTenancies,
+    occupants: listOccupants(unitTenancies, context.today),
     totals,
     otherYearsArrearsMinor: subtractAmounts(sumArrears(rows), totals.arrearsMinor),
     ledger: foldLaterCharges(rows, context.today),
