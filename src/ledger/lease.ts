@@ -1,5 +1,5 @@
 import type { AssessedCharge } from './charge-status';
-import { addDays, type DateRange } from './dates';
+import { addDays, type DateRange, isInRange } from './dates';
 import type { MinorUnits } from './money';
 import type { Charge, PastRent, Payment, Tenancy, Unit } from './records';
 import {
@@ -65,11 +65,12 @@ export function getChargeRange(
   { kind, periodStart }: Pick<Charge, 'kind' | 'periodStart'>,
   { terms }: Lease,
 ): DateRange | null {
+  const { leaseEnd } = terms;
   if (kind === 'rent') {
     const nextPeriod = getPeriod(terms, getPeriodIndex(terms, periodStart) + 1);
-    return { start: periodStart, end: addDays(nextPeriod.periodStart, -1) };
+    const period = { start: periodStart, end: addDays(nextPeriod.periodStart, -1) };
+    return leaseEnd !== null && isInRange(leaseEnd, period) ? { ...period, end: leaseEnd } : period;
   }
-  const { leaseEnd } = terms;
   const endsWithLease = kind === 'closing_rent' && leaseEnd !== null && leaseEnd >= periodStart;
   return endsWithLease ? { start: periodStart, end: leaseEnd } : null;
 }

@@ -8,10 +8,10 @@ import {
   type IsoDate,
   isIsoDate,
 } from './dates';
-import { isScheduledRent, type Lease } from './lease';
+import { getChargeRange, isScheduledRent, type Lease } from './lease';
 import { type MinorUnits, toMinorUnits } from './money';
-import type { RentFrequency } from './records';
-import { DAYS_PER_PERIOD, type RentPeriod } from './schedule';
+import type { Charge, RentFrequency } from './records';
+import { DAYS_PER_PERIOD, getPeriod, type RentPeriod } from './schedule';
 
 /** The rent for `range`, both ends counted, rounded half up. */
 export function prorateRent(
@@ -70,6 +70,17 @@ export function hasReducedFirstMonth({ tenancy, charges }: Lease): boolean {
 /** The days that a reduced first charge pays for. */
 export function getFirstPartPeriod(first: RentPeriod, second: RentPeriod): DateRange {
   return { start: first.periodStart, end: addDays(getCoverageStart(second), -1) };
+}
+
+/** The days that `charge` is most likely to be prorated for. Null for a charge without a period. */
+export function suggestPartPeriod(
+  charge: Pick<Charge, 'kind' | 'periodStart'>,
+  lease: Lease,
+): DateRange | null {
+  const { terms } = lease;
+  const range = getChargeRange(charge, lease);
+  const isFirstOfSeveral = range?.start === terms.leaseStart && range.end !== terms.leaseEnd;
+  return isFirstOfSeveral ? getFirstPartPeriod(getPeriod(terms, 0), getPeriod(terms, 1)) : range;
 }
 
 /** The first day that a period's charge pays for, once the first charge has been reduced. */

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 
 import { formatChargeName } from '../../ledger/charge-name';
 import { createAmountDueSchema } from '../../ledger/forms/charge-form';
-import { getChargeRange } from '../../ledger/lease';
 import { formatPlainAmount } from '../../ledger/money-format';
-import { getFullRent } from '../../ledger/part-period';
+import { getFullRent, suggestPartPeriod } from '../../ledger/part-period';
 import { useChargeDetail, useSetAmountDue } from '../../state/charges';
 import type { ChargeDetail } from '../../store/queries/charge-detail';
 import { LargeAmountField } from '../../ui/forms/amount-field';
@@ -27,7 +26,7 @@ function AmountDueForm({ charge, lease }: ChargeDetail): ReactNode {
   const region = useRegion();
   const setAmountDue = useSetAmountDue();
   const finishForm = useFinishForm();
-  const range = getChargeRange(charge, lease);
+  const range = suggestPartPeriod(charge, lease);
 
   const form = useLedgerForm({
     defaultValues: { amountDueMinor: formatPlainAmount(charge.amountDueMinor, region) },

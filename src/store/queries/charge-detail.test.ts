@@ -1,5 +1,7 @@
 import { createTestLedger } from '../../../test/test-ledger';
 import { getChargeRange } from '../../ledger/lease';
+import { suggestPartPeriod } from '../../ledger/part-period';
+import { setLeaseEnd } from '../commands/lease-end';
 import { updatePayment } from '../commands/payments';
 import { findChargeDetail } from './charge-detail';
 
@@ -40,4 +42,20 @@ test("a rent charge's period ends the day before the next one starts", () => {
   const { charge, lease } = getDetail(february);
 
   expect(getChargeRange(charge, lease)).toEqual({ start: '2025-02-28', end: '2025-03-30' });
+});
+
+test("the last rent charge's period ends with the lease", () => {
+  ledger.run(setLeaseEnd, february.tenancyId, { leaseEnd: '2025-03-10' });
+
+  const { charge, lease } = getDetail(february);
+
+  expect(getChargeRange(charge, lease)).toEqual({ start: '2025-02-28', end: '2025-03-10' });
+});
+
+test("the first rent charge's suggested part period ends before the second due date", () => {
+  const [march] = ledger.listCharges(ledger.addTenancy({ leaseStart: '2025-03-14' }));
+
+  const { charge, lease } = getDetail(march);
+
+  expect(suggestPartPeriod(charge, lease)).toEqual({ start: '2025-03-14', end: '2025-03-31' });
 });
