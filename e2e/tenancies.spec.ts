@@ -2,15 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { openApp } from './support/app';
 import { expect, test } from './support/fixtures';
+import { fillField, getButton, getFigure, tapButton } from './support/screens';
 import { countTaps } from './support/tap-counter';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const getFigure = (page: Page, name: string | RegExp) =>
-  page.getByRole('group', { name, exact: true });
-const tapButton = (page: Page, name: string | RegExp) => getButton(page, name).click();
-const fillField = (page: Page, label: string, value: string) =>
-  page.getByLabel(label, { exact: true }).fill(value);
 
 /** Adds a unit and leaves its Tenant Form filled in, but not saved. */
 async function startTenant(page: Page, { rent = '1000', leaseStart = '2025-01-01' } = {}) {
@@ -201,6 +194,32 @@ test.describe('the tenancy screen', () => {
 
     await tapButton(page, 'Reopen deposit');
     await expect(getFigure(page, 'Arrears £3,000.00')).toBeVisible();
+  });
+
+  test('keeps part of a deposit for damage', async ({ page }) => {
+    await tapButton(page, 'Record deposit');
+    await fillField(page, 'Amount', '2000');
+    await tapButton(page, 'Save');
+
+    await tapButton(page, 'Settle deposit');
+    await tapButton(page, 'Add one-off charge');
+    await fillField(page, 'Label', 'Carpet');
+    await fillField(page, 'Amount', '300');
+    await tapButton(page, 'Save');
+    await tapButton(page, 'Settle deposit');
+    await fillField(page, 'Carpet', '300');
+    await tapButton(page, 'Save');
+
+    await expect(getFigure(page, 'Applied to charges £300.00')).toBeVisible();
+  });
+
+  test('records a payment on the oldest overdue charge', async ({ page }) => {
+    await tapButton(page, 'Record payment');
+    await expect(page.getByText('Priya Shah · January 2025')).toBeVisible();
+
+    await tapButton(page, 'Save');
+
+    await expect(getFigure(page, 'Arrears £2,000.00')).toBeVisible();
   });
 
   test('counts the records before deleting a tenancy', async ({ page }) => {

@@ -34,7 +34,7 @@ import { TotalsStrip } from '../../ui/totals-strip';
 import { useRegion } from '../../ui/ui-provider';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
-import type { ScreenProps } from '../routes';
+import { type ScreenProps, useAppNavigation } from '../routes';
 
 export function DepositSettlementFormScreen({
   route,
@@ -46,6 +46,7 @@ export function DepositSettlementFormScreen({
 
 function SettlementForm({ lease, deposit }: { lease: Lease; deposit: Deposit }): ReactNode {
   const { currency } = lease.unit;
+  const navigation = useAppNavigation();
   const region = useRegion();
   const today = useToday();
   const settleDeposit = useSettleDeposit();
@@ -119,6 +120,12 @@ function SettlementForm({ lease, deposit }: { lease: Lease; deposit: Deposit }):
           What you apply counts as collected, and the rest is returned. To keep some for damage or
           cleaning, first add a one-off charge.
         </Text>
+        <Button
+          variant="outline"
+          size="small"
+          label="Add one-off charge"
+          onPress={() => navigation.replace('OneOffChargeForm', { tenancyId: lease.tenancy.id })}
+        />
       </Section>
     </FormScreen>
   );

@@ -30,8 +30,10 @@ export function TenancySummary({ lease }: { lease: Lease }): ReactNode {
 }
 
 function AmountsOwed({ lease: { charges, unit } }: { lease: Lease }): ReactNode {
+  const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
   const arrearsMinor = sumArrears(charges);
+  const oldestOverdue = charges.find(isOverdue);
   const nextCharge = charges.find((charge) => isUnpaid(charge) && !isOverdue(charge));
 
   const totals: LabelledValue[] = [
@@ -48,8 +50,16 @@ function AmountsOwed({ lease: { charges, unit } }: { lease: Lease }): ReactNode 
     });
   }
   return (
-    <Card>
+    <Card gap="md">
       <TotalsStrip totals={totals} />
+      {oldestOverdue && (
+        <Button
+          variant="outline"
+          size="small"
+          label="Record payment"
+          onPress={() => navigation.navigate('PaymentEntry', { chargeId: oldestOverdue.id })}
+        />
+      )}
     </Card>
   );
 }
