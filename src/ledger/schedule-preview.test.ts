@@ -58,7 +58,7 @@ test('the preview of a new schedule equals what is saved', async () => {
 describe('the preview of an edit', () => {
   function previewEdit(tenancyId, fields) {
     const lease = ledger.query(findLease, tenancyId);
-    return previewScheduleEdit(lease, { ...lease.tenancy, ...fields }, context);
+    return previewScheduleEdit(lease, { ...lease.tenancy, history: null, ...fields }, context);
   }
 
   test('is empty while the terms are unchanged', () => {

@@ -6,7 +6,7 @@ const unit = { currency: 'GBP', monthlyRentMinor: 1200_00, dueDay: 1 };
 const context = { unit, region: UK_REGION, today: '2027-01-07' };
 
 function parseValues({ history = {}, ...values }) {
-  const defaults = getTenantValues(context).schedule;
+  const defaults = getTenantValues(context, UK_TAX_YEAR).schedule;
   return parseSchedule(
     {
       ...defaults,
@@ -56,5 +56,5 @@ test.each([
 test("a weekly rent that equals the unit's monthly rent is shown for editing", () => {
   const tenancy = { frequency: 'weekly', rentMinor: unit.monthlyRentMinor };
 
-  expect(getTenantValues({ ...context, tenancy }).schedule.rentMinor).toBe('1200.00');
+  expect(getTenantValues({ ...context, tenancy }, UK_TAX_YEAR).schedule.rentMinor).toBe('1200.00');
 });
