@@ -10,9 +10,14 @@ import { Text } from '../../ui/text';
 import { useFormatMoney } from '../../ui/ui-provider';
 import { useAppNavigation } from '../routes';
 
-export function ArrearsSummary({ arrears, overdueCount }: Omit<Dashboard, 'rows'>): ReactNode {
+const MAX_LARGE_TOTAL_COUNT = 2;
+
+export function ArrearsSummary({ arrears, overdueCount, rows }: Dashboard): ReactNode {
   const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
+  // Counted from the units, not from `arrears`, so that a payment never changes the size.
+  const currencyCount = new Set(rows.map(({ unit }) => unit.currency)).size;
+  const totalVariant = currencyCount > MAX_LARGE_TOTAL_COUNT ? 'heading' : 'display';
 
   return (
     <Card>
@@ -23,7 +28,7 @@ export function ArrearsSummary({ arrears, overdueCount }: Omit<Dashboard, 'rows'
           </Text>
           {overdueCount === 0 ? (
             <>
-              <Text variant="display">None</Text>
+              <Text variant={totalVariant}>None</Text>
               <Text variant="smallStrong" tone="success">
                 Everyone is up to date
               </Text>
@@ -32,7 +37,7 @@ export function ArrearsSummary({ arrears, overdueCount }: Omit<Dashboard, 'rows'
             <>
               <Inline gap="xl" wrap>
                 {arrears.map(({ currency, amountMinor }) => (
-                  <Text key={currency} variant="display">
+                  <Text key={currency} variant={totalVariant}>
                     {formatMoney(amountMinor, currency)}
                   </Text>
                 ))}

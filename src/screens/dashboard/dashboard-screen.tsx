@@ -79,7 +79,7 @@ function UnitList({
   dashboard: Dashboard;
   addUnitAction: Action;
 }): ReactNode {
-  const { rows, arrears, overdueCount } = dashboard;
+  const { rows } = dashboard;
   const [showsArchived, setShowsArchived] = useState(false);
   const items = useMemo(() => listItems(rows, showsArchived), [rows, showsArchived]);
   const archivedCount = rows.filter(({ unit }) => unit.archived).length;
@@ -107,7 +107,7 @@ function UnitList({
       estimatedItemSize={UNIT_ROW_HEIGHT}
       header={
         <>
-          <ArrearsSummary arrears={arrears} overdueCount={overdueCount} />
+          <ArrearsSummary {...dashboard} />
           <RenewalNotices />
           <BackupNotice />
           <Section title="Units" trailing={<TaxYearPicker />} />
