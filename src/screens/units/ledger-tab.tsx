@@ -11,7 +11,6 @@ export function useLedgerTab(detail: UnitDetail): UnitTab {
   const { unit, ledger, occupancy, occupants, tenancies } = detail;
   const [showsLater, setShowsLater] = useState(false);
   const addTenantAction = useAddTenantAction(unit);
-  const isBetweenTenants = tenancies.length > 0 && occupants.length === 0;
 
   function renderCharge(charge: LedgerRow): ReactElement {
     // The header already names the current tenant.
@@ -40,6 +39,6 @@ export function useLedgerTab(detail: UnitDetail): UnitTab {
   return {
     rows: ledger.later.length > 0 ? [laterToggle, ...chargeRows] : chargeRows,
     empty: <NoTenants unit={unit} />,
-    addAction: isBetweenTenants ? addTenantAction : undefined,
+    addAction: occupants.length === 0 ? addTenantAction : undefined,
   };
 }
