@@ -1,6 +1,6 @@
 import { type AssessedCharge, getCredit, getWaivedAmount, isOverdue } from './charge-status';
-import { formatDayAndMonth } from './date-format';
-import { countDaysBetween, type IsoDate } from './dates';
+import { formatDate, formatDayAndMonth } from './date-format';
+import { countDaysBetween, getDateParts, type IsoDate } from './dates';
 import { formatCount, PAYMENT_METHOD_LABELS } from './labels';
 import type { MinorUnits } from './money';
 import type { Payment } from './records';
@@ -45,8 +45,10 @@ function listPaidFacts(charge: SummarizedCharge, formatAmount: AmountFormatter):
   if (lastPayment === undefined) return ['Nothing to pay'];
 
   const creditMinor = getCredit(charge);
+  const { paidOn } = lastPayment;
+  const isPaidInDueYear = getDateParts(paidOn).year === getDateParts(charge.dueDate).year;
   const facts = [
-    `Paid ${formatDayAndMonth(lastPayment.paidOn)}`,
+    `Paid ${isPaidInDueYear ? formatDayAndMonth(paidOn) : formatDate(paidOn)}`,
     lastPayment.kind === 'deposit'
       ? 'from deposit'
       : PAYMENT_METHOD_LABELS[lastPayment.method].toLowerCase(),

@@ -16,7 +16,7 @@ import type { Receipt } from '../../ledger/receipt';
 import { useChargeDetail } from '../../state/charges';
 import { usePlayHaptic } from '../../state/mark-paid';
 import { useRecordPayment, useUpdatePayment } from '../../state/payments';
-import { useToday } from '../../state/settings';
+import { useSettings, useToday } from '../../state/settings';
 import type { ChargeDetail } from '../../store/queries/charge-detail';
 import { LargeAmountField } from '../../ui/forms/amount-field';
 import { ChoiceField } from '../../ui/forms/choice-field';
@@ -29,7 +29,7 @@ import { useRegion } from '../../ui/ui-provider';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
 import type { ScreenProps } from '../routes';
-import { describePayment } from './payment-text';
+import { describePayment, describePaymentDate } from './payment-text';
 import { useAskAboutExcess } from './use-ask-about-excess';
 
 const METHOD_OPTIONS = listOptions(PAYMENT_METHOD_LABELS);
@@ -50,6 +50,7 @@ function PaymentForm({ detail, receipt }: { detail: ChargeDetail; receipt?: Rece
   const { currency } = lease.unit;
   const region = useRegion();
   const today = useToday();
+  const settings = useSettings();
   const recordPayment = useRecordPayment();
   const updatePayment = useUpdatePayment();
   const askAboutExcess = useAskAboutExcess(charge.id, lease);
@@ -120,7 +121,7 @@ function PaymentForm({ detail, receipt }: { detail: ChargeDetail; receipt?: Rece
         control={control}
         name="paidOn"
         label="Date"
-        hint={paidOn > today ? 'This date is in the future. The payment counts now.' : undefined}
+        hint={describePaymentDate(paidOn, today, settings)}
       />
       <ChoiceField control={control} name="method" label="Method" options={METHOD_OPTIONS} />
       <TextField control={control} name="note" label="Note (optional)" multiline />

@@ -1,5 +1,5 @@
 import { UK_REGION } from '../../../test/regions';
-import { describeSpread } from './payment-text';
+import { describePaymentDate, describeSpread } from './payment-text';
 
 function describeEqualParts(chargeCount, creditMinor = 0) {
   const charges = Array.from({ length: chargeCount }, (_, index) => ({
@@ -21,4 +21,15 @@ test('names each charge, then the credit that is left', () => {
 
 test('sums the end of a long list in one line', () => {
   expect(describeEqualParts(12).slice(4)).toEqual(['Fee 5: £10.00', '7 more charges: £70.00']);
+});
+
+test.each([
+  ['2027-04-05', 'This counts as collected in tax year 2026-27.'],
+  ['2027-04-06', undefined],
+  ['2027-04-11', 'This date is in the future. The payment counts now.'],
+  ['', undefined],
+])('on 10 April 2027 the hint for the date "%s" is %j', (paidOn, expected) => {
+  const taxYearStart = { taxYearStartMonth: 4, taxYearStartDay: 6 };
+
+  expect(describePaymentDate(paidOn, '2027-04-10', taxYearStart)).toBe(expected);
 });

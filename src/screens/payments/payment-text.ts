@@ -1,11 +1,13 @@
 import type { Allocation } from '../../ledger/allocation';
 import { formatChargeName } from '../../ledger/charge-name';
+import { type IsoDate, isIsoDate } from '../../ledger/dates';
 import { formatCount } from '../../ledger/labels';
 import type { Lease } from '../../ledger/lease';
 import { type MinorUnits, sumAmounts } from '../../ledger/money';
 import { formatMoney } from '../../ledger/money-format';
 import type { PaymentPlan, Spread } from '../../ledger/payment-plan';
 import type { Region } from '../../ledger/region';
+import { getTaxYearContaining, type TaxYearStart } from '../../ledger/tax-year';
 
 const MAX_SPREAD_LINES = 6;
 
@@ -19,6 +21,18 @@ export function describePayment(
   const effect =
     remainingMinor > 0 ? `leaves ${formatAmount(remainingMinor)} to pay` : 'settles this charge';
   return `${formatAmount(amountMinor)} ${effect}`;
+}
+
+/** A hint for a typed date in the future or in an earlier tax year, which may be a mistake. */
+export function describePaymentDate(
+  paidOn: string,
+  today: IsoDate,
+  taxYearStart: TaxYearStart,
+): string | undefined {
+  if (!isIsoDate(paidOn)) return undefined;
+  if (paidOn > today) return 'This date is in the future. The payment counts now.';
+  const taxYear = getTaxYearContaining(paidOn, taxYearStart);
+  return taxYear.end < today ? `This counts as collected in tax year ${taxYear.label}.` : undefined;
 }
 
 /** One line for each charge that `spread` pays. A long list ends in one line for the rest. */
