@@ -90,6 +90,17 @@ test('an overpayment is kept as credit until it is moved', async ({ page }) => {
   await expect(getButton(page, TODAYS_PAYMENT)).toContainText(/February 2025\s*£100\.00/);
 });
 
+test('an unpaid charge offers the credit that another charge holds', async ({ page }) => {
+  await payJanuaryCharge(page, '600');
+  await tapButton(page, 'Keep as credit');
+  await goBack(page);
+  await tapButton(page, /^February 2025/);
+
+  await tapButton(page, 'Move credit');
+
+  await expect(getFigure(page, 'Balance £400.00')).toBeVisible();
+});
+
 test('"Edit" corrects the payment that "Mark paid in full" recorded', async ({ page }) => {
   await openJanuaryCharge(page);
   await tapButton(page, 'Mark paid in full');

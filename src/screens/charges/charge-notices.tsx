@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { getCredit } from '../../ledger/charge-status';
+import { formatChargeName } from '../../ledger/charge-name';
+import { getCredit, isUnpaid } from '../../ledger/charge-status';
 import { formatDate } from '../../ledger/date-format';
 import { isAfterLeaseEnd } from '../../ledger/lease';
 import { planCreditMove } from '../../ledger/payment-plan';
@@ -21,21 +22,25 @@ export function AfterLeaseEndNotice({ charge, lease: { tenancy } }: ChargeDetail
   );
 }
 
-/** Offers "Move credit" while the tenancy has an unpaid charge that could take it. */
+/** Offers "Move credit" on a charge that holds a credit, and on the tenancy's unpaid charges. */
 export function CreditNotice({ charge, lease }: ChargeDetail): ReactNode {
   const region = useRegion();
   const moveCredit = useMoveCredit();
   const { showUndoable } = useToast();
 
-  const spread = getCredit(charge) > 0 ? planCreditMove(charge, lease.charges) : null;
-  if (spread === null) return null;
+  const candidates = isUnpaid(charge) ? lease.charges : [charge];
+  const source = candidates.find((candidate) => getCredit(candidate) > 0);
+  const spread = source && planCreditMove(source, lease.charges);
+  if (!source || !spread) return null;
+
+  const sourceName = formatChargeName(source, lease.tenancy.frequency);
   return (
     <Notice
-      message={`The credit could pay:\n${describeSpread(spread, lease, region)}`}
+      message={`The credit on ${sourceName} could pay:\n${describeSpread(spread, lease, region)}`}
       actions={[
         {
           label: 'Move credit',
-          onPress: () => showUndoable(moveCredit(charge.id), 'Credit moved'),
+          onPress: () => showUndoable(moveCredit(source.id), 'Credit moved'),
         },
       ]}
     />

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { isOverdue, isUnpaid, sumArrears } from '../../ledger/charge-status';
+import { getCredit, isOverdue, isUnpaid, sumArrears } from '../../ledger/charge-status';
 import { formatDate, formatDayAndMonth } from '../../ledger/date-format';
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
 import { isScheduledRent, type Lease } from '../../ledger/lease';
+import { sumAmounts } from '../../ledger/money';
 import { findUpcomingRentChangeDate, getCurrentRent } from '../../ledger/rent-change';
 import { useToday } from '../../state/settings';
 import { Button } from '../../ui/button';
@@ -33,6 +34,7 @@ function AmountsOwed({ lease: { charges, unit } }: { lease: Lease }): ReactNode 
   const navigation = useAppNavigation();
   const formatMoney = useFormatMoney();
   const arrearsMinor = sumArrears(charges);
+  const creditMinor = sumAmounts(charges, getCredit);
   const oldestOverdue = charges.find(isOverdue);
   const nextCharge = charges.find((charge) => isUnpaid(charge) && !isOverdue(charge));
 
@@ -43,6 +45,9 @@ function AmountsOwed({ lease: { charges, unit } }: { lease: Lease }): ReactNode 
       tone: arrearsMinor > 0 ? 'danger' : undefined,
     },
   ];
+  if (creditMinor > 0) {
+    totals.push({ label: 'Credit', value: formatMoney(creditMinor, unit.currency) });
+  }
   if (nextCharge !== undefined) {
     totals.push({
       label: `Next due, ${formatDayAndMonth(nextCharge.dueDate)}`,
