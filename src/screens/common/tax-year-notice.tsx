@@ -26,7 +26,7 @@ export function TaxYearNotice({
 
   return (
     <Notice
-      message={`Your tax year is set to start on ${formatTaxYearStart(settings)}`}
+      message={`Tax year start: ${formatTaxYearStart(settings)}`}
       actions={[
         {
           label: `Use ${formatTaxYearStart(suggestedStart)}`,

@@ -116,7 +116,8 @@ function AddedCharges({
     `First due ${formatDate(first.dueDate)}, last due ${formatDate(last.dueDate)}.`,
     first.amountDueMinor !== rentMinor &&
       `The first is for ${formatMoney(first.amountDueMinor, currency)}.`,
-    lastPaid && `${paid.length} recorded as paid, up to ${formatPeriodName(lastPaid, frequency)}.`,
+    lastPaid &&
+      `Recorded as paid: ${formatCount(paid.length, 'charge')}, up to ${formatPeriodName(lastPaid, frequency)}.`,
     unchargedCount > 0 &&
       `That leaves ${formatCount(unchargedCount, 'rent date')} since then without a charge.`,
   ];
