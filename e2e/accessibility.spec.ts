@@ -54,7 +54,7 @@ for (const { name, routeNames, run } of TOURS) {
 }
 
 async function listViolations(page: Page) {
-  // Injecting axe takes longer than running it, so a page that has it gets an empty script.
+  // AxeBuilder would inject axe for every run; a page that has it gets an empty script instead.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   const { violations } = await new AxeBuilder({ page, axeSource })
     // The app has no frames, so axe need not open a second page to merge their results.

@@ -5,7 +5,7 @@ import { openApp } from '../support/app';
 import { expect } from '../support/fixtures';
 
 /** Called for each state of the app that a tour reaches. */
-export type Inspect = (stateName: string, expectedText: string | RegExp) => Promise<void>;
+type Inspect = (stateName: string, expectedText: string | RegExp) => Promise<void>;
 
 /** One launch of the app, driven through a series of screens, dialogs, sheets and toasts. */
 export interface Tour {

@@ -30,7 +30,6 @@ export { default as ShareIcon } from 'lucide-react-native/icons/share';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
 export { default as UndoIcon } from 'lucide-react-native/icons/undo-2';
-export { default as UploadIcon } from 'lucide-react-native/icons/upload';
 export { default as UsersIcon } from 'lucide-react-native/icons/users';
 export { default as XIcon } from 'lucide-react-native/icons/x';
 export { default as ZoomInIcon } from 'lucide-react-native/icons/zoom-in';

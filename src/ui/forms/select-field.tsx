@@ -18,7 +18,7 @@ export function SelectField<Values extends FieldValues, Output>({
   return <SelectInput {...inputProps} {...field} />;
 }
 
-export function SelectInput<Value>({
+function SelectInput<Value>({
   label,
   hint,
   error,
