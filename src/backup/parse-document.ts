@@ -2,7 +2,6 @@ import type { Settings } from '../ledger/records';
 import {
   createRecordLists,
   type LedgerSnapshot,
-  LIST_NAMES,
   type ListName,
   type RecordTypes,
 } from '../ledger/snapshot';

@@ -107,3 +107,10 @@ test('a reminder gives the amount and date of each overdue charge, and their tot
       '• Rent, March 2025: £1,000.00, due 1 Mar 2025\n\n',
   );
 });
+
+test('a reminder names the credit that its total leaves out', async () => {
+  ledger.addPayment(charges[0], { amountMinor: 1050_00 });
+  await shareReminder(context, tenancyId);
+
+  expect(recorded.sharedTexts[0]).toContain('You also have a credit of £50.00');
+});

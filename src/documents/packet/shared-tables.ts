@@ -4,13 +4,7 @@ import type { CategoryTotal } from '../../ledger/expense-rules';
 import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
 import type { MinorUnits } from '../../ledger/money';
 import type { Totals } from '../../ledger/totals';
-import {
-  type Cell,
-  type Column,
-  createAmountColumns,
-  type Row,
-  type Table,
-} from '../layout/content';
+import { type Column, createAmountColumns, type Table } from '../layout/content';
 
 export interface TotalsEntry {
   /** One for each label column. */

@@ -9,6 +9,9 @@ const BASIS_NOTE =
   'Due counts charges by their due date, waived ones included. Collected counts payments by the ' +
   'date paid, less refunds; it leaves out bounced payments and deposits held. Arrears are what is ' +
   'overdue on the charges due in this tax year. Currencies are not converted or added together.';
+const BALANCE_NOTE =
+  "A unit's balance at end is as of the year's last day, after credit and rent paid ahead, so it " +
+  'can differ from its arrears.';
 
 export function createSummarySection(packet: Packet): Section {
   const table = createTotalsTable({
@@ -30,7 +33,12 @@ export function createNotesSection(packet: Packet): Section {
   const unfinishedNote =
     `This tax year had not ended on ${formatDate(packet.createdOn)}, so due includes charges ` +
     'that were still to come.';
-  const notes = [...(isYearUnfinished(packet) ? [unfinishedNote] : []), BASIS_NOTE, DISCLAIMER];
+  const notes = [
+    ...(isYearUnfinished(packet) ? [unfinishedNote] : []),
+    BASIS_NOTE,
+    BALANCE_NOTE,
+    DISCLAIMER,
+  ];
   return { heading: { title: 'Notes', caption: '' }, elements: notes.map(createNote) };
 }
 

@@ -1,7 +1,8 @@
 import { formatChargeName } from '../../ledger/charge-name';
-import { type AssessedCharge, isOverdue, sumArrears } from '../../ledger/charge-status';
+import { type AssessedCharge, getCredit, isOverdue, sumArrears } from '../../ledger/charge-status';
 import { formatDate } from '../../ledger/date-format';
 import { isScheduledRent, type Lease } from '../../ledger/lease';
+import { sumAmounts } from '../../ledger/money';
 import { formatMoney } from '../../ledger/money-format';
 import type { Region } from '../../ledger/region';
 
@@ -12,10 +13,13 @@ export function createReminderText(lease: Lease, region: Region): string {
   const lines = charges
     .filter(isOverdue)
     .map((charge) => describeOverdueCharge(charge, lease, region));
+  const creditMinor = sumAmounts(charges, getCredit);
+  const credit = formatMoney(creditMinor, unit.currency, region);
   return [
     `Hello ${tenancy.tenantName},`,
     `This is a friendly reminder that my records show ${total} still to pay for ${unit.name}:`,
     lines.join('\n'),
+    ...(creditMinor > 0 ? [`You also have a credit of ${credit}, not yet taken off this.`] : []),
     'If you have already paid, please let me know the date so that I can update my records. ' +
       'Otherwise, could you tell me when to expect it?',
     'Thank you.',
