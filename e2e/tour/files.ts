@@ -37,7 +37,7 @@ export const statementTour: Tour = {
     await tapButton(page, /GBP/);
 
     await page.getByRole('checkbox', { name: /HELEN CARTER/ }).click();
-    await tapButton(page, /lines left out$/);
+    await tapButton(page, /lines left out/);
     await inspect('statement review', 'HALIFAX');
     await tapButton(page, /HELEN CARTER/);
     await inspect('money in dialog', 'Tick this line');

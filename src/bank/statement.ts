@@ -41,7 +41,7 @@ export type QuestionTopic = (typeof QUESTION_TOPICS)[number];
 /** The `answer` of the chosen option, by topic. */
 export type LayoutAnswers = Partial<Record<QuestionTopic, string>>;
 
-export interface QuestionOption {
+interface QuestionOption {
   answer: string;
   label: string;
   /** The first transactions as this option would read them. */

@@ -109,14 +109,8 @@ function applyDecision({ line, verdict }: LineMatch, decision: Decision | undefi
   const isEditable = !isLinked && isRecordableAmount(line.amountMinor);
   if (decision === undefined || !isEditable) {
     const assignment = 'assignment' in verdict ? verdict.assignment : null;
-    return {
-      line,
-      verdict,
-      assignment,
-      isTicked: verdict.status === 'ticked',
-      isOverruled: false,
-      isEditable,
-    };
+    const isTicked = verdict.status === 'ticked';
+    return { line, verdict, assignment, isTicked, isOverruled: false, isEditable };
   }
   const { assignment } = decision;
   const isTicked = decision.isTicked && assignment !== null && !isInterestMissing(assignment);

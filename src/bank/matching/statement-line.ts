@@ -1,6 +1,6 @@
 import { getEpochDay } from '../../ledger/dates';
-import { truncateText } from '../text';
 import type { BankTransaction } from '../statement';
+import { truncateText } from '../text';
 
 const MAX_KEY_DESCRIPTION_LENGTH = 160;
 

@@ -3,6 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 import type { IsoDate } from '../../ledger/dates';
 import { sumAmounts } from '../../ledger/money';
 import type { BankTransaction } from '../statement';
+import { collapseWhitespace, joinDescription } from '../text';
 import { selectNodes, selectText, splitRecords, type MarkupFragment } from './markup';
 import {
   createTruncatedFileError,
@@ -12,7 +13,6 @@ import {
 import type { RecordResult, StatementSource } from './statement-source';
 import { applySign, parseBankAmount } from './values/amount';
 import { createDateParser } from './values/date';
-import { collapseWhitespace, joinDescription } from '../text';
 
 const MAX_NESTING_DEPTH = 32;
 /** In characters. The parser needs about 100 times the length in memory. */

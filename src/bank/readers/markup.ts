@@ -1,5 +1,5 @@
-import { assertWithinLimit } from './limits';
 import { countOccurrences } from '../text';
+import { assertWithinLimit } from './limits';
 
 export interface MarkupFragment {
   lineNumber: number;

@@ -1,12 +1,12 @@
 import { parseSync } from 'ofx-js';
 
 import type { IsoDate } from '../../ledger/dates';
+import { collapseWhitespace, joinDescription } from '../text';
 import { selectNodes, selectText, splitRecords, type MarkupFragment } from './markup';
 import { createTruncatedFileError, describeInvalidField } from './refusals';
 import type { RecordResult, StatementSource } from './statement-source';
 import { listDecimalMarks, parseBankAmount, type DecimalMark } from './values/amount';
 import { createDateParser } from './values/date';
-import { collapseWhitespace, joinDescription } from '../text';
 
 interface OfxRecord extends MarkupFragment {
   currency: string | null;

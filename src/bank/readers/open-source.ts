@@ -1,6 +1,7 @@
 import { ensureString } from 'ensure-string';
 
 import type { ProgressListener } from '../statement';
+import { countOccurrences } from '../text';
 import { openCamt } from './camt';
 import { openCsv } from './csv/open-csv';
 import { assertStatementSize, assertWithinLimit } from './limits';
@@ -8,7 +9,6 @@ import { openOfx } from './ofx';
 import { openQif } from './qif';
 import { createWrongFormatError } from './refusals';
 import type { StatementSource } from './statement-source';
-import { countOccurrences } from '../text';
 
 const PREFIX_LENGTH = 4096;
 

@@ -1,11 +1,11 @@
 import type { IsoDate } from '../../ledger/dates';
+import { collapseWhitespace, joinDescription } from '../text';
 import { assertWithinLimit } from './limits';
 import { createTruncatedFileError, createWrongFormatError, describeInvalidField } from './refusals';
 import { createRecordReader, type RecordResult, type StatementSource } from './statement-source';
 import { listDecimalMarks, parseBankAmount, type DecimalMark } from './values/amount';
 import { createDateParser } from './values/date';
 import { listDateOrders } from './values/date-order';
-import { collapseWhitespace, joinDescription } from '../text';
 
 interface QifRecord {
   lineNumber: number;

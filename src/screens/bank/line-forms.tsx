@@ -74,13 +74,6 @@ export function MoneyOutForm({ reviewLine, ledger, onSubmit }: LineFormProps): R
   return (
     <>
       <SelectField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
-      <CheckboxGroupField
-        control={control}
-        name="unitIds"
-        label="Unit"
-        hint={unitIds.length > 1 ? 'The amount is split equally.' : undefined}
-        options={listUnitOptions(ledger.units)}
-      />
       {category === 'mortgage_interest' && (
         <AmountField
           control={control}
@@ -90,6 +83,13 @@ export function MoneyOutForm({ reviewLine, ledger, onSubmit }: LineFormProps): R
           currency={currency}
         />
       )}
+      <CheckboxGroupField
+        control={control}
+        name="unitIds"
+        label="Unit"
+        hint={unitIds.length > 1 ? 'The amount is split equally.' : undefined}
+        options={listUnitOptions(ledger.units)}
+      />
       {hasOccurrence && (
         <SwitchField
           control={control}

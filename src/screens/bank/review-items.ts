@@ -1,5 +1,6 @@
 import type { Verdict } from '../../bank/matching/line-match';
 import type { ReviewLine } from '../../bank/matching/review';
+import { formatCount } from '../../ledger/labels';
 
 interface ReviewSection {
   title: string;
@@ -9,7 +10,7 @@ interface ReviewSection {
 
 export type ReviewItem = { key: string } & (
   | { type: 'heading'; title: string }
-  | { type: 'toggle'; title: string; isExpanded: boolean; lineCount: number }
+  | { type: 'toggle'; title: string; label: string; isExpanded: boolean }
   | { type: 'line'; reviewLine: ReviewLine }
 );
 
@@ -40,18 +41,22 @@ function listSectionItems(
   if (lines.length === 0) return [];
   const heading: ReviewItem = { type: 'heading', key: `heading:${title}`, title };
   const assignedLines = lines.filter(({ assignment }) => assignment !== null);
-  const lineCount = lines.length - assignedLines.length;
-  if (!isCollapsible || lineCount === 0) return [heading, ...listLineItems(lines)];
+  const otherLines = lines.filter(({ assignment }) => assignment === null);
+  if (!isCollapsible || otherLines.length === 0) return [heading, ...listLineItems(lines)];
 
+  const label = formatToggleLabel(title, otherLines);
+  const toggle: ReviewItem = { type: 'toggle', key: `toggle:${title}`, title, label, isExpanded };
   // A line that will be recorded is never hidden.
-  const toggle: ReviewItem = {
-    type: 'toggle',
-    key: `toggle:${title}`,
-    title,
-    isExpanded,
-    lineCount,
-  };
   return [heading, toggle, ...listLineItems(isExpanded ? lines : assignedLines)];
+}
+
+/** Unmatched money in is counted separately, since it may be a rent. */
+function formatToggleLabel(title: string, lines: readonly ReviewLine[]): string {
+  const label = `${formatCount(lines.length, 'line')} ${title.toLowerCase()}`;
+  const moneyInCount = lines.filter(
+    ({ line, verdict }) => verdict.status === 'unmatched' && line.amountMinor > 0,
+  ).length;
+  return moneyInCount === 0 ? label : `${label}, ${moneyInCount} with money in`;
 }
 
 /** Money in comes first, so that an unrecognised rent is not lost among purchases. */

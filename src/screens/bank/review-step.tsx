@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
 import type { Decision, ReviewLine } from '../../bank/matching/review';
-import { formatCount } from '../../ledger/labels';
 import { useReviewer } from '../../state/bank';
 import type { OpenedStatement } from '../../tasks/open-statement';
 import { Disclosure } from '../../ui/disclosure';
@@ -61,7 +60,7 @@ export function ReviewStep({ statement, onChangeAnswers }: ReviewStepProps): Rea
       case 'toggle':
         return (
           <Disclosure
-            label={`${formatCount(item.lineCount, 'line')} ${item.title.toLowerCase()}`}
+            label={item.label}
             isExpanded={item.isExpanded}
             onChange={(isExpanded) => setExpanded(item.title, isExpanded)}
           />

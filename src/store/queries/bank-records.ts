@@ -130,26 +130,11 @@ export function listLedgerRecords(
   const receipts = groupParts(selectPaymentParts(store).all(parameters)).map(
     (parts): LedgerRecord => {
       const { id, date, bankLineKey, kind, bounced, tenancyId } = parts[0];
+      const fields = { id, date, bankLineKey, tenancyId };
       const amountMinor = sumAmounts(parts, (part) => part.amountMinor);
       return kind === 'refund'
-        ? {
-            type: 'refund',
-            id,
-            date,
-            bankLineKey,
-            tenancyId,
-            amountMinor: negateAmount(amountMinor),
-          }
-        : {
-            type: 'payment',
-            id,
-            date,
-            bankLineKey,
-            tenancyId,
-            amountMinor,
-            bounced,
-            chargeDueDates: parts,
-          };
+        ? { ...fields, type: 'refund', amountMinor: negateAmount(amountMinor) }
+        : { ...fields, type: 'payment', amountMinor, bounced, chargeDueDates: parts };
     },
   );
   const heldDeposits = selectDeposits(store)

@@ -20,9 +20,11 @@ export async function openCsv(
     .map(alignRows)
     .map(removeNonTransactions)
     .map((table) => ({ rows: table.rows, columns: profileColumns(table) }));
-  const [firstTable] = tables;
-  if (!firstTable)
+  // A list of export filters above the transactions can look like a header.
+  const firstTable = tables.find(({ rows }) => rows.length > 0) ?? tables[0];
+  if (!firstTable) {
     throw createWrongFormatError('No row of this file has both a date and an amount.');
+  }
 
   const lastTable = tables.find(
     ({ rows }) => rows.at(-1)?.lineNumber === allRows.at(-1)?.lineNumber,

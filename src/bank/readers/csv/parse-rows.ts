@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
 import type { ProgressListener } from '../../statement';
+import { countOccurrences } from '../../text';
 import { assertWithinLimit } from '../limits';
 import { createTruncatedFileError, createWrongFormatError } from '../refusals';
-import { countOccurrences } from '../../text';
 import { hasDateAndAmount } from './row-content';
 
 export interface Row {

@@ -18,6 +18,7 @@ import { createRunningBalance, isReconciled, type BalanceCheck } from './running
 import { resolveAmountUnit, selectAmountReading } from './select-amounts';
 
 const MISALIGNED_CAUSE = 'The row does not line up with the columns.';
+const NO_DATES_CAUSE = 'No column holds dates with a day, month and year.';
 
 /** Settles the dates, then the amount columns, then the direction. */
 export function createTableReader(
@@ -26,9 +27,9 @@ export function createTableReader(
   fileDateTexts: readonly string[],
   choose: Choose,
 ): RecordReader {
-  const dateTexts = findBookingDateColumn(columns)?.cells.map(removeTime);
-  if (!dateTexts)
-    return createFailingReader(rows, 'No column holds dates with a day, month and year.');
+  const dateColumn = findBookingDateColumn(columns);
+  if (!dateColumn) return createFailingReader(rows, NO_DATES_CAUSE);
+  const dateTexts = dateColumn.cells.map(removeTime);
   const dateOrder = choose('dateOrder', listDateOrders(dateTexts, fileDateTexts));
   const dates = dateTexts.map(createDateParser(dateOrder));
 
@@ -46,7 +47,7 @@ export function createTableReader(
     if (isMisaligned) return { lineNumber, cause: MISALIGNED_CAUSE };
     const date = dates[rowIndex];
     if (!date) {
-      return { lineNumber, cause: describeInvalidField('date', dateTexts?.[rowIndex] ?? '') };
+      return { lineNumber, cause: describeInvalidField('date', dateTexts[rowIndex] ?? '') };
     }
     const amount = reading.amounts[rowIndex] ?? 0;
     if (typeof amount !== 'number') return { lineNumber, cause: amount.cause };

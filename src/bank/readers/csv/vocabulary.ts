@@ -1,5 +1,5 @@
-import type { Sign } from '../values/amount';
 import { foldText, joinPatterns } from '../../text';
+import type { Sign } from '../values/amount';
 
 const MONEY_IN_MARKER = joinPatterns(
   /^(?:\+|c|cr|crdt|in|[ck]redito?|deposit|income|incoming|money in|paid in|received)\.?$/,
