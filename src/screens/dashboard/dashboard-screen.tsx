@@ -18,7 +18,6 @@ import { Text } from '../../ui/text';
 import { BackupNotice } from '../backup/backup-notice';
 import { AdBanner } from '../common/ad-banner';
 import { RenewalNotices } from '../common/renewal-notices';
-import { TaxYearNotice } from '../common/tax-year-notice';
 import { TaxYearPicker } from '../common/tax-year-picker';
 import { useAppNavigation } from '../routes';
 import { ArrearsSummary } from './arrears-summary';
@@ -64,7 +63,6 @@ function EmptyDashboard({ addUnitAction }: { addUnitAction: Action }): ReactNode
         message="Add a flat, house or room that you rent out. Everything stays on this phone."
         action={addUnitAction}
       />
-      <TaxYearNotice />
       <Text variant="caption" tone="muted" align="center">
         Rent Ledger keeps records only.
       </Text>

@@ -4,21 +4,26 @@ import type { Unit } from '../../ledger/records';
 import type { Action } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { UsersIcon } from '../../ui/icons';
+import { Stack } from '../../ui/layout';
+import { TaxYearNotice } from '../common/tax-year-notice';
 import { useAppNavigation } from '../routes';
 
 export function NoTenants({ unit }: { unit: Unit }): ReactNode {
   const addTenantAction = useAddTenantAction(unit);
   return (
-    <EmptyState
-      icon={UsersIcon}
-      title="No tenant yet"
-      message={
-        addTenantAction
-          ? 'Add one, and a year of rent charges is set up for you.'
-          : 'Bring this unit back from the archive to add one.'
-      }
-      action={addTenantAction}
-    />
+    <Stack>
+      <EmptyState
+        icon={UsersIcon}
+        title="No tenant yet"
+        message={
+          addTenantAction
+            ? 'Add one, and a year of rent charges is set up for you.'
+            : 'Bring this unit back from the archive to add one.'
+        }
+        action={addTenantAction}
+      />
+      <TaxYearNotice />
+    </Stack>
   );
 }
 
