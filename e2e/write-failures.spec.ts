@@ -12,7 +12,7 @@ const selectTab = (name: string) => (page: Page) => page.getByRole('tab', { name
 
 /** A `path` starts where the previous form's save ends. Its steps are button names or functions. */
 const FORMS = [
-  { screen: 'tax-year-start', path: ['Settings', /^Tax year start/], fields: { Day: '2' } },
+  { screen: 'tax-year-start-form', path: ['Settings', /^Tax year start/], fields: { Day: '2' } },
   {
     screen: 'unit-form',
     path: [goBack, /^Flat 2, Mill Lane/, 'Edit unit'],
@@ -49,7 +49,7 @@ const FORMS = [
   { screen: 'deposit-form', path: ['Edit deposit'], fields: { Amount: '1400' } },
   { screen: 'deposit-settlement-form', path: ['Settle deposit'], fields: { 'Late fee': '20' } },
   {
-    screen: 'archive-unit',
+    screen: 'archive-unit-form',
     path: [goBack, 'More actions', 'Archive'],
     fields: { 'End date for Priya Reid': '2025-03-31' },
     submitLabel: 'Archive',
@@ -62,7 +62,7 @@ const FORMS = [
 ];
 
 /** This form only shares a document. */
-const READ_ONLY_FORM = 'tenant-statement';
+const READ_ONLY_FORM = 'tenant-statement-form';
 
 test('the table lists every form', () => {
   const formScreens = globSync('src/screens/**/*.tsx')

@@ -42,6 +42,11 @@ export function formatDate(date: IsoDate): string {
   return `${formatDayAndMonth(date)} ${getDateParts(date).year}`;
 }
 
+/** The local date of an ISO `timestamp`, as `formatDate` writes it. */
+export function formatTimestampDate(timestamp: string): string {
+  return formatDate(getLocalDate(new Date(timestamp)));
+}
+
 /** "15 Mar 2025, 09:05", in local time. */
 export function formatDateAndTime(instant: Date): string {
   return `${formatDate(getLocalDate(instant))}, ${instant.toTimeString().slice(0, 'HH:mm'.length)}`;

@@ -21,14 +21,13 @@ const TONE_ICONS: Record<StatusTone, IconComponent> = {
 interface ChipProps {
   label: string;
   tone: StatusTone;
-  icon?: IconComponent;
 }
 
-export function Chip({ label, tone, icon = TONE_ICONS[tone] }: ChipProps): ReactNode {
+export function Chip({ label, tone }: ChipProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.chip, { backgroundColor: colors[`${tone}Background`] }]}>
-      <Icon icon={icon} size="xs" tone={tone} />
+      <Icon icon={TONE_ICONS[tone]} size="xs" tone={tone} />
       <Text variant="chip" tone={tone}>
         {label}
       </Text>

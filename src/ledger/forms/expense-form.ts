@@ -1,5 +1,7 @@
 import { type } from 'arktype';
 
+import type { IsoDate } from '../dates';
+import { countDueOccurrences, getOccurrenceDate } from '../expense-rules';
 import {
   createAmountParser,
   createField,
@@ -91,4 +93,15 @@ export function listSharingUnitIds(
 ): string[] {
   const candidateIds = listShareCandidates(unit, units).map(({ id }) => id);
   return [unit.id, ...candidateIds.filter((id) => checkedUnitIds.includes(id))];
+}
+
+/** Null for a repeating expense whose first occurrence is still to come. */
+export function getLatestRecordedDate(
+  { date, repeat }: ExpenseInput,
+  today: IsoDate,
+): IsoDate | null {
+  if (repeat === 'never') return date;
+  const schedule = { firstDate: date, interval: repeat };
+  const dueCount = countDueOccurrences(schedule, today);
+  return dueCount === 0 ? null : getOccurrenceDate(schedule, dueCount - 1);
 }

@@ -3,7 +3,8 @@ import { type } from 'arktype';
 import type { Assignment, ImportTenancy } from '../bank-import';
 import { createField, createPaidAmountParser, type FormSchema } from '../input-fields';
 import type { MinorUnits, Money } from '../money';
-import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../records';
+import { formatPlainAmount } from '../money-format';
+import { EXPENSE_CATEGORIES, type ExpenseCategory, type Unit } from '../records';
 import type { Region } from '../region';
 
 export interface MoneyInValues {
@@ -50,4 +51,22 @@ export function createMoneyOutSchema(
     ),
     replacesOccurrence: 'boolean',
   }).pipe((fields) => ({ ...fields, type: 'expense' as const }));
+}
+
+export function getMoneyOutValues(
+  assignment: Assignment | null,
+  units: readonly Unit[],
+  region: Region,
+): MoneyOutValues {
+  if (assignment?.type !== 'expense') {
+    const unitIds = units.length === 1 ? units.map(({ id }) => id) : [];
+    return { unitIds, category: 'repairs', interestMinor: '', replacesOccurrence: true };
+  }
+  const { unitIds, category, interestMinor, replacesOccurrence } = assignment;
+  return {
+    unitIds: [...unitIds],
+    category,
+    interestMinor: interestMinor === null ? '' : formatPlainAmount(interestMinor, region),
+    replacesOccurrence,
+  };
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
-import { getLocalDate } from '../../ledger/dates';
+import { formatTimestampDate } from '../../ledger/date-format';
 import {
   type ImportPreview,
   useConfirmBackup,
@@ -112,7 +111,7 @@ function LastBackupRow(): ReactNode {
     />
   ) : (
     <ListRow
-      title={`Last backup: ${formatDate(getLocalDate(new Date(lastBackupAt)))}`}
+      title={`Last backup: ${formatTimestampDate(lastBackupAt)}`}
       subtitle="If this phone is lost, you lose everything recorded since then."
     />
   );

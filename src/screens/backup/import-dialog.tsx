@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
-import { getLocalDate } from '../../ledger/dates';
+import { formatTimestampDate } from '../../ledger/date-format';
 import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
 import { type ImportPreview, useReplaceLedger } from '../../state/backup';
 import { useToast } from '../../state/toast';
@@ -70,5 +69,5 @@ export function ImportDialog({ preview, onDismissed }: ImportDialogProps): React
 
 function describeBackup(createdAt: string | null): string {
   if (createdAt === null) return 'The backup';
-  return `The backup from ${formatDate(getLocalDate(new Date(createdAt)))}`;
+  return `The backup from ${formatTimestampDate(createdAt)}`;
 }

@@ -7,14 +7,11 @@ import { formatDate } from '../../ledger/date-format';
 import {
   createMoneyInSchema,
   createMoneyOutSchema,
+  getMoneyOutValues,
   type MoneyInValues,
-  type MoneyOutValues,
 } from '../../ledger/forms/statement-line-form';
-import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
 import { getAbsoluteAmount } from '../../ledger/money';
-import { formatPlainAmount } from '../../ledger/money-format';
 import type { Unit } from '../../ledger/records';
-import type { Region } from '../../ledger/region';
 import { Button } from '../../ui/button';
 import { AmountField } from '../../ui/forms/amount-field';
 import { CheckboxGroupField } from '../../ui/forms/checkbox-group-field';
@@ -24,10 +21,10 @@ import { SwitchField } from '../../ui/forms/switch-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
 import { listOptions, type Option } from '../../ui/options';
 import { useRegion } from '../../ui/ui-provider';
+import { CATEGORY_OPTIONS } from '../common/field-options';
 import { formatTenancyLabel } from './line-text';
 
 const MONEY_IN_OPTIONS = listOptions({ rent: 'Rent', deposit: 'Deposit' });
-const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORY_LABELS);
 const SUBMIT_LABEL = 'Tick this line';
 
 interface LineFormProps {
@@ -131,22 +128,4 @@ function listUnitOptions(units: readonly Unit[]): Option<string>[] {
       value: id,
       label: archived ? `${name} (archived)` : name,
     }));
-}
-
-function getMoneyOutValues(
-  assignment: Assignment | null,
-  units: readonly Unit[],
-  region: Region,
-): MoneyOutValues {
-  if (assignment?.type !== 'expense') {
-    const unitIds = units.length === 1 ? units.map(({ id }) => id) : [];
-    return { unitIds, category: 'repairs', interestMinor: '', replacesOccurrence: true };
-  }
-  const { unitIds, category, interestMinor, replacesOccurrence } = assignment;
-  return {
-    unitIds: [...unitIds],
-    category,
-    interestMinor: interestMinor === null ? '' : formatPlainAmount(interestMinor, region),
-    replacesOccurrence,
-  };
 }

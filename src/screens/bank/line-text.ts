@@ -82,7 +82,7 @@ export function explainLine(
 }
 
 /** "20 payments, 1 expense", or null where `entries` add no record. */
-export function formatRecordCounts(entries: readonly ImportEntry[]): string | null {
+export function formatEntryCounts(entries: readonly ImportEntry[]): string | null {
   const nouns = { rent: 'payment', deposit: 'deposit', expense: 'expense' };
   const counts = Object.entries(nouns).flatMap(([type, noun]) => {
     const count = entries.filter((entry) => entry.type === type).length;

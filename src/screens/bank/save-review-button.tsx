@@ -8,7 +8,7 @@ import type { OpenedStatement } from '../../tasks/open-statement';
 import { Button } from '../../ui/button';
 import { useDiscardGuard } from '../../ui/forms/use-discard-guard';
 import { useAppNavigation } from '../routes';
-import { formatRecordCounts } from './line-text';
+import { formatEntryCounts } from './line-text';
 
 interface SaveReviewButtonProps {
   statement: OpenedStatement;
@@ -25,7 +25,7 @@ export function SaveReviewButton({ statement, review, isDirty }: SaveReviewButto
   // A second tap can arrive before the screen has closed.
   const isSavedRef = useRef(false);
   useDiscardGuard(isDirty, isSavedRef);
-  const recordCounts = formatRecordCounts(review.entries);
+  const entryCounts = formatEntryCounts(review.entries);
 
   function saveAndClose(): void {
     if (isSavedRef.current) return;
@@ -35,9 +35,9 @@ export function SaveReviewButton({ statement, review, isDirty }: SaveReviewButto
       return;
     }
     isSavedRef.current = true;
-    if (recordCounts !== null) {
+    if (entryCounts !== null) {
       playHaptic();
-      showUndoable(outcome, `${recordCounts} recorded`);
+      showUndoable(outcome, `${entryCounts} recorded`);
     } else if (review.entries.length > 0) {
       showUndoable(outcome, 'Statement matched to your records');
     }
@@ -45,9 +45,6 @@ export function SaveReviewButton({ statement, review, isDirty }: SaveReviewButto
   }
 
   return (
-    <Button
-      label={recordCounts === null ? 'Done' : `Save ${recordCounts}`}
-      onPress={saveAndClose}
-    />
+    <Button label={entryCounts === null ? 'Done' : `Save ${entryCounts}`} onPress={saveAndClose} />
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
-import { getLocalDate } from '../../ledger/dates';
+import { formatTimestampDate } from '../../ledger/date-format';
 import { usePacketExports } from '../../state/documents';
 import { CardList } from '../../ui/card';
 import { ShareIcon } from '../../ui/icons';
@@ -21,7 +20,7 @@ export function EarlierExports(): ReactNode {
           <ListRow
             key={packetExport.id}
             title={packetExport.taxYearLabel}
-            subtitle={`Created ${formatDate(getLocalDate(new Date(packetExport.createdAt)))}`}
+            subtitle={`Created ${formatTimestampDate(packetExport.createdAt)}`}
             trailingIcon={ShareIcon}
             onPress={() => void openExport(packetExport)}
           />

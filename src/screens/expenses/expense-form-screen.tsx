@@ -7,7 +7,6 @@ import {
   type ExpenseFormValues,
   getChosenUnit,
 } from '../../ledger/forms/expense-form';
-import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
 import { formatPlainAmount } from '../../ledger/money-format';
 import type { Region } from '../../ledger/region';
 import { useBill, useDeleteBill } from '../../state/expenses';
@@ -22,8 +21,8 @@ import { type FormAction, FormScreen, type SubmitOutcome } from '../../ui/forms/
 import { SelectField } from '../../ui/forms/select-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
-import { listOptions } from '../../ui/options';
 import { useRegion } from '../../ui/ui-provider';
+import { CATEGORY_OPTIONS } from '../common/field-options';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
 import type { ScreenProps } from '../routes';
@@ -31,7 +30,6 @@ import { ExpenseOptions } from './expense-options';
 import { PhotoInput } from './photo-input';
 import { useSaveExpense } from './use-save-expense';
 
-const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORY_LABELS);
 const PHOTO_PENDING: SubmitOutcome = {
   ok: false,
   message: 'The photo is still being added. Save again in a moment.',

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { createRepeatingExpenseSchema } from '../../ledger/forms/expense-form';
-import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
 import { type Currency, sumAmounts } from '../../ledger/money';
 import { formatPlainAmount } from '../../ledger/money-format';
 import {
@@ -16,14 +15,12 @@ import { ChoiceField } from '../../ui/forms/choice-field';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
-import { listOptions } from '../../ui/options';
 import { useRegion } from '../../ui/ui-provider';
+import { CATEGORY_OPTIONS } from '../common/field-options';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
 import type { ScreenProps } from '../routes';
 import { describeSchedule } from './repeating-expense-list';
-
-const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORY_LABELS);
 
 interface RepeatingExpenseFormProps {
   series: RepeatingSeries;

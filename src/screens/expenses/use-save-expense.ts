@@ -1,6 +1,8 @@
-import type { IsoDate } from '../../ledger/dates';
-import { countDueOccurrences, getOccurrenceDate } from '../../ledger/expense-rules';
-import { type ExpenseInput, getChosenUnit } from '../../ledger/forms/expense-form';
+import {
+  type ExpenseInput,
+  getChosenUnit,
+  getLatestRecordedDate,
+} from '../../ledger/forms/expense-form';
 import type { Unit } from '../../ledger/records';
 import { getTaxYearContaining } from '../../ledger/tax-year';
 import type { CommandOutcome } from '../../state/command-hook';
@@ -48,12 +50,4 @@ export function useSaveExpense(
     selectTaxYear(year.startYear);
     return finishForm(outcome, `Expense saved. Now showing tax year ${year.label}.`);
   };
-}
-
-/** Null for a repeating expense whose first occurrence is still to come. */
-function getLatestRecordedDate({ date, repeat }: ExpenseInput, today: IsoDate): IsoDate | null {
-  if (repeat === 'never') return date;
-  const schedule = { firstDate: date, interval: repeat };
-  const dueCount = countDueOccurrences(schedule, today);
-  return dueCount === 0 ? null : getOccurrenceDate(schedule, dueCount - 1);
 }

@@ -7,7 +7,6 @@ import {
   type PaymentFormValues,
   type PaymentInput,
 } from '../../ledger/forms/payment-form';
-import { PAYMENT_METHOD_LABELS } from '../../ledger/labels';
 import type { MinorUnits } from '../../ledger/money';
 import { formatMoney, formatPlainAmount } from '../../ledger/money-format';
 import { parseAmount } from '../../ledger/parse-amount';
@@ -24,15 +23,13 @@ import { DateField } from '../../ui/forms/date-field';
 import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
-import { listOptions } from '../../ui/options';
 import { useRegion } from '../../ui/ui-provider';
+import { METHOD_OPTIONS } from '../common/field-options';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
 import type { ScreenProps } from '../routes';
 import { describePayment, describePaymentDate } from './payment-text';
 import { useAskAboutExcess } from './use-ask-about-excess';
-
-const METHOD_OPTIONS = listOptions(PAYMENT_METHOD_LABELS);
 
 export function PaymentEntryScreen({ route }: ScreenProps<'PaymentEntry'>): ReactNode {
   const { chargeId, receiptId } = route.params;

@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { formatChargeName } from '../../ledger/charge-name';
 import { getCredit } from '../../ledger/charge-status';
 import { createRefundSchema } from '../../ledger/forms/payment-form';
-import { PAYMENT_METHOD_LABELS } from '../../ledger/labels';
 import { type MinorUnits, subtractAmounts, ZERO_AMOUNT } from '../../ledger/money';
 import { formatMoney, formatPlainAmount } from '../../ledger/money-format';
 import { parseAmount } from '../../ledger/parse-amount';
@@ -20,13 +19,11 @@ import { FormScreen } from '../../ui/forms/form-screen';
 import { SwitchField } from '../../ui/forms/switch-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
-import { listOptions } from '../../ui/options';
 import { useRegion } from '../../ui/ui-provider';
+import { METHOD_OPTIONS } from '../common/field-options';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
 import type { ScreenProps } from '../routes';
-
-const METHOD_OPTIONS = listOptions(PAYMENT_METHOD_LABELS);
 
 export function RefundFormScreen({ route }: ScreenProps<'RefundForm'>): ReactNode {
   const detail = useInitialValue(useChargeDetail(route.params.chargeId));

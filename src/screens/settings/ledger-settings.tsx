@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 
 import { formatCount } from '../../ledger/labels';
 import { MAX_GRACE_DAYS } from '../../ledger/limits';
-import type { Settings } from '../../ledger/records';
 import { formatTaxYearStart } from '../../ledger/tax-year';
 import { useSettings, useUpdateSettings } from '../../state/settings';
 import { useToast } from '../../state/toast';
@@ -11,7 +10,7 @@ import { ChevronRightIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { findOptionLabel, type SelectionProps } from '../../ui/options';
 import { OptionSheet } from '../../ui/overlays/action-sheet';
-import { CURRENCY_OPTIONS } from '../common/currency-options';
+import { CURRENCY_OPTIONS } from '../common/field-options';
 import { useAppNavigation } from '../routes';
 
 const GRACE_OPTIONS = Array.from({ length: MAX_GRACE_DAYS + 1 }, (_, days) => ({
@@ -23,12 +22,7 @@ export function LedgerSettings(): ReactNode {
   const navigation = useAppNavigation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
-  const { showError } = useToast();
-
-  function saveSettings(fields: Partial<Settings>): void {
-    const outcome = updateSettings(fields);
-    if (!outcome.ok) showError(outcome.message);
-  }
+  const { showFailure } = useToast();
 
   return (
     <CardList>
@@ -44,14 +38,14 @@ export function LedgerSettings(): ReactNode {
         subtitle="For new units"
         options={CURRENCY_OPTIONS}
         value={settings.defaultCurrency}
-        onChange={(defaultCurrency) => saveSettings({ defaultCurrency })}
+        onChange={(defaultCurrency) => showFailure(updateSettings({ defaultCurrency }))}
       />
       <OptionRow
         title="Overdue grace period"
         subtitle="Days allowed after the due date"
         options={GRACE_OPTIONS}
         value={settings.graceDays}
-        onChange={(graceDays) => saveSettings({ graceDays })}
+        onChange={(graceDays) => showFailure(updateSettings({ graceDays }))}
       />
     </CardList>
   );

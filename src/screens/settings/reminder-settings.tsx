@@ -46,18 +46,18 @@ export function ReminderSettings(): ReactNode {
 
 function PermissionNotice({ message }: { message: string }): ReactNode {
   const openSettingsTask = useOpenSystemSettings();
-  const { showError } = useToast();
-
-  async function openSettings(): Promise<void> {
-    const outcome = await openSettingsTask.run();
-    if (outcome?.ok === false) showError(outcome.message);
-  }
+  const { showFailure } = useToast();
 
   return (
     <Notice
       tone="danger"
       message={message}
-      actions={[{ label: 'Open phone settings', onPress: () => void openSettings() }]}
+      actions={[
+        {
+          label: 'Open phone settings',
+          onPress: () => void openSettingsTask.run().then(showFailure),
+        },
+      ]}
     />
   );
 }

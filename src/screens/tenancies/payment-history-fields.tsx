@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { getDefaultRecordsFrom, isPastLeaseStart } from '../../ledger/forms/tenant-form';
-import { PAYMENT_METHOD_LABELS } from '../../ledger/labels';
 import type { TaxYearStart } from '../../ledger/tax-year';
 import { useSettings } from '../../state/settings';
 import { AmountField } from '../../ui/forms/amount-field';
@@ -11,11 +10,9 @@ import { SelectField } from '../../ui/forms/select-field';
 import { SwitchField } from '../../ui/forms/switch-field';
 import { useFieldChange } from '../../ui/forms/use-field-change';
 import { Stack } from '../../ui/layout';
-import { listOptions } from '../../ui/options';
+import { METHOD_OPTIONS } from '../common/field-options';
 import { TaxYearNotice } from '../common/tax-year-notice';
 import type { TenantFormProps } from './use-parsed-schedule';
-
-const METHOD_OPTIONS = listOptions(PAYMENT_METHOD_LABELS);
 
 /** For a tenant who is already there. Shown only with a past lease start. */
 export function PaymentHistoryFields({ form, context }: TenantFormProps): ReactNode {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { formatCount } from '../../ledger/labels';
 import type { Lease } from '../../ledger/lease';
@@ -8,24 +8,22 @@ import { useDeleteTenancy } from '../../state/deletion';
 import { useExtendTenancy } from '../../state/renewals';
 import { useDeposit } from '../../state/tenancies';
 import { useToast } from '../../state/toast';
-import { IconButton } from '../../ui/button';
-import { HeaderButtons } from '../../ui/header-buttons';
-import { EllipsisIcon, PencilIcon, PlusIcon, RepeatIcon, TrashIcon } from '../../ui/icons';
-import { ActionSheet, type SheetAction } from '../../ui/overlays/action-sheet';
+import { PlusIcon, RepeatIcon, TrashIcon } from '../../ui/icons';
+import type { SheetAction } from '../../ui/overlays/action-sheet';
 import { useAskQuestion } from '../../ui/overlays/question';
+import { RecordHeaderButtons } from '../common/record-header-buttons';
 import { useAppNavigation } from '../routes';
 
 const END_CHOICE = { value: 'end', label: 'End tenancy instead', variant: 'outline' } as const;
 const DELETE_CHOICE = { value: 'delete', label: 'Delete tenancy', variant: 'destructive' } as const;
 
-/** The header buttons of the tenancy screen: edit, and a menu of the less frequent actions. */
+/** The header buttons of the tenancy screen. */
 export function TenancyActions({ lease }: { lease: Lease }): ReactNode {
   const { id: tenancyId, unitId, tenantName, leaseEnd } = lease.tenancy;
   const navigation = useAppNavigation();
   const extendTenancy = useExtendTenancy();
   const confirmDeletion = useConfirmDeletion(lease);
   const { showUndoable } = useToast();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const chargeAction: SheetAction = {
     label: 'Add one-off charge',
@@ -45,26 +43,18 @@ export function TenancyActions({ lease }: { lease: Lease }): ReactNode {
   };
 
   return (
-    <>
-      <HeaderButtons>
-        <IconButton
-          label="Edit tenancy"
-          icon={PencilIcon}
-          onPress={() => navigation.navigate('TenantForm', { unitId, tenancyId })}
-        />
-        <IconButton label="More actions" icon={EllipsisIcon} onPress={() => setIsMenuOpen(true)} />
-      </HeaderButtons>
-      <ActionSheet
-        title={tenantName}
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        actions={
-          leaseEnd === null
-            ? [chargeAction, extendAction, deleteAction]
-            : [chargeAction, deleteAction]
-        }
-      />
-    </>
+    <RecordHeaderButtons
+      editAction={{
+        label: 'Edit tenancy',
+        onPress: () => navigation.navigate('TenantForm', { unitId, tenancyId }),
+      }}
+      menuTitle={tenantName}
+      menuActions={
+        leaseEnd === null
+          ? [chargeAction, extendAction, deleteAction]
+          : [chargeAction, deleteAction]
+      }
+    />
   );
 }
 
@@ -74,17 +64,14 @@ function useConfirmDeletion(lease: Lease): () => Promise<void> {
   const hasDeposit = useDeposit(tenancyId) !== undefined;
   const deleteTask = useDeleteTenancy();
   const askQuestion = useAskQuestion();
-  const { showError, showSuccess } = useToast();
+  const { showFailure, showSuccess } = useToast();
 
   async function deleteAndLeave(): Promise<void> {
     const outcome = await deleteTask.run(tenancyId);
-    if (outcome === null) return;
-    if (outcome.ok) {
-      navigation.goBack();
-      showSuccess('Tenancy deleted');
-    } else {
-      showError(outcome.message);
-    }
+    showFailure(outcome);
+    if (!outcome?.ok) return;
+    navigation.goBack();
+    showSuccess('Tenancy deleted');
   }
 
   return async () => {

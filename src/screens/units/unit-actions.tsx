@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { formatCount } from '../../ledger/labels';
 import type { Tenancy } from '../../ledger/records';
@@ -8,24 +8,16 @@ import { useToast } from '../../state/toast';
 import { useArchiveUnit, useUnarchiveUnit, useUnitRecordCounts } from '../../state/units';
 import type { UnitDetail } from '../../store/queries/unit-detail';
 import type { UnitRecordCounts } from '../../store/queries/units';
-import { IconButton } from '../../ui/button';
-import { HeaderButtons } from '../../ui/header-buttons';
-import {
-  ArchiveIcon,
-  CalendarIcon,
-  EllipsisIcon,
-  PencilIcon,
-  PlusIcon,
-  TrashIcon,
-} from '../../ui/icons';
-import { ActionSheet, type SheetAction } from '../../ui/overlays/action-sheet';
+import { ArchiveIcon, CalendarIcon, PencilIcon, PlusIcon, TrashIcon } from '../../ui/icons';
+import type { SheetAction } from '../../ui/overlays/action-sheet';
 import { useAskQuestion } from '../../ui/overlays/question';
+import { RecordHeaderButtons } from '../common/record-header-buttons';
 import { useAppNavigation } from '../routes';
 
 const DELETE_CHOICE = { value: 'delete', label: 'Delete unit', variant: 'destructive' } as const;
 const ARCHIVE_CHOICE = { value: 'archive', label: 'Archive instead', variant: 'outline' } as const;
 
-/** The header buttons of Unit Detail: edit, and a menu of the less frequent actions. */
+/** The header buttons of Unit Detail. */
 export function UnitActions({ detail }: { detail: UnitDetail }): ReactNode {
   const { unit, tenancies, occupants } = detail;
   const tenancyActions = useTenancyShortcuts(occupants);
@@ -35,8 +27,7 @@ export function UnitActions({ detail }: { detail: UnitDetail }): ReactNode {
   const unarchiveUnit = useUnarchiveUnit();
   const deleteTask = useDeleteUnit();
   const askQuestion = useAskQuestion();
-  const { showError, showSuccess, showUndoable } = useToast();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { showFailure, showSuccess, showUndoable } = useToast();
 
   function startArchiving(): void {
     if (tenancies.some(({ leaseEnd }) => leaseEnd === null)) {
@@ -58,11 +49,8 @@ export function UnitActions({ detail }: { detail: UnitDetail }): ReactNode {
 
   async function deleteAndLeave(): Promise<void> {
     const outcome = await deleteTask.run(unit.id);
-    if (outcome === null) return;
-    if (!outcome.ok) {
-      showError(outcome.message);
-      return;
-    }
+    showFailure(outcome);
+    if (!outcome?.ok) return;
     navigation.popToTop();
     showSuccess('Unit deleted');
   }
@@ -75,31 +63,23 @@ export function UnitActions({ detail }: { detail: UnitDetail }): ReactNode {
     : { label: 'Archive', onPress: startArchiving };
 
   return (
-    <>
-      <HeaderButtons>
-        <IconButton
-          label="Edit unit"
-          icon={PencilIcon}
-          onPress={() => navigation.navigate('UnitForm', { unitId: unit.id })}
-        />
-        <IconButton label="More actions" icon={EllipsisIcon} onPress={() => setIsMenuOpen(true)} />
-      </HeaderButtons>
-      <ActionSheet
-        title={unit.name}
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        actions={[
-          ...tenancyActions,
-          { ...archiveAction, icon: ArchiveIcon },
-          {
-            label: 'Delete',
-            icon: TrashIcon,
-            isDestructive: true,
-            onPress: () => void confirmDeletion(),
-          },
-        ]}
-      />
-    </>
+    <RecordHeaderButtons
+      editAction={{
+        label: 'Edit unit',
+        onPress: () => navigation.navigate('UnitForm', { unitId: unit.id }),
+      }}
+      menuTitle={unit.name}
+      menuActions={[
+        ...tenancyActions,
+        { ...archiveAction, icon: ArchiveIcon },
+        {
+          label: 'Delete',
+          icon: TrashIcon,
+          isDestructive: true,
+          onPress: () => void confirmDeletion(),
+        },
+      ]}
+    />
   );
 }
 

@@ -14,7 +14,8 @@ import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
 import { useRegion } from '../../ui/ui-provider';
-import { CURRENCY_OPTIONS } from '../common/currency-options';
+import { CURRENCY_OPTIONS } from '../common/field-options';
+import { useFinishForm } from '../common/use-finish-form';
 import type { ScreenProps } from '../routes';
 
 const EDITED_RENT_HINT =
@@ -33,7 +34,8 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
   const region = useRegion();
   const createUnit = useCreateUnit();
   const updateUnit = useUpdateUnit();
-  const { showSuccess, showUndoable } = useToast();
+  const finishForm = useFinishForm();
+  const { showSuccess } = useToast();
 
   const form = useLedgerForm({
     defaultValues: {
@@ -49,18 +51,11 @@ export function UnitFormScreen({ navigation, route }: ScreenProps<'UnitForm'>): 
   const currency = useWatch({ control, name: 'currency' });
 
   function saveUnit(fields: UnitFields): SubmitOutcome {
-    if (unitId === undefined) {
-      const outcome = createUnit(fields);
-      if (outcome.ok) {
-        showSuccess('Unit added');
-        navigation.replace('UnitDetail', { unitId: outcome.result });
-      }
-      return outcome;
-    }
-    const outcome = updateUnit(unitId, fields);
+    if (unitId !== undefined) return finishForm(updateUnit(unitId, fields), 'Unit saved');
+    const outcome = createUnit(fields);
     if (outcome.ok) {
-      showUndoable(outcome, 'Unit saved');
-      navigation.goBack();
+      showSuccess('Unit added');
+      navigation.replace('UnitDetail', { unitId: outcome.result });
     }
     return outcome;
   }

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { ChevronDownIcon } from '../icons';
-import { findOptionLabel, type Option, type SelectionProps } from '../options';
+import { findOptionLabel, type Option } from '../options';
 import { OptionSheet } from '../overlays/action-sheet';
 import { Touchable } from '../touchable';
 import { FieldFrame, PickerBox } from './field-frame';
@@ -12,20 +12,11 @@ import { type FieldBinding, type FieldText, useField } from './use-field';
 export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
-  ...inputProps
-}: FieldBinding<Values, Output> & FieldText & { options: readonly Option<string>[] }): ReactNode {
-  const field = useField<string, Values, Output>({ control, name });
-  return <SelectInput {...inputProps} {...field} />;
-}
-
-function SelectInput<Value>({
   label,
   hint,
-  error,
   options,
-  value,
-  onChange,
-}: FieldText & SelectionProps<Value> & { error?: string }): ReactNode {
+}: FieldBinding<Values, Output> & FieldText & { options: readonly Option<string>[] }): ReactNode {
+  const { value, error, onChange } = useField<string, Values, Output>({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = findOptionLabel(options, value);
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput as NativeTextInput, type TextInputProps } from 'react-native';
 
 import { Text } from '../text';
 import { CONTROL_HEIGHT, SPACE, TYPOGRAPHY, useTheme } from '../theme';
@@ -13,7 +13,7 @@ interface TextOptions
     FieldText,
     Pick<
       TextInputProps,
-      'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'inputMode' | 'multiline' | 'placeholder'
+      'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'inputMode' | 'multiline'
     > {
   /** Fixed text before the value, such as a currency symbol. */
   prefix?: string;

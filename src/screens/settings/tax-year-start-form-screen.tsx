@@ -28,7 +28,7 @@ const SHORTCUTS = [
 
 const MONTH_OPTIONS = MONTH_NAMES.map((label, index) => ({ value: String(index + 1), label }));
 
-export function TaxYearStartScreen(): ReactNode {
+export function TaxYearStartFormScreen(): ReactNode {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const finishForm = useFinishForm();

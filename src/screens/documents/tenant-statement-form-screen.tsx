@@ -17,7 +17,9 @@ import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { type ScreenProps, useAppNavigation } from '../routes';
 
-export function TenantStatementScreen({ route }: ScreenProps<'TenantStatementForm'>): ReactNode {
+export function TenantStatementFormScreen({
+  route,
+}: ScreenProps<'TenantStatementForm'>): ReactNode {
   const lease = useLease(route.params.tenancyId);
   return lease && <StatementForm lease={lease} />;
 }

@@ -1,30 +1,27 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { getLaterDate, type IsoDate, isIsoDate } from '../../ledger/dates';
+import { getLaterDate, isIsoDate } from '../../ledger/dates';
 import { createLeaseEndsSchema } from '../../ledger/forms/archive-form';
 import { formatCount } from '../../ledger/labels';
 import type { Lease } from '../../ledger/lease';
 import { planLeaseEnd } from '../../ledger/lease-end';
 import { useToday } from '../../state/settings';
-import { useToast } from '../../state/toast';
 import { useArchiveUnit, useOpenLeases } from '../../state/units';
 import { DateField } from '../../ui/forms/date-field';
-import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
+import { FormScreen } from '../../ui/forms/form-screen';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useFinishForm } from '../common/use-finish-form';
 import type { ScreenProps } from '../routes';
 
-export function ArchiveUnitScreen({
-  navigation,
-  route,
-}: ScreenProps<'ArchiveUnitForm'>): ReactNode {
+export function ArchiveUnitFormScreen({ route }: ScreenProps<'ArchiveUnitForm'>): ReactNode {
   const { unitId } = route.params;
   const leases = useOpenLeases(unitId);
   const today = useToday();
   const archiveUnit = useArchiveUnit();
-  const { showUndoable } = useToast();
+  const finishForm = useFinishForm();
 
   const tenancies = leases.map((lease) => lease.tenancy);
   const form = useLedgerForm({
@@ -35,17 +32,13 @@ export function ArchiveUnitScreen({
   });
   const typedDates = useWatch({ control: form.control });
 
-  function saveArchive(leaseEnds: Record<string, IsoDate>): SubmitOutcome {
-    const outcome = archiveUnit(unitId, leaseEnds);
-    if (outcome.ok) {
-      showUndoable(outcome, 'Unit archived');
-      navigation.goBack();
-    }
-    return outcome;
-  }
-
   return (
-    <FormScreen form={form} title="Archive unit" submitLabel="Archive" onSubmit={saveArchive}>
+    <FormScreen
+      form={form}
+      title="Archive unit"
+      submitLabel="Archive"
+      onSubmit={(leaseEnds) => finishForm(archiveUnit(unitId, leaseEnds), 'Unit archived')}
+    >
       <Stack gap="lg">
         <Text tone="muted">
           An archived unit keeps its records, and anything still owed stays in your arrears.

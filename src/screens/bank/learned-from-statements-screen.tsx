@@ -29,7 +29,7 @@ interface LearnedItem {
 /** A string is a section heading. */
 type ListItem = LearnedItem | string;
 
-export function LearnedScreen(): ReactNode {
+export function LearnedFromStatementsScreen(): ReactNode {
   const items = useListItems();
   const { showUndoable } = useToast();
   const { runOnce } = useTapGuard();
