@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { DateTime } from 'luxon';
 
-import { type IsoDate, isIsoDate } from '../ledger/dates';
+import { isIsoDate, ISO_DATE_LENGTH, type IsoDate } from '../ledger/dates';
 import { MAX_NOTE_LENGTH } from '../ledger/limits';
 import { MAX_AMOUNT, type MinorUnits } from '../ledger/money';
 import { isPhotoFileName } from '../ledger/photo-files';
@@ -24,12 +24,11 @@ export interface Field<Value> {
 export type Fields<Shape> = { [Key in keyof Shape]-?: Field<Shape[Key]> };
 
 const UTC_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/;
-const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 const idSchema = type(/^[\w-]{1,64}$/);
 const dateSchema = type('string').narrow((text): text is IsoDate => isIsoDate(text));
 const timestampSchema = type(UTC_TIMESTAMP_PATTERN).narrow((text) =>
-  isIsoDate(text.slice(0, DATE_LENGTH)),
+  isIsoDate(text.slice(0, ISO_DATE_LENGTH)),
 );
 
 export function defineId(label = 'id'): Field<string> {

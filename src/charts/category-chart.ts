@@ -1,25 +1,19 @@
 import { scaleLinear } from 'd3-scale';
 
+import type { CategoryTotal } from '../ledger/expense-rules';
 import { EXPENSE_CATEGORY_LABELS } from '../ledger/labels';
-import type { MinorUnits } from '../ledger/money';
-import type { ExpenseCategory } from '../ledger/records';
 
 /** Keeps the bar of a very small amount visible. */
 const MIN_BAR_RATIO = 0.01;
 
-export interface CategoryAmount {
-  category: ExpenseCategory;
-  amountMinor: MinorUnits;
-}
-
-interface CategoryBar extends CategoryAmount {
+interface CategoryBar extends CategoryTotal {
   label: string;
   width: number;
 }
 
 /** One horizontal bar for each category with expenses, largest first and `maxWidth` wide. */
 export function layOutCategoryChart(
-  categories: readonly CategoryAmount[],
+  categories: readonly CategoryTotal[],
   maxWidth: number,
 ): CategoryBar[] {
   const sorted = categories

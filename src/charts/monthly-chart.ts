@@ -3,6 +3,7 @@ import { scaleBand, scaleLinear } from 'd3-scale';
 import { formatMonthAndYear } from '../ledger/date-format';
 import type { IsoDate } from '../ledger/dates';
 import type { MinorUnits } from '../ledger/money';
+import type { AmountFormatter } from '../ledger/money-format';
 
 /** The part of each month's width that is left empty. */
 const MONTH_PADDING_RATIO = 0.26;
@@ -70,7 +71,7 @@ export function layOutMonthlyChart(
 /** The chart's text alternative. It omits months without an amount. */
 export function describeMonthlyChart(
   months: readonly MonthTotals[],
-  formatAmount: (amount: MinorUnits) => string,
+  formatAmount: AmountFormatter,
 ): string {
   const sentences = months
     .filter((month) => month.collectedMinor !== 0 || month.expensesMinor !== 0)

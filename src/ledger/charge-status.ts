@@ -23,6 +23,13 @@ export interface StatusContext {
   settings: Pick<Settings, 'graceDays'>;
 }
 
+/** The figures of a charge that is not stored yet. */
+export function toUnpaidCharge<Planned extends Pick<Charge, 'dueDate' | 'amountDueMinor'>>(
+  charge: Planned,
+): Planned & ChargeFigures {
+  return { ...charge, waived: false, paidMinor: ZERO_AMOUNT };
+}
+
 export function assessCharge<Figures extends ChargeFigures>(
   charge: Figures,
   context: StatusContext,

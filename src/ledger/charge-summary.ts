@@ -2,7 +2,7 @@ import { type AssessedCharge, getCredit, getWaivedAmount, isOverdue } from './ch
 import { formatDate, formatDayAndMonth } from './date-format';
 import { countDaysBetween, getDateParts, type IsoDate } from './dates';
 import { formatCount, PAYMENT_METHOD_LABELS } from './labels';
-import type { MinorUnits } from './money';
+import type { AmountFormatter } from './money-format';
 import type { Payment } from './records';
 
 export interface SummarizedCharge extends AssessedCharge {
@@ -11,8 +11,6 @@ export interface SummarizedCharge extends AssessedCharge {
   /** The latest payment that counts towards the paid sum. */
   lastPayment?: Pick<Payment, 'paidOn' | 'method' | 'kind'>;
 }
-
-type AmountFormatter = (amount: MinorUnits) => string;
 
 /** The phrases under a charge's name, such as "£600.00 left" and "37 days late". */
 export function listChargeFacts(

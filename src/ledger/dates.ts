@@ -22,6 +22,7 @@ export const ALL_DATES: DateRange = {
 };
 
 export const MONTHS_PER_YEAR = 12;
+export const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -63,7 +64,7 @@ export function getLocalInstant(date: IsoDate, hour: number): Date {
 /** UTC days are all equally long, so this avoids luxon, which is slow without a JIT compiler. */
 export function addDays(date: IsoDate, days: number): IsoDate {
   const midnight = new Date((getEpochDay(date) + days) * MILLISECONDS_PER_DAY);
-  return midnight.toISOString().slice(0, 'YYYY-MM-DD'.length) as IsoDate;
+  return midnight.toISOString().slice(0, ISO_DATE_LENGTH) as IsoDate;
 }
 
 /** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */
@@ -107,6 +108,10 @@ export function isInRange(date: IsoDate, range: DateRange): boolean {
 export function compareDates(first: IsoDate, second: IsoDate): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
+}
+
+export function getEarlierDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first < second ? first : second;
 }
 
 export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {

@@ -14,3 +14,11 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+/** The groups of `groupBy`, without their keys. */
+export function listGroups<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => unknown,
+): NonEmptyArray<Item>[] {
+  return [...groupBy(items, getKey).values()];
+}

@@ -3,8 +3,9 @@ import { addDays, compareDates, type DateRange, getMonthRange, type IsoDate } fr
 import { isAfterLeaseEnd, isScheduledRent, type Lease } from './lease';
 import { findUncoveredDays, type LeaseEndPlan, planLeaseEnd } from './lease-end';
 import type { MinorUnits } from './money';
-import { getCoverageStart, getFullRent, hasReducedFirstMonth } from './part-period';
+import { getCoverageStart, hasReducedFirstMonth } from './part-period';
 import type { Charge } from './records';
+import { getFullRent } from './regular-rent';
 
 /** The inputs for a prorated amount. */
 export interface PartPeriod {

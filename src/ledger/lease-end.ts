@@ -1,5 +1,5 @@
 import type { AssessedCharge } from './charge-status';
-import { type DateRange, type IsoDate } from './dates';
+import type { DateRange, IsoDate } from './dates';
 import {
   getFirstPeriodIndex,
   getNextPeriodIndex,
@@ -17,7 +17,7 @@ import {
   getPeriod,
   getPeriodIndex,
   listPeriodsThroughLeaseYear,
-  listPeriodsWhile,
+  listPeriodsToLeaseEnd,
   type RentPeriod,
 } from './schedule';
 
@@ -86,7 +86,7 @@ function listMissingPeriods(lease: Lease, leaseEnd: IsoDate | null): RentPeriod[
   const periods =
     leaseEnd === null
       ? listPeriodsThroughLeaseYear(terms, firstIndex, lastIndex)
-      : listPeriodsWhile(terms, firstIndex, () => true);
+      : listPeriodsToLeaseEnd(terms, firstIndex);
 
   const chargedIndexes = new Set(
     lease.charges

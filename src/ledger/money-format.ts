@@ -1,6 +1,8 @@
 import { type Currency, MINOR_UNITS_PER_MAJOR, type MinorUnits } from './money';
 import type { Region } from './region';
 
+export type AmountFormatter = (amount: MinorUnits) => string;
+
 const CURRENCY_SYMBOLS: Record<Currency, { local: string; international: string }> = {
   USD: { local: '$', international: 'US$' },
   GBP: { local: '£', international: '£' },

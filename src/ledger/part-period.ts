@@ -5,8 +5,8 @@ import {
   type DateRange,
   getDateParts,
   getMonthRange,
-  type IsoDate,
   isIsoDate,
+  type IsoDate,
 } from './dates';
 import { getChargeRange, isScheduledRent, type Lease } from './lease';
 import { type MinorUnits, toMinorUnits } from './money';
@@ -34,28 +34,6 @@ export function countPartPeriodDays(
     periodDays:
       frequency === 'monthly' ? countDaysInMonth(year, month) : DAYS_PER_PERIOD[frequency],
   };
-}
-
-/**
- * The rent for the whole period at `periodStart`. That period's own charge may have been edited,
- * and the tenancy's rent may have changed since.
- */
-export function getFullRent(
-  { tenancy, charges }: Pick<Lease, 'tenancy' | 'charges'>,
-  periodStart: IsoDate,
-): MinorUnits {
-  const rentCharges = charges.filter(
-    (charge) => isScheduledRent(charge) && charge.amountDueMinor > 0,
-  );
-  const regularCharges = rentCharges.filter(
-    ({ amountDueMinor }, index) =>
-      amountDueMinor === tenancy.rentMinor ||
-      amountDueMinor === rentCharges[index - 1]?.amountDueMinor ||
-      amountDueMinor === rentCharges[index + 1]?.amountDueMinor,
-  );
-  const nearest =
-    regularCharges.findLast((charge) => charge.periodStart <= periodStart) ?? regularCharges[0];
-  return nearest?.amountDueMinor ?? tenancy.rentMinor;
 }
 
 export function hasReducedFirstMonth({ tenancy, charges }: Lease): boolean {

@@ -1,5 +1,5 @@
 import { type ChargeFigures, getBalance } from './charge-status';
-import { groupBy, type NonEmptyArray } from './group-by';
+import { listGroups, type NonEmptyArray } from './group-by';
 import { type MinorUnits, negateAmount, subtractAmounts, sumAmounts, ZERO_AMOUNT } from './money';
 import type { Payment, PaymentMethod } from './records';
 
@@ -11,7 +11,7 @@ export interface Receipt extends Omit<Payment, 'id' | 'chargeId'> {
 }
 
 export function groupIntoReceipts(payments: readonly Payment[]): Receipt[] {
-  return [...groupBy(payments, (payment) => payment.receiptId).values()].map((parts) => {
+  return listGroups(payments, (payment) => payment.receiptId).map((parts) => {
     const { id: _id, chargeId: _chargeId, ...sharedFields } = parts[0];
     return { ...sharedFields, amountMinor: sumAmounts(parts, (part) => part.amountMinor), parts };
   });

@@ -1,6 +1,6 @@
 import { type AssessedCharge, getOverdueDate, isUnpaid } from './charge-status';
 import { compareDates, getLocalInstant, type IsoDate } from './dates';
-import { groupBy, type NonEmptyArray } from './group-by';
+import { listGroups, type NonEmptyArray } from './group-by';
 import { isScheduledRent } from './lease';
 import type { Settings } from './records';
 import { getRenewalNoticeDate, type LastRentCharge } from './renewal';
@@ -53,7 +53,7 @@ interface LedgerEvent {
 
 /** The next reminders after `now`, earliest first, with at most one for each date. */
 export function planReminders(sources: ReminderSources, now: Date): Reminder[] {
-  return [...groupBy(listEvents(sources), (event) => event.date).values()]
+  return listGroups(listEvents(sources), (event) => event.date)
     .sort(([first], [second]) => compareDates(first.date, second.date))
     .map(createReminder)
     .filter((reminder) => reminder.deliverAt > now)

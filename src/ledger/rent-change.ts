@@ -1,4 +1,4 @@
-import type { ChargeFigures } from './charge-status';
+import { type ChargeFigures, toUnpaidCharge } from './charge-status';
 import type { IsoDate } from './dates';
 import {
   getNextPeriodIndex,
@@ -7,9 +7,9 @@ import {
   planLeaseCharges,
   type PlannedCharge,
 } from './lease';
-import { type MinorUnits, ZERO_AMOUNT } from './money';
-import { getFullRent } from './part-period';
+import type { MinorUnits } from './money';
 import type { Charge } from './records';
+import { getChargedRent, getCurrentRent, getFullRent } from './regular-rent';
 import { listExtensionsWhile } from './renewal';
 import { getPeriod } from './schedule';
 
@@ -36,11 +36,10 @@ export function planRentChange(lease: Lease, fromDate: IsoDate): RentChangePlan 
     listExtensionsWhile(lease.terms, lastCharge, ({ dueDate }) => dueDate < fromDate),
     chargedRent,
   );
-  const affected = [
-    ...rentCharges,
-    ...extension.map((charge) => ({ ...charge, waived: false, paidMinor: ZERO_AMOUNT })),
-  ].filter((charge) => charge.dueDate >= fromDate);
-  const usualAmount = findMostFrequent(
+  const affected = [...rentCharges, ...extension.map(toUnpaidCharge)].filter(
+    (charge) => charge.dueDate >= fromDate,
+  );
+  const usualAmount = findMostFrequentAmount(
     chargedRent,
     affected.map((charge) => charge.amountDueMinor),
   );
@@ -70,32 +69,6 @@ export function getReplacedRent(lease: Lease, fromDate: IsoDate): MinorUnits {
   return pastRent?.rentMinor ?? getChargedRent(lease);
 }
 
-/**
- * The regular rent of the latest charges. The tenancy's own rent may be ahead of it, after an edit
- * to the unit's rent, and the last charge may have been edited by hand.
- */
-export function getChargedRent({ tenancy, charges }: Lease): MinorUnits {
-  const amounts = charges
-    .filter(isScheduledRent)
-    .map((charge) => charge.amountDueMinor)
-    .filter((amount) => amount > 0);
-  const regularAmount = amounts.findLast(
-    (amount, index) => amount === tenancy.rentMinor || amount === amounts[index - 1],
-  );
-  return regularAmount ?? amounts.at(-1) ?? tenancy.rentMinor;
-}
-
-/** The full rent of the last charge due by `today`. The tenancy's own rent may be ahead of it. */
-export function getCurrentRent(
-  lease: Pick<Lease, 'tenancy' | 'charges'>,
-  today: IsoDate,
-): MinorUnits {
-  const lastDue = lease.charges.findLast(
-    (charge) => isScheduledRent(charge) && charge.dueDate <= today,
-  );
-  return getFullRent(lease, lastDue?.periodStart ?? today);
-}
-
 /** The date on which the tenancy's own rent first falls due, if that is still to come. */
 export function findUpcomingRentChangeDate(lease: Lease, today: IsoDate): IsoDate | null {
   const { rentMinor, leaseEnd } = lease.tenancy;
@@ -110,7 +83,7 @@ export function findUpcomingRentChangeDate(lease: Lease, today: IsoDate): IsoDat
 }
 
 /** `preferred` counts once and wins a tie. */
-function findMostFrequent(preferred: MinorUnits, amounts: readonly MinorUnits[]): MinorUnits {
+function findMostFrequentAmount(preferred: MinorUnits, amounts: readonly MinorUnits[]): MinorUnits {
   const counts = new Map([[preferred, 1]]);
   for (const amount of amounts) counts.set(amount, (counts.get(amount) ?? 0) + 1);
   const [mostFrequent] = [...counts].reduce((best, entry) => (entry[1] > best[1] ? entry : best));

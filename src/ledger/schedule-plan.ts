@@ -1,5 +1,5 @@
 import type { AssessedCharge } from './charge-status';
-import { addDays, addMonths, type IsoDate, MONTHS_PER_YEAR } from './dates';
+import { addDays, type IsoDate, MONTHS_PER_YEAR } from './dates';
 import {
   getNextPeriodIndex,
   hasPayments,
@@ -16,7 +16,8 @@ import {
   findFirstIndexDueFrom,
   getScheduleTerms,
   listInitialPeriods,
-  listPeriodsWhile,
+  listPeriodsBeforeMonth,
+  listPeriodsToLeaseEnd,
   type RentPeriod,
   type ScheduleTerms,
 } from './schedule';
@@ -113,16 +114,12 @@ function listRebuiltPeriods(
   today: IsoDate,
 ): RentPeriod[] {
   if (terms.leaseEnd !== null) {
-    return listPeriodsWhile(
-      terms,
-      findFirstIndexDueFrom(terms, recordsFrom ?? terms.leaseStart),
-      () => true,
-    );
+    const firstIndex = findFirstIndexDueFrom(terms, recordsFrom ?? terms.leaseStart);
+    return listPeriodsToLeaseEnd(terms, firstIndex);
   }
   if (recordsFrom !== null) return listInitialPeriods(terms, recordsFrom, today);
 
   // The new schedule keeps the extensions of the old one.
   const leaseYearCount = countLeaseYears(lease.terms, Math.max(0, getNextPeriodIndex(lease) - 1));
-  const limit = addMonths(terms.leaseStart, leaseYearCount * MONTHS_PER_YEAR);
-  return listPeriodsWhile(terms, 0, (period) => period.periodStart < limit);
+  return listPeriodsBeforeMonth(terms, 0, leaseYearCount * MONTHS_PER_YEAR);
 }

@@ -1,10 +1,16 @@
-import { assessCharge, isOverdue, type StatusContext, sumArrears } from './charge-status';
+import {
+  assessCharge,
+  isOverdue,
+  type StatusContext,
+  sumArrears,
+  toUnpaidCharge,
+} from './charge-status';
 import { countMonthsBetween, type DateRange, type IsoDate } from './dates';
 import { isScheduledRent, type Lease, planCharges, type PlannedCharge } from './lease';
-import { type MinorUnits, ZERO_AMOUNT } from './money';
+import type { MinorUnits } from './money';
 import type { Charge, Tenancy, Unit } from './records';
+import { getChargedRent } from './regular-rent';
 import { countUnchargedPeriods, type LastRentCharge, listRollingExtensions } from './renewal';
-import { getChargedRent } from './rent-change';
 import { getScheduleTerms, type ScheduleTerms } from './schedule';
 import {
   isPaidByHistory,
@@ -106,7 +112,7 @@ function assessAddedCharges(
   const unpaidRent = added.filter((charge) => !isPaidByHistory(charge, history));
   const unpaid = [planOpeningArrears(history), ...unpaidRent]
     .filter((charge) => charge !== null)
-    .map((charge) => assessCharge({ ...charge, waived: false, paidMinor: ZERO_AMOUNT }, context));
+    .map((charge) => assessCharge(toUnpaidCharge(charge), context));
   return {
     added,
     paid: added.filter((charge) => isPaidByHistory(charge, history)),

@@ -77,6 +77,10 @@ export function listPeriodsWhile(
   return periods;
 }
 
+export function listPeriodsToLeaseEnd(terms: ScheduleTerms, firstIndex: number): RentPeriod[] {
+  return listPeriodsWhile(terms, firstIndex, () => true);
+}
+
 /** Twelve months of periods: a new lease, or "Extend 12 months". */
 export function listTwelveMonths(terms: ScheduleTerms, firstIndex: number): RentPeriod[] {
   const elapsedMonths = countElapsedMonths(terms, getPeriod(terms, firstIndex));
@@ -122,7 +126,7 @@ export function listInitialPeriods(
   return listPeriodsThroughLeaseYear(terms, firstIndex, upcomingIndex);
 }
 
-function listPeriodsBeforeMonth(
+export function listPeriodsBeforeMonth(
   terms: ScheduleTerms,
   firstIndex: number,
   monthsFromLeaseStart: number,

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { addDays, getLocalDate, getLocalInstant } from '../ledger/dates';
 import { refreshLedger } from './refresh-ledger';
 import { useRuntime } from './runtime';
 
@@ -34,6 +35,6 @@ export function useDayChange(): void {
 }
 
 function getDelayUntilMidnight(now: Date): number {
-  const midnight = new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1);
+  const midnight = getLocalInstant(addDays(getLocalDate(now), 1), 0);
   return midnight.getTime() - now.getTime();
 }

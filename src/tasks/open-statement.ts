@@ -3,7 +3,7 @@ import { readStatement } from '../bank/readers/read-statement';
 import type { LayoutQuestion, Statement } from '../bank/statement';
 import { listStatementCurrencies, selectCurrency } from '../bank/statement-currency';
 import type { AnswerDraft } from '../ledger/bank-import';
-import type { DateRange } from '../ledger/dates';
+import { type DateRange, getEarlierDate, getLaterDate } from '../ledger/dates';
 import type { Currency } from '../ledger/money';
 import { listLayoutAnswers } from '../store/queries/learned';
 import { listUnits } from '../store/queries/units';
@@ -117,8 +117,5 @@ function createCurrencyQuestion(
 
 function getDateRange({ transactions }: Statement): DateRange {
   const dates = transactions.map((transaction) => transaction.date);
-  return {
-    start: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
-    end: dates.reduce((latest, date) => (date > latest ? date : latest)),
-  };
+  return { start: dates.reduce(getEarlierDate), end: dates.reduce(getLaterDate) };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../../ledger/group-by';
+import { groupBy, listGroups } from '../../ledger/group-by';
 import { sumAmounts } from '../../ledger/money';
 import { getSignedAmount } from '../../ledger/receipt';
 import type { Payment } from '../../ledger/records';
@@ -36,7 +36,7 @@ function* findReceiptFaults(
 }
 
 function* findUncoveredRefunds(payments: readonly Payment[]): Generator<Fault> {
-  for (const chargePayments of groupBy(payments, (payment) => payment.chargeId).values()) {
+  for (const chargePayments of listGroups(payments, (payment) => payment.chargeId)) {
     const refund = chargePayments.findLast((payment) => payment.kind === 'refund');
     if (refund !== undefined && sumAmounts(chargePayments, getSignedAmount) < 0) {
       yield ['payments', refund, 'it refunds more than was paid on its charge'];

@@ -1,3 +1,4 @@
+import { isScheduledRent } from '../../ledger/lease';
 import { MAX_ACTIVE_UNITS } from '../../ledger/limits';
 import type { RecordLists } from '../../ledger/snapshot';
 import { type Fault, findDuplicates, indexField } from './fault';
@@ -35,7 +36,7 @@ function* findChargeFaults({ tenancies, charges }: RecordLists): Generator<Fault
     }
   }
 
-  const rentCharges = charges.filter((charge) => charge.kind === 'rent');
+  const rentCharges = charges.filter(isScheduledRent);
   const duplicates = findDuplicates(
     rentCharges,
     (charge) => `${charge.tenancyId} ${charge.periodStart}`,

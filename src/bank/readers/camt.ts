@@ -1,10 +1,10 @@
 import { XMLParser } from 'fast-xml-parser';
 
-import type { IsoDate } from '../../ledger/dates';
+import { ISO_DATE_LENGTH, type IsoDate } from '../../ledger/dates';
 import { sumAmounts } from '../../ledger/money';
 import type { BankTransaction } from '../statement';
 import { collapseWhitespace, joinDescription } from '../text';
-import { selectNodes, selectText, splitRecords, type MarkupFragment } from './markup';
+import { type MarkupFragment, selectNodes, selectText, splitRecords } from './markup';
 import {
   createTruncatedFileError,
   describeInvalidField,
@@ -135,5 +135,5 @@ function selectPartyName(detail: unknown, role: string): string {
 
 function selectDateText(entry: unknown, name: string): string {
   const text = selectText(entry, name, 'Dt') || selectText(entry, name, 'DtTm');
-  return text.slice(0, 'YYYY-MM-DD'.length);
+  return text.slice(0, ISO_DATE_LENGTH);
 }

@@ -1,6 +1,6 @@
 import { html, raw } from 'hono/html';
 
-import { groupBy } from '../../ledger/group-by';
+import { listGroups } from '../../ledger/group-by';
 import type { Region } from '../../ledger/region';
 import type { PageSetup } from '../../ports/printer';
 import type { Block } from './block';
@@ -82,7 +82,7 @@ function renderPages(title: string, pages: readonly Block[][]): Html {
 
 /** Encloses each table's rows in its frame. */
 function renderBlocks(blocks: readonly Block[]): Html[] {
-  return [...groupBy(blocks, (block) => block.table?.frame ?? block).values()].map((group) => {
+  return listGroups(blocks, (block) => block.table?.frame ?? block).map((group) => {
     const { table, markup } = group[0];
     if (table === undefined) return markup;
     const rows = group.map((block) => block.markup);

@@ -8,14 +8,12 @@ import {
 } from '../../charts/monthly-chart';
 import { formatShortMonth } from '../../ledger/date-format';
 import { getDateParts } from '../../ledger/dates';
-import { type MinorUnits, toMinorUnits } from '../../ledger/money';
-import { formatAmount } from '../../ledger/money-format';
+import { toMinorUnits } from '../../ledger/money';
+import { type AmountFormatter, formatAmount } from '../../ledger/money-format';
 import type { CurrencySummary } from '../../ledger/packet';
 import type { Region } from '../../ledger/region';
 import type { Figure, Html } from '../layout/content';
 import { COLORS, TEXT_STYLES } from '../layout/stylesheet';
-
-type AmountFormatter = (amount: MinorUnits) => string;
 
 // In SVG user units, which are close to points on both paper sizes.
 const FIGURE_WIDTH = 515;

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { compareDates, type IsoDate } from '../../ledger/dates';
-import { groupBy } from '../../ledger/group-by';
+import { listGroups } from '../../ledger/group-by';
 import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
 import { sumAmounts } from '../../ledger/money';
 import { formatPlainAmount } from '../../ledger/money-format';
@@ -44,8 +44,8 @@ export function renderPacketCsv(packet: Packet, region: Region): string {
 
 /** A receipt that was spread over several charges is one row for each category that it paid. */
 function listPaymentRows({ unit, payments }: PacketUnit, region: Region): CsvRow[] {
-  const groups = groupBy(payments, (payment) => `${payment.receiptId} ${getCategory(payment)}`);
-  return [...groups.values()].map((parts) => {
+  const groups = listGroups(payments, (payment) => `${payment.receiptId} ${getCategory(payment)}`);
+  return groups.map((parts) => {
     const [payment] = parts;
     return {
       Date: payment.paidOn,

@@ -7,7 +7,7 @@ import {
 } from '../../ledger/charge-status';
 import { formatDate } from '../../ledger/date-format';
 import type { IsoDate } from '../../ledger/dates';
-import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
+import { groupBy, listGroups, type NonEmptyArray } from '../../ledger/group-by';
 import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
 import { isAfterLeaseEnd } from '../../ledger/lease';
 import { sumAmounts } from '../../ledger/money';
@@ -61,7 +61,7 @@ export function createLedgerTable(
 }
 
 export function createPaymentTable({ payments, totals }: PacketUnit): Table {
-  const receipts = [...groupBy(payments, (payment) => payment.receiptId).values()];
+  const receipts = listGroups(payments, (payment) => payment.receiptId);
   return {
     type: 'table',
     title: 'Payments',

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import type { AssessedCharge } from '../charge-status';
-import type { IsoDate } from '../dates';
+import { getEarlierDate, type IsoDate } from '../dates';
 import type { DepositFields, DepositSettlement } from '../deposit';
 import {
   createAmountParser,
@@ -41,7 +41,7 @@ export function getDepositValues(
 ): Record<keyof DepositFields, string> {
   return {
     amountMinor: deposit ? formatPlainAmount(deposit.amountMinor, region) : '',
-    receivedOn: deposit?.receivedOn ?? (leaseStart < today ? leaseStart : today),
+    receivedOn: deposit?.receivedOn ?? getEarlierDate(leaseStart, today),
     heldAt: deposit?.heldAt ?? '',
   };
 }

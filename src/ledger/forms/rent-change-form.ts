@@ -11,7 +11,7 @@ import type { Lease } from '../lease';
 import type { MinorUnits } from '../money';
 import { formatPlainAmount } from '../money-format';
 import type { Region } from '../region';
-import { getChargedRent } from '../rent-change';
+import { getChargedRent } from '../regular-rent';
 import { findFirstIndexDueFrom, getPeriod } from '../schedule';
 
 export interface RentChangeInput {

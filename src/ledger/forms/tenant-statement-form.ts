@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { type DateRange, type IsoDate } from '../dates';
+import { type DateRange, getEarlierDate, type IsoDate } from '../dates';
 import { createField, type FieldParser, type FormSchema, parseDate } from '../input-fields';
 import type { Lease } from '../lease';
 
@@ -15,7 +15,7 @@ export function getDefaultStatementValues(
   today: IsoDate,
 ): StatementValues {
   const firstDates = [charges[0]?.dueDate ?? today, payments[0]?.paidOn ?? today, today];
-  return { start: firstDates.reduce((first, date) => (date < first ? date : first)), end: today };
+  return { start: firstDates.reduce(getEarlierDate), end: today };
 }
 
 export function createStatementSchema({ start }: StatementValues): FormSchema<DateRange> {

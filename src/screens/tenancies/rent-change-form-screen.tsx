@@ -11,7 +11,8 @@ import {
 } from '../../ledger/forms/rent-change-form';
 import { formatCount, RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
 import type { Lease } from '../../ledger/lease';
-import { getChargedRent, planRentChange, type RentChangeCandidate } from '../../ledger/rent-change';
+import { getChargedRent } from '../../ledger/regular-rent';
+import { planRentChange, type RentChangeCandidate } from '../../ledger/rent-change';
 import { useToday } from '../../state/settings';
 import { useChangeRent, useLease } from '../../state/tenancies';
 import { Card } from '../../ui/card';

@@ -1,5 +1,5 @@
 import type { OneOffChargeInput } from '../../ledger/forms/charge-form';
-import { isAfterLeaseEnd, type PlannedCharge } from '../../ledger/lease';
+import { isAfterLeaseEnd, isScheduledRent, type PlannedCharge } from '../../ledger/lease';
 import type { MinorUnits } from '../../ledger/money';
 import type { Charge, Tenancy } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
@@ -71,7 +71,7 @@ export function setChargeWaived({ rows }: CommandContext, chargeId: string, waiv
 
 /** Only a charge that is outside the schedule and has no payments can be deleted. */
 export function deleteCharge(context: CommandContext, chargeId: string): void {
-  if (getRow(context.store, charges, chargeId).kind === 'rent') {
+  if (isScheduledRent(getRow(context.store, charges, chargeId))) {
     throw new UserError("Scheduled rent can't be deleted. Waive it, or end the tenancy.");
   }
   if (listChargePayments(context, chargeId).length > 0) {

@@ -1,9 +1,6 @@
 import { createTestLedger } from '../../../test/test-ledger';
-import {
-  findUpcomingRentChangeDate,
-  getCurrentRent,
-  planRentChange,
-} from '../../ledger/rent-change';
+import { getCurrentRent } from '../../ledger/regular-rent';
+import { findUpcomingRentChangeDate, planRentChange } from '../../ledger/rent-change';
 import { findLease } from '../queries/tenancies';
 import { setAmountDue, setChargeWaived } from './charges';
 import { setLeaseEnd } from './lease-end';

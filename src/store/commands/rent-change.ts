@@ -1,15 +1,13 @@
 import type { IsoDate } from '../../ledger/dates';
+import type { RentChangeInput } from '../../ledger/forms/rent-change-form';
 import { isScheduledRent, type Lease } from '../../ledger/lease';
-import type { MinorUnits } from '../../ledger/money';
 import { getReplacedRent, planRentChange } from '../../ledger/rent-change';
 import { getLease } from '../queries/tenancies';
 import type { CommandContext } from '../run-command';
 import { pastRents, tenancies } from '../schema';
 import { insertRentCharges, setAmountDue } from './charges';
 
-export interface RentChange {
-  rentMinor: MinorUnits;
-  fromDate: IsoDate;
+export interface RentChange extends RentChangeInput {
   /** The candidates of `planRentChange` to change. */
   selectedPeriodStarts: readonly IsoDate[];
 }

@@ -2,7 +2,7 @@ import type { IsoDate } from '../../ledger/dates';
 import type { UnitFields } from '../../ledger/forms/unit-form';
 import { MAX_ACTIVE_UNITS, UNIT_LIMIT_MESSAGE } from '../../ledger/limits';
 import { UserError } from '../../ledger/user-error';
-import { listRepeatingSeries } from '../queries/expenses';
+import { listUnitRepeats } from '../queries/expenses';
 import { listUnitTenancies } from '../queries/tenancies';
 import { isCurrencyLocked, listActiveUnits } from '../queries/units';
 import type { CommandContext } from '../run-command';
@@ -51,10 +51,7 @@ export function archiveUnit(
     setLeaseEnd(context, tenancy.id, { leaseEnd });
   }
 
-  const unitRepeats = listRepeatingSeries(context)
-    .flat()
-    .filter((repeat) => repeat.unitId === unitId);
-  for (const repeat of unitRepeats)
+  for (const repeat of listUnitRepeats(context, unitId))
     context.rows.update(repeatingExpenses, repeat.id, { stopped: true });
 
   context.rows.update(units, unitId, { archived: true });

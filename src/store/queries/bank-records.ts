@@ -16,7 +16,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { LedgerRecord } from '../../ledger/bank-import';
 import type { DateRange, IsoDate } from '../../ledger/dates';
-import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
+import { listGroups } from '../../ledger/group-by';
 import { type Currency, negateAmount, sumAmounts } from '../../ledger/money';
 import type { QueryContext } from '../run-query';
 import {
@@ -28,8 +28,10 @@ import {
   tenancies,
   units,
 } from '../schema';
-import { prepareOnce } from '../store';
+import { prepareOnce, type Store } from '../store';
 import { isWithinRange } from './sql-fragments';
+
+type RecordFilter = Record<'currency' | keyof DateRange, string>;
 
 const isInCurrency = eq(units.currency, sql.placeholder('currency'));
 
@@ -126,43 +128,44 @@ export function listLedgerRecords(
   currency: Currency,
   range: DateRange,
 ): LedgerRecord[] {
-  const parameters = { currency, ...range };
-  const receipts = groupParts(selectPaymentParts(store).all(parameters)).map(
-    (parts): LedgerRecord => {
-      const { id, date, bankLineKey, kind, bounced, tenancyId } = parts[0];
-      const fields = { id, date, bankLineKey, tenancyId };
-      const amountMinor = sumAmounts(parts, (part) => part.amountMinor);
-      return kind === 'refund'
-        ? { ...fields, type: 'refund', amountMinor: negateAmount(amountMinor) }
-        : { ...fields, type: 'payment', amountMinor, bounced, chargeDueDates: parts };
-    },
-  );
-  const heldDeposits = selectDeposits(store)
-    .all(parameters)
-    .map((deposit): LedgerRecord => ({ ...deposit, type: 'deposit' }));
-  const bills = groupParts(selectExpenseParts(store).all(parameters)).map((parts): LedgerRecord => {
-    const { id, date, bankLineKey, category, repeatInterval } = parts[0];
-    const amountMinor = negateAmount(sumAmounts(parts, (part) => part.amountMinor));
-    const unitIds = parts.map((part) => part.unitId);
+  const filter = { currency, ...range };
+  return [
+    ...listReceiptRecords(store, filter),
+    ...listDepositRecords(store, filter),
+    ...listBillRecords(store, filter),
+  ];
+}
+
+function listReceiptRecords(store: Store, filter: RecordFilter): LedgerRecord[] {
+  return listGroups(selectPaymentParts(store).all(filter), (part) => part.id).map((parts) => {
+    const { id, date, bankLineKey, kind, bounced, tenancyId } = parts[0];
+    const fields = { id, date, bankLineKey, tenancyId };
+    const amountMinor = sumAmounts(parts, (part) => part.amountMinor);
+    return kind === 'refund'
+      ? { ...fields, type: 'refund', amountMinor: negateAmount(amountMinor) }
+      : { ...fields, type: 'payment', amountMinor, bounced, chargeDueDates: parts };
+  });
+}
+
+function listDepositRecords(store: Store, filter: RecordFilter): LedgerRecord[] {
+  return selectDeposits(store)
+    .all(filter)
+    .map((deposit) => ({ ...deposit, type: 'deposit' }));
+}
+
+function listBillRecords(store: Store, filter: RecordFilter): LedgerRecord[] {
+  return listGroups(selectExpenseParts(store).all(filter), (part) => part.id).map((parts) => {
+    const { unitId: _unitId, ...sharedFields } = parts[0];
     return {
+      ...sharedFields,
       type: 'expense',
-      id,
-      date,
-      bankLineKey,
-      amountMinor,
-      unitIds,
-      category,
-      repeatInterval,
+      amountMinor: negateAmount(sumAmounts(parts, (part) => part.amountMinor)),
+      unitIds: parts.map((part) => part.unitId),
     };
   });
-  return [...receipts, ...heldDeposits, ...bills];
 }
 
 /** A `bankLineKey` starts with its line's date, which stays when the record's date is edited. */
 function isDatedOrLinkedInRange(date: SQLWrapper, bankLineKey: SQLWrapper): SQL | undefined {
   return or(isWithinRange(date), isWithinRange(sql`substr(${bankLineKey}, 1, 10)`));
-}
-
-function groupParts<Part extends { id: string }>(parts: readonly Part[]): NonEmptyArray<Part>[] {
-  return [...groupBy(parts, (part) => part.id).values()];
 }

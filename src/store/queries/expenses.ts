@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
+import { listGroups, type NonEmptyArray } from '../../ledger/group-by';
 import { type MinorUnits, sumAmounts } from '../../ledger/money';
 import type { Expense, ExpensePhoto, RepeatingExpense } from '../../ledger/records';
 import { getTaxYear } from '../../ledger/tax-year';
@@ -106,7 +106,7 @@ export function findBill(context: QueryContext, billId: string): Bill | undefine
 }
 
 export function listRepeatingSeries({ store }: QueryContext): RepeatingSeries[] {
-  return [...groupBy(selectRunningRepeats(store), (repeat) => repeat.seriesId).values()];
+  return listGroups(selectRunningRepeats(store), (repeat) => repeat.seriesId);
 }
 
 export function listUnitRepeats(context: QueryContext, unitId: string): RepeatingExpense[] {

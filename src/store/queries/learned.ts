@@ -2,7 +2,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { PayeeGroup } from '../../ledger/bank-import';
 import type { LayoutAnswer, LearnedPayee, LearnedPayer } from '../../ledger/bank-records';
-import { groupBy } from '../../ledger/group-by';
+import { listGroups } from '../../ledger/group-by';
 import type { QueryContext } from '../run-query';
 import { layoutAnswers, learnedPayees, learnedPayers, tenancies, units } from '../schema';
 import { prepareOnce } from '../store';
@@ -55,8 +55,8 @@ export function listLearnedPayers({ store }: QueryContext): NamedPayer[] {
 }
 
 export function listPayeeGroups({ store }: QueryContext): NamedPayeeGroup[] {
-  const groups = groupBy(selectPayees(store).all(), (payee) => payee.groupId);
-  return Array.from(groups.values(), (parts) => {
+  const groups = listGroups(selectPayees(store).all(), (payee) => payee.groupId);
+  return groups.map((parts) => {
     const { id: _id, unitId: _unitId, unitName: _unitName, ...sharedFields } = parts[0];
     return {
       ...sharedFields,

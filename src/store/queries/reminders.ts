@@ -4,13 +4,12 @@ import { planReminders, type Reminder } from '../../ledger/reminders';
 import type { QueryContext } from '../run-query';
 import { listUnderpaidCharges } from './charges';
 import { listOpenSchedules } from './renewals';
-import { listUnits } from './units';
+import { listActiveUnits } from './units';
 
 /** The upcoming reminders for the units that are not archived. */
 export function listReminders(context: QueryContext): Reminder[] {
   const { store, today, settings } = context;
-  const activeUnits = listUnits(context).filter((unit) => !unit.archived);
-  const activeUnitIds = new Set(activeUnits.map((unit) => unit.id));
+  const activeUnitIds = new Set(listActiveUnits(context).map((unit) => unit.id));
   const charges = listUnderpaidCharges(context, {
     start: addDays(today, -countDaysUntilOverdue(settings)),
     end: ALL_DATES.end,

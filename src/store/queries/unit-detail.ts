@@ -8,7 +8,7 @@ import { type MinorUnits, subtractAmounts } from '../../ledger/money';
 import { describeOccupancy, listOccupants } from '../../ledger/occupancy';
 import { getSignedAmount } from '../../ledger/receipt';
 import type { Tenancy, Unit } from '../../ledger/records';
-import { getCurrentRent } from '../../ledger/rent-change';
+import { getCurrentRent } from '../../ledger/regular-rent';
 import { getTaxYear } from '../../ledger/tax-year';
 import { type Totals, ZERO_TOTALS } from '../../ledger/totals';
 import type { QueryContext } from '../run-query';

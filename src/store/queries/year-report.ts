@@ -1,5 +1,5 @@
 import { type Currency, groupByCurrency } from '../../ledger/money';
-import type { Unit } from '../../ledger/records';
+import type { UnitTotals } from '../../ledger/packet';
 import { getTaxYear, type TaxYear } from '../../ledger/tax-year';
 import { sumTotals, type Totals, ZERO_TOTALS } from '../../ledger/totals';
 import type { QueryContext } from '../run-query';
@@ -9,7 +9,7 @@ import { listUnits } from './units';
 export interface YearReport {
   taxYear: TaxYear;
   /** Every active unit, and each archived one with data in the year. */
-  units: { unit: Unit; totals: Totals }[];
+  units: UnitTotals[];
   currencies: { currency: Currency; totals: Totals }[];
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type CategoryAmount, layOutCategoryChart } from '../../charts/category-chart';
+import { layOutCategoryChart } from '../../charts/category-chart';
+import type { CategoryTotal } from '../../ledger/expense-rules';
 import type { Currency } from '../../ledger/money';
 import { Inline, Stack } from '../layout';
 import { Text } from '../text';
@@ -11,7 +12,7 @@ import { useFormatMoney } from '../ui-provider';
 const FULL_WIDTH_PERCENT = 100;
 
 interface CategoryChartProps {
-  categories: readonly CategoryAmount[];
+  categories: readonly CategoryTotal[];
   currency: Currency;
 }
 
