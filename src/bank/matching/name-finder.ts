@@ -24,6 +24,7 @@ const MAX_NAME_SPAN = 4;
 interface Person {
   tenancy: ImportTenancy;
   initials: string[];
+  partMatches: PartMatch[];
 }
 
 /** A word of a line that stands for one part of a person's name. */
@@ -33,8 +34,6 @@ interface PartMatch {
   partIndex: number;
   score: number;
 }
-
-type NameIndex = ReadonlyMap<string, PartMatch[]>;
 
 /** The adjacent words of a line that match one person. `scores` is indexed by name part. */
 interface NameSpan {
@@ -47,17 +46,17 @@ interface NameSpan {
 /** Returns a function that finds the tenants' names among the words of a line. */
 export function createNameFinder(
   tenancies: readonly ImportTenancy[],
-): (words: readonly string[]) => NameMatch[] {
+): (words: readonly string[]) => readonly NameMatch[] {
   const partMatches = tenancies.flatMap((tenancy) =>
     listPersonNames(tenancy.tenantName).flatMap((name) => listPartMatches(tenancy, name)),
   );
   const index = groupBy(partMatches, (match) => match.word);
 
-  return (words) => {
+  function findNames(words: readonly string[]): NameMatch[] {
     const matches: NameMatch[] = [];
     words.forEach((word, wordIndex) => {
       index.get(word)?.forEach((anchor) => {
-        const span = expandSpan(index, words, wordIndex, anchor);
+        const span = expandSpan(words, wordIndex, anchor);
         matches.push({
           tenancy: anchor.person.tenancy,
           strength: getStrength(span, words),
@@ -67,13 +66,23 @@ export function createNameFinder(
       });
     });
     return matches.filter((match) => !matches.some((other) => isOutranking(other, match)));
+  }
+
+  // A payer's lines differ only in their numbers, which affect no match unless a name has one.
+  const matchesByText = new Map<string, NameMatch[]>();
+  return (words) => {
+    const text = words.map((word) => (/\d/.test(word) && !index.has(word) ? '#' : word)).join(' ');
+    const matches = matchesByText.get(text) ?? findNames(words);
+    matchesByText.set(text, matches);
+    return matches;
   };
 }
 
 /** Banks truncate names, so each prefix of a part is indexed too. */
 function listPartMatches(tenancy: ImportTenancy, name: PersonName): PartMatch[] {
-  const person = { tenancy, initials: name.map(([spelling = '']) => spelling.charAt(0)) };
-  return name.flatMap((spellings, partIndex) => {
+  const initials = name.map(([spelling = '']) => spelling.charAt(0));
+  const person: Person = { tenancy, initials, partMatches: [] };
+  person.partMatches = name.flatMap((spellings, partIndex) => {
     const scoresByWord = new Map<string, number>();
     // A joined surname begins with an earlier part, which alone does not stand for it.
     const earlierSpellings = name.slice(0, partIndex).flat();
@@ -91,15 +100,11 @@ function listPartMatches(tenancy: ImportTenancy, name: PersonName): PartMatch[] 
     }
     return Array.from(scoresByWord, ([word, score]) => ({ word, person, partIndex, score }));
   });
+  return person.partMatches;
 }
 
 /** Collects the person's other name parts on both sides of the word at `anchorIndex`. */
-function expandSpan(
-  index: NameIndex,
-  words: readonly string[],
-  anchorIndex: number,
-  anchor: PartMatch,
-): NameSpan {
+function expandSpan(words: readonly string[], anchorIndex: number, anchor: PartMatch): NameSpan {
   const { person } = anchor;
   const scores = person.initials.map((_, partIndex) =>
     partIndex === anchor.partIndex ? anchor.score : 0,
@@ -114,9 +119,7 @@ function expandSpan(
       if (word === undefined) break;
 
       const part =
-        index
-          .get(word)
-          ?.find((match) => match.person === person && scores[match.partIndex] === 0) ??
+        person.partMatches.find((match) => match.word === word && scores[match.partIndex] === 0) ??
         findInitial(person, scores, word, words[wordIndex - 1]);
       if (part !== undefined) {
         const isInTypedOrder = (part.partIndex - anchor.partIndex) * step > 0;
