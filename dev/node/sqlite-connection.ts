@@ -46,7 +46,6 @@ export function openNodeImage(image: Uint8Array): DatabaseConnection {
 
 function prepareStatement(database: DatabaseSync, source: string): object {
   const statement = database.prepare(source);
-  const returnsRows = statement.columns().length > 0;
 
   function readRows(params: SQLInputValue[], asArrays: boolean): object {
     statement.setReturnArrays(asArrays);
@@ -56,7 +55,7 @@ function prepareStatement(database: DatabaseSync, source: string): object {
 
   return {
     executeSync: (params: SQLInputValue[]) =>
-      returnsRows ? readRows(params, false) : statement.run(...params),
+      statement.columns().length > 0 ? readRows(params, false) : statement.run(...params),
     executeForRawResultSync: (params: SQLInputValue[]) => readRows(params, true),
   };
 }

@@ -69,7 +69,11 @@ export function addDays(date: IsoDate, days: number): IsoDate {
 
 /** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */
 export function addMonths(date: IsoDate, months: number): IsoDate {
-  return createDate(toDateTime(date).plus({ months }));
+  const dateTime = toDateTime(date);
+  const monthIndex = dateTime.year * MONTHS_PER_YEAR + dateTime.month - 1 + months;
+  const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
+  // `set` clamps as `plus` does, without the cost of building a Duration.
+  return createDate(dateTime.set({ year, month: (monthIndex % MONTHS_PER_YEAR) + 1 }));
 }
 
 /** The number of days since 1970-01-01. Runs per row, so it avoids luxon. */

@@ -32,7 +32,10 @@ export function listOccupants<Dated extends LeaseDates>(
   return tenancies.filter((tenancy) => tenancy.leaseStart > today).slice(0, 1);
 }
 
-export function describeOccupancy(tenancies: readonly Tenancy[], today: IsoDate): string {
+export function describeOccupancy(
+  tenancies: readonly (LeaseDates & Pick<Tenancy, 'tenantName'>)[],
+  today: IsoDate,
+): string {
   const names = listOccupants(tenancies, today).map(({ tenantName, leaseStart }) =>
     leaseStart > today ? `${tenantName} from ${formatDate(leaseStart)}` : tenantName,
   );

@@ -8,7 +8,7 @@ import {
   type ScheduleTerms,
 } from './schedule';
 
-const RENEWAL_NOTICE_DAYS = 30;
+export const RENEWAL_NOTICE_DAYS = 30;
 
 export type LastRentCharge = Pick<Charge, 'periodStart' | 'dueDate'>;
 

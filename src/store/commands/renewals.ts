@@ -1,7 +1,7 @@
 import { getNextPeriodIndex, planLeaseCharges } from '../../ledger/lease';
-import { isRenewalDue, listRollingExtensions } from '../../ledger/renewal';
+import { listRollingExtensions } from '../../ledger/renewal';
 import { listTwelveMonths } from '../../ledger/schedule';
-import { listOpenSchedules } from '../queries/renewals';
+import { listExpiringSchedules } from '../queries/renewals';
 import { getLease } from '../queries/tenancies';
 import type { CommandContext } from '../run-command';
 import { tenancies } from '../schema';
@@ -27,9 +27,7 @@ export function setTenancyRolling(
 /** Extends every rolling tenancy until it would no longer prompt for renewal. */
 export function extendRollingTenancies(context: CommandContext): void {
   const { today } = context;
-  const dueSchedules = listOpenSchedules(context).filter(
-    ({ rolling, lastCharge }) => rolling && isRenewalDue(lastCharge, today),
-  );
+  const dueSchedules = listExpiringSchedules(context).filter(({ rolling }) => rolling);
   for (const { tenancyId, lastCharge } of dueSchedules) {
     const lease = getLease(context, tenancyId);
     const periods = listRollingExtensions(lease.terms, lastCharge, today);

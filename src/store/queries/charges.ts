@@ -1,14 +1,15 @@
-import { and, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import { assessCharge, type AssessedCharge } from '../../ledger/charge-status';
 import type { DateRange, IsoDate } from '../../ledger/dates';
 import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { charges } from '../schema';
-import { prepareOnce } from '../store';
 import { chargePaidSum, isWithinRange } from './sql-fragments';
 
 type ChargeQuery = (context: QueryContext, parameters: Record<string, string>) => AssessedCharge[];
+
+const isUnderpaid = lt(chargePaidSum, charges.amountDueMinor);
 
 const selectById = createChargeQuery(eq(charges.id, sql.placeholder('chargeId')));
 const selectByTenancy = createChargeQuery(eq(charges.tenancyId, sql.placeholder('tenancyId')));
@@ -16,18 +17,12 @@ const selectByUnit = createChargeQuery(eq(charges.unitId, sql.placeholder('unitI
 const selectByUnitAndDueDate = createChargeQuery(
   and(eq(charges.unitId, sql.placeholder('unitId')), isWithinRange(charges.dueDate)),
 );
-const selectByDueDate = createChargeQuery(isWithinRange(charges.dueDate));
-const selectUnderpaid = createChargeQuery(
-  and(isWithinRange(charges.dueDate), lt(chargePaidSum, charges.amountDueMinor)),
-);
-
-const selectDueDatesByUnit = prepareOnce(({ db }) =>
-  db
-    .select({ unitId: charges.unitId, dueDates: sql<string>`group_concat(${charges.dueDate})` })
-    .from(charges)
-    .where(isWithinRange(charges.dueDate))
-    .groupBy(charges.unitId)
-    .prepare(),
+const selectUnderpaid = createChargeQuery(and(isWithinRange(charges.dueDate), isUnderpaid));
+const selectUnderpaidOrDueIn = createChargeQuery(
+  and(
+    lte(charges.dueDate, sql.placeholder('maxDueDate')),
+    or(isUnderpaid, isWithinRange(charges.dueDate)),
+  ),
 );
 
 export function findCharge(context: QueryContext, chargeId: string): AssessedCharge | undefined {
@@ -56,28 +51,21 @@ export function listUnitChargesDueIn(
   return selectByUnitAndDueDate(context, { unitId, start, end });
 }
 
-export function listChargesDueIn(
-  context: QueryContext,
-  { start, end }: DateRange,
-): AssessedCharge[] {
-  return selectByDueDate(context, { start, end });
-}
-
-/** Keyed by unit id. One row for each unit costs far less than one for each charge. */
-export function getDueDatesByUnit(
-  { store }: QueryContext,
-  { start, end }: DateRange,
-): Map<string, IsoDate[]> {
-  const rows = selectDueDatesByUnit(store).all({ start, end });
-  return new Map(rows.map(({ unitId, dueDates }) => [unitId, dueDates.split(',') as IsoDate[]]));
-}
-
 /** Charges whose payments fall short, waived ones included: the only ones that can be in arrears. */
 export function listUnderpaidCharges(
   context: QueryContext,
   { start, end }: DateRange,
 ): AssessedCharge[] {
   return selectUnderpaid(context, { start, end });
+}
+
+/** Of the charges due by `maxDueDate`: the underpaid ones, and all that are due in the range. */
+export function listUnderpaidOrDueIn(
+  context: QueryContext,
+  { start, end }: DateRange,
+  maxDueDate: IsoDate,
+): AssessedCharge[] {
+  return selectUnderpaidOrDueIn(context, { start, end, maxDueDate });
 }
 
 /** The charges that match `condition`, oldest first, each with its status. */

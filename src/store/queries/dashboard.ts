@@ -5,12 +5,12 @@ import {
   isOverdue,
   sumArrears,
 } from '../../ledger/charge-status';
-import { addDays, ALL_DATES, getLaterDate, getMonthRange, type IsoDate } from '../../ledger/dates';
+import { addDays, getLaterDate, getMonthRange, isInRange, type IsoDate } from '../../ledger/dates';
 import { groupBy } from '../../ledger/group-by';
 import { isScheduledRent } from '../../ledger/lease';
 import { type MinorUnits, type Money, sumByCurrency } from '../../ledger/money';
 import { describeOccupancy, isCurrentTenancy } from '../../ledger/occupancy';
-import type { Tenancy, Unit } from '../../ledger/records';
+import type { Unit } from '../../ledger/records';
 import {
   isPayableNow,
   listMonthStatuses,
@@ -18,11 +18,10 @@ import {
   selectMonthCharge,
 } from '../../ledger/rent-day';
 import { getTaxYear, listTaxMonths } from '../../ledger/tax-year';
-import { ZERO_TOTALS } from '../../ledger/totals';
 import type { QueryContext } from '../run-query';
-import { getDueDatesByUnit, listChargesDueIn, listUnderpaidCharges } from './charges';
-import { listUnexpiredTenancies } from './tenancies';
-import { getRentTotalsByUnit } from './totals';
+import { listUnderpaidOrDueIn } from './charges';
+import { listUnexpiredTenancies, type TenancySummary } from './tenancies';
+import { createRentSummaryLookup } from './totals';
 import { listUnits } from './units';
 
 /** The charge that a row's "Mark … paid" button pays. */
@@ -58,34 +57,30 @@ export function getDashboard(context: QueryContext, startYear: number): Dashboar
   const { today, settings } = context;
   const taxYear = getTaxYear(startYear, settings);
   const months = listTaxMonths(taxYear);
-  const underpaid = listUnderpaidCharges(context, {
-    start: ALL_DATES.start,
-    end: getLaterDate(taxYear.end, addDays(today, MAX_EARLY_PAYMENT_DAYS)),
-  });
-
-  const totalsByUnit = getRentTotalsByUnit(context, taxYear);
-  const dueDatesByUnit = getDueDatesByUnit(context, taxYear);
-  const getTenancies = indexByUnit(listUnexpiredTenancies(context));
-  const getUnderpaid = indexByUnit(underpaid);
-  const getMonthRent = indexByUnit(
-    listChargesDueIn(context, getMonthRange(today)).filter(isScheduledRent),
+  const thisMonth = getMonthRange(today);
+  const maxDueDate = [taxYear.end, thisMonth.end, addDays(today, MAX_EARLY_PAYMENT_DAYS)].reduce(
+    getLaterDate,
   );
+  const charges = listUnderpaidOrDueIn(context, thisMonth, maxDueDate);
+
+  const getCharges = indexByUnit(charges);
+  const getMonthRent = indexByUnit(
+    charges.filter((charge) => isScheduledRent(charge) && isInRange(charge.dueDate, thisMonth)),
+  );
+  const getTenancies = indexByUnit(listUnexpiredTenancies(context));
+  const getRentSummary = createRentSummaryLookup(context, taxYear);
 
   const rows = listUnits(context).map((unit): DashboardRow => {
-    const { dueMinor, collectedMinor } = totalsByUnit.get(unit.id) ?? ZERO_TOTALS;
+    const { dueMinor, collectedMinor, dueDates } = getRentSummary(unit.id);
     return {
       unit,
       occupancy: describeOccupancy(getTenancies(unit), today),
       thisMonthCharge: selectMonthCharge(getMonthRent(unit)),
-      payableCharge: findPayableCharge(getUnderpaid(unit), getTenancies(unit), today),
-      arrearsMinor: sumArrears(getUnderpaid(unit)),
+      payableCharge: findPayableCharge(getCharges(unit), getTenancies(unit), today),
+      arrearsMinor: sumArrears(getCharges(unit)),
       dueMinor,
       collectedMinor,
-      monthStatuses: listMonthStatuses(
-        months,
-        dueDatesByUnit.get(unit.id) ?? [],
-        getUnderpaid(unit),
-      ),
+      monthStatuses: listMonthStatuses(months, dueDates, getCharges(unit)),
     };
   });
 
@@ -94,14 +89,14 @@ export function getDashboard(context: QueryContext, startYear: number): Dashboar
     .map((row) => ({ currency: row.unit.currency, amountMinor: row.arrearsMinor }));
   return {
     arrears: sumByCurrency(owedAmounts),
-    overdueCount: underpaid.filter(isOverdue).length,
+    overdueCount: charges.filter(isOverdue).length,
     rows,
   };
 }
 
 function findPayableCharge(
   charges: readonly AssessedCharge[],
-  tenancies: readonly Tenancy[],
+  tenancies: readonly TenancySummary[],
   today: IsoDate,
 ): PayableCharge | null {
   const currentTenancies = tenancies.filter((tenancy) => isCurrentTenancy(tenancy, today));

@@ -1,8 +1,14 @@
-import { and, desc, eq, isNull, not, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
+import { addDays, ALL_DATES } from '../../ledger/dates';
 import type { Tenancy } from '../../ledger/records';
-import { countUnchargedPeriods, isRenewalDue, type LastRentCharge } from '../../ledger/renewal';
+import {
+  countUnchargedPeriods,
+  isRenewalDue,
+  type LastRentCharge,
+  RENEWAL_NOTICE_DAYS,
+} from '../../ledger/renewal';
 import { getScheduleTerms } from '../../ledger/schedule';
 import type { QueryContext } from '../run-query';
 import { charges, tenancies, units } from '../schema';
@@ -41,29 +47,39 @@ const selectOpenSchedules = prepareOnce(({ db }) => {
     .from(tenancies)
     .innerJoin(units, eq(units.id, tenancies.unitId))
     .innerJoin(charges, eq(charges.id, lastChargeId))
-    .where(and(isNull(tenancies.leaseEnd), not(units.archived)))
+    .where(
+      and(
+        isNull(tenancies.leaseEnd),
+        not(units.archived),
+        lte(charges.dueDate, sql.placeholder('maxDueDate')),
+      ),
+    )
     .orderBy(charges.dueDate, units.createdAt, tenancies.id)
     .prepare();
 });
 
 /** Ordered by the last charge's due date. */
 export function listOpenSchedules({ store }: QueryContext): OpenSchedule[] {
-  return selectOpenSchedules(store).all();
+  return selectOpenSchedules(store).all({ maxDueDate: ALL_DATES.end });
 }
 
 /** The schedules that have run out or are about to. */
+export function listExpiringSchedules({ store, today }: QueryContext): OpenSchedule[] {
+  return selectOpenSchedules(store)
+    .all({ maxDueDate: addDays(today, RENEWAL_NOTICE_DAYS) })
+    .filter(({ lastCharge }) => isRenewalDue(lastCharge, today));
+}
+
 export function listRenewals(context: QueryContext): Renewal[] {
   const { store, today } = context;
-  return listOpenSchedules(context)
-    .filter(({ lastCharge }) => isRenewalDue(lastCharge, today))
-    .map(({ tenancyId, lastCharge }) => {
-      const tenancy = getRow(store, tenancies, tenancyId);
-      const unit = getRow(store, units, tenancy.unitId);
-      const unchargedCount = countUnchargedPeriods(
-        getScheduleTerms(tenancy, unit),
-        lastCharge,
-        today,
-      );
-      return { tenancy, unitName: unit.name, lastCharge, unchargedCount };
-    });
+  return listExpiringSchedules(context).map(({ tenancyId, lastCharge }) => {
+    const tenancy = getRow(store, tenancies, tenancyId);
+    const unit = getRow(store, units, tenancy.unitId);
+    const unchargedCount = countUnchargedPeriods(
+      getScheduleTerms(tenancy, unit),
+      lastCharge,
+      today,
+    );
+    return { tenancy, unitName: unit.name, lastCharge, unchargedCount };
+  });
 }

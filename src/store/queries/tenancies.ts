@@ -1,4 +1,4 @@
-import { eq, getTableColumns, gte, isNull, or, sql } from 'drizzle-orm';
+import { eq, gte, isNull, or, sql } from 'drizzle-orm';
 
 import type { Lease } from '../../ledger/lease';
 import type { Deposit, Tenancy } from '../../ledger/records';
@@ -11,6 +11,8 @@ import { findRow, getRow } from '../table-statements';
 import { listTenancyCharges } from './charges';
 import { listTenancyPayments } from './payments';
 
+export type TenancySummary = ReturnType<typeof selectUnexpired>[number];
+
 const selectByUnit = prepareOnce(({ db }) =>
   db
     .select()
@@ -20,11 +22,20 @@ const selectByUnit = prepareOnce(({ db }) =>
     .prepare(),
 );
 
-const selectUnexpired = prepareSelect(getTableColumns(tenancies), (select) =>
-  select
-    .from(tenancies)
-    .where(or(isNull(tenancies.leaseEnd), gte(tenancies.leaseEnd, sql.placeholder('today'))))
-    .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id),
+const selectUnexpired = prepareSelect(
+  {
+    id: tenancies.id,
+    unitId: tenancies.unitId,
+    tenantName: tenancies.tenantName,
+    leaseStart: tenancies.leaseStart,
+    leaseEnd: tenancies.leaseEnd,
+    frequency: tenancies.frequency,
+  },
+  (select) =>
+    select
+      .from(tenancies)
+      .where(or(isNull(tenancies.leaseEnd), gte(tenancies.leaseEnd, sql.placeholder('today'))))
+      .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id),
 );
 
 const selectPastRents = prepareOnce(({ db }) =>
@@ -50,7 +61,7 @@ export function listUnitTenancies({ store }: QueryContext, unitId: string): Tena
 }
 
 /** Every unit's current and future tenancies, ordered by lease start. */
-export function listUnexpiredTenancies({ store, today }: QueryContext): Tenancy[] {
+export function listUnexpiredTenancies({ store, today }: QueryContext): TenancySummary[] {
   return selectUnexpired(store, { today });
 }
 

@@ -1,9 +1,9 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { getWaivedAmount, sumArrears } from '../../ledger/charge-status';
-import type { DateRange } from '../../ledger/dates';
+import type { DateRange, IsoDate } from '../../ledger/dates';
 import { groupBy } from '../../ledger/group-by';
-import { type MinorUnits, subtractAmounts, sumAmounts } from '../../ledger/money';
+import { type MinorUnits, subtractAmounts, sumAmounts, ZERO_AMOUNT } from '../../ledger/money';
 import { type Totals, ZERO_TOTALS } from '../../ledger/totals';
 import type { QueryContext } from '../run-query';
 import { charges, expenses, payments } from '../schema';
@@ -11,14 +11,33 @@ import { prepareOnce } from '../store';
 import { listUnderpaidCharges } from './charges';
 import { isWithinRange, signedPaymentAmount, sumOrZero } from './sql-fragments';
 
-type RentTotals = Pick<Totals, 'dueMinor' | 'collectedMinor'>;
+interface RentSummary extends Pick<Totals, 'dueMinor' | 'collectedMinor'> {
+  /** One for each charge, in no particular order. */
+  dueDates: IsoDate[];
+}
+
+const dueSum = sumOrZero(charges.amountDueMinor);
 
 const selectDueByUnit = prepareOnce(({ db }) =>
   db
     .select({
       unitId: charges.unitId,
-      dueMinor: sumOrZero(charges.amountDueMinor),
+      dueMinor: dueSum,
       dueNotRentMinor: sumNotRent(charges.amountDueMinor),
+    })
+    .from(charges)
+    .where(isWithinRange(charges.dueDate))
+    .groupBy(charges.unitId)
+    .prepare(),
+);
+
+// One row for each unit costs far less than one for each charge.
+const selectDueDatesByUnit = prepareOnce(({ db }) =>
+  db
+    .select({
+      unitId: charges.unitId,
+      dueMinor: dueSum,
+      dueDates: sql<string>`group_concat(${charges.dueDate})`,
     })
     .from(charges)
     .where(isWithinRange(charges.dueDate))
@@ -62,7 +81,7 @@ export function getTotalsByUnit(
     listUnderpaidCharges(context, { start, end }),
     (charge) => charge.unitId,
   );
-  return mergeByUnit([
+  const partialTotals = [
     ...selectDueByUnit(store).all({ start, end }),
     ...selectCollectedByUnit(store).all({ start, end }),
     ...selectExpensesByUnit(store).all({ start, end }),
@@ -71,23 +90,8 @@ export function getTotalsByUnit(
       waivedMinor: sumAmounts(underpaid, getWaivedAmount),
       arrearsMinor: sumArrears(underpaid),
     })),
-  ]);
-}
+  ];
 
-/** The due and collected figures of `getTotalsByUnit`, without the cost of the others. */
-export function getRentTotalsByUnit(
-  { store }: QueryContext,
-  { start, end }: DateRange,
-): Map<string, RentTotals> {
-  return mergeByUnit([
-    ...selectDueByUnit(store).all({ start, end }),
-    ...selectCollectedByUnit(store).all({ start, end }),
-  ]);
-}
-
-function mergeByUnit(
-  partialTotals: readonly (Partial<Totals> & { unitId: string })[],
-): Map<string, Totals> {
   const totalsByUnit = new Map<string, Totals>();
   for (const { unitId, ...fields } of partialTotals) {
     const totals = { ...(totalsByUnit.get(unitId) ?? ZERO_TOTALS), ...fields };
@@ -95,6 +99,22 @@ function mergeByUnit(
     totalsByUnit.set(unitId, totals);
   }
   return totalsByUnit;
+}
+
+/** Reads the due and collected figures of `getTotalsByUnit`, without the cost of the others. */
+export function createRentSummaryLookup(
+  { store }: QueryContext,
+  { start, end }: DateRange,
+): (unitId: string) => RentSummary {
+  const dueRows = selectDueDatesByUnit(store).all({ start, end });
+  const collectedRows = selectCollectedByUnit(store).all({ start, end });
+  const dueByUnit = new Map(dueRows.map((row) => [row.unitId, row]));
+  const collectedByUnit = new Map(collectedRows.map((row) => [row.unitId, row.collectedMinor]));
+  return (unitId) => ({
+    dueMinor: dueByUnit.get(unitId)?.dueMinor ?? ZERO_AMOUNT,
+    dueDates: (dueByUnit.get(unitId)?.dueDates.split(',') ?? []) as IsoDate[],
+    collectedMinor: collectedByUnit.get(unitId) ?? ZERO_AMOUNT,
+  });
 }
 
 function sumNotRent(amount: SQLWrapper): SQL<MinorUnits> {
