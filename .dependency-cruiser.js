@@ -1,4 +1,4 @@
-/** The folders of src/ that each folder may import. Types from `ports` are allowed separately. */
+/** The layers of src/ that each layer may import. Types from `ports` are allowed separately. */
 const ALLOWED_IMPORTS = {
   ledger: [],
   ports: ['ledger'],

@@ -1,20 +1,27 @@
 import type { Page } from '@playwright/test';
 
 import { openApp, reloadApp } from './support/app';
-import { captureDownload, readPdfPages } from './support/files';
+import { readPdfPages } from './support/files';
 import { expect, test } from './support/fixtures';
 import {
-  addTenant,
-  addUnit,
+  chooseMenuAction,
   chooseOption,
   fillField,
   getButton,
   getField,
   getFigure,
   goBack,
+  selectTab,
   tapButton,
 } from './support/screens';
 import { importTwentyUnits } from './support/twenty-units';
+import {
+  addTenant,
+  addUnit,
+  downloadWithButton,
+  recordPayment,
+  saveBackup,
+} from './support/workflows';
 
 const TODAY = '2025-03-15';
 const YESTERDAY = '2025-03-14';
@@ -29,17 +36,9 @@ async function addOverdueUnit(page: Page, unit = {}) {
   await goBack(page);
 }
 
-/** From Unit Detail to the charge's Charge Detail. */
-async function recordPayment(page: Page, chargeName: RegExp, amount: string) {
-  await tapButton(page, chargeName);
-  await tapButton(page, 'Record payment');
-  await fillField(page, 'Amount', amount);
-  await tapButton(page, 'Save');
-}
-
 /** From Unit Detail to its Expenses tab. */
 async function addRepairsExpense(page: Page, amount: string) {
-  await page.getByRole('tab', { name: 'Expenses' }).click();
+  await selectTab(page, 'Expenses');
   await tapButton(page, 'Add expense');
   await chooseOption(page, 'Repairs');
   await fillField(page, 'Amount', amount);
@@ -58,7 +57,7 @@ async function addUnitWithRecords(page: Page) {
 
 async function createPacket(page: Page) {
   await tapButton(page, 'Tax Packet');
-  return captureDownload(page, () => tapButton(page, 'Create PDF'));
+  return downloadWithButton(page, 'Create PDF');
 }
 
 test('1. Empty start', async ({ page }) => {
@@ -199,15 +198,14 @@ test('12. Cascading delete', async ({ page }) => {
   await expect(getVisibleText(page, '£1,300.00')).toBeVisible();
 
   await tapButton(page, /^Flat 1/);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Delete');
+  await chooseMenuAction(page, 'Delete');
   await expect(page.getByText('1 tenant, 12 charges, 1 payment and 1 expense')).toBeVisible();
   await tapButton(page, 'Delete unit');
 
   await expect(getVisibleText(page, '£700.00')).toBeVisible();
   await reloadApp(page);
   await tapButton(page, 'Settings');
-  const { buffer } = await captureDownload(page, () => tapButton(page, 'Save backup to a folder'));
+  const { buffer } = await saveBackup(page);
   const { units, tenancies, charges, payments, expenses } = JSON.parse(buffer);
   expect([units, tenancies, charges, payments, expenses].map((rows) => rows.length)).toEqual([
     1, 1, 12, 0, 0,

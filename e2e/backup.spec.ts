@@ -2,9 +2,9 @@ import { unzipSync, zipSync } from 'fflate';
 
 import { openApp, reloadApp } from './support/app';
 import { failNextWrite } from './support/failures';
-import { captureDownload, pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { chooseOption, getButton, goBack, tapButton } from './support/screens';
+import { chooseBackup, confirmImport, downloadWithButton, saveBackup } from './support/workflows';
 
 const CREATED_AT = '2025-03-01T12:00:00.000Z';
 
@@ -60,26 +60,13 @@ async function openSettings(page, options = {}) {
   await tapButton(page, 'Settings');
 }
 
-function pickBackup(page, buffer) {
-  return pickFile(page, { name: 'backup', buffer }, () => tapButton(page, 'Import backup'));
-}
-
-async function replaceData(page) {
-  await tapButton(page, 'Replace my data');
-  await expect(page.getByText('Backup imported')).toBeVisible();
-}
-
-function saveBackup(page) {
-  return captureDownload(page, () => tapButton(page, 'Save backup to a folder'));
-}
-
 test('a backup moves the whole ledger to an empty app', async ({ page }) => {
   await openSettings(page, { query: 'demo' });
   const original = await saveBackup(page);
 
   await openSettings(page);
-  await pickBackup(page, original.buffer);
-  await replaceData(page);
+  await chooseBackup(page, original.buffer);
+  await confirmImport(page);
   const restored = await saveBackup(page);
 
   const { createdAt, settings, ...lists } = JSON.parse(original.buffer);
@@ -91,14 +78,14 @@ test('a backup moves the whole ledger to an empty app', async ({ page }) => {
 
 test('an import shows the file beside the phone, then replaces the figures', async ({ page }) => {
   await openSettings(page);
-  await pickBackup(page, encodeJson(MINIMAL_BACKUP));
+  await chooseBackup(page, encodeJson(MINIMAL_BACKUP));
   await expect(
     page.getByRole('group', { name: 'Units: 1 in the file, 0 on this phone' }),
   ).toBeVisible();
 
-  await replaceData(page);
+  await confirmImport(page);
   await goBack(page);
-  await expect(page.getByRole('button', { name: /^Harbour View/ })).toBeVisible();
+  await expect(getButton(page, /^Harbour View/)).toBeVisible();
   await expect(page.getByText('Owes £800.00')).toBeVisible();
 });
 
@@ -107,8 +94,11 @@ test('an imported photo is exported again in a zip', async ({ page }) => {
   const photo = { id: 'photo', expenseId: 'expense', fileName: 'a.jpg', createdAt: CREATED_AT };
   const json = encodeJson({ ...MINIMAL_BACKUP, expensePhotos: [photo] });
   await openSettings(page);
-  await pickBackup(page, Buffer.from(zipSync({ 'backup.json': json, 'photos/a.jpg': photoBytes })));
-  await replaceData(page);
+  await chooseBackup(
+    page,
+    Buffer.from(zipSync({ 'backup.json': json, 'photos/a.jpg': photoBytes })),
+  );
+  await confirmImport(page);
 
   const { name, buffer } = await saveBackup(page);
   expect(name).toBe('rent-ledger-backup-20250315.zip');
@@ -118,7 +108,7 @@ test('an imported photo is exported again in a zip', async ({ page }) => {
 test('a bad backup names its fault and offers no replacement', async ({ page }) => {
   const expenses = [{ ...MINIMAL_BACKUP.expenses[0], date: '2025-02-30' }];
   await openSettings(page);
-  await pickBackup(page, encodeJson({ ...MINIMAL_BACKUP, expenses }));
+  await chooseBackup(page, encodeJson({ ...MINIMAL_BACKUP, expenses }));
 
   await expect(page.getByRole('alert')).toContainText('Expense 1 (2025-02-30, Harbour View)');
   await expect(getButton(page, 'Replace my data')).toBeHidden();
@@ -127,16 +117,16 @@ test('a bad backup names its fault and offers no replacement', async ({ page }) 
 test('a failed replacement says so and keeps the data', async ({ page }) => {
   const units = [{ ...MINIMAL_BACKUP.units[0], name: 'Other flat' }];
   await openSettings(page);
-  await pickBackup(page, encodeJson(MINIMAL_BACKUP));
-  await replaceData(page);
+  await chooseBackup(page, encodeJson(MINIMAL_BACKUP));
+  await confirmImport(page);
 
-  await pickBackup(page, encodeJson({ ...MINIMAL_BACKUP, units }));
+  await chooseBackup(page, encodeJson({ ...MINIMAL_BACKUP, units }));
   await failNextWrite(page);
   await tapButton(page, 'Replace my data');
   await expect(page.getByRole('alert')).toContainText("Your data hasn't changed");
 
   await reloadApp(page);
-  await expect(page.getByRole('button', { name: /^Harbour View/ })).toBeVisible();
+  await expect(getButton(page, /^Harbour View/)).toBeVisible();
 });
 
 for (const [answer, expectedStatus] of [
@@ -147,7 +137,7 @@ for (const [answer, expectedStatus] of [
     page,
   }) => {
     await openSettings(page);
-    await captureDownload(page, () => tapButton(page, 'Export backup'));
+    await downloadWithButton(page, 'Export backup');
     await tapButton(page, answer);
 
     await expect(page.getByRole('dialog')).toBeHidden();
@@ -160,11 +150,11 @@ test('the Dashboard asks for a backup from 30 days after a change until one is m
 }) => {
   const notice = page.getByText("Changes since 15 Mar 2025 aren't backed up");
   await openSettings(page, { today: '2025-03-15' });
-  await pickBackup(page, encodeJson(MINIMAL_BACKUP));
-  await replaceData(page);
-  await page.getByRole('button', { name: /^Overdue grace period/ }).click();
+  await chooseBackup(page, encodeJson(MINIMAL_BACKUP));
+  await confirmImport(page);
+  await tapButton(page, /^Overdue grace period/);
   await chooseOption(page, '3 days');
-  await expect(page.getByRole('button', { name: /^Overdue grace period.*3 days/ })).toBeVisible();
+  await expect(getButton(page, /^Overdue grace period.*3 days/)).toBeVisible();
 
   await openApp(page, { today: '2025-04-14' });
   await expect(notice).toBeVisible();

@@ -1,31 +1,25 @@
 import { openApp } from './support/app';
 import { failNextWrite } from './support/failures';
-import { pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import {
-  addTenant,
-  addUnit,
   chooseOption,
   fillField,
   getButton,
   getFigure,
   goBack,
   tapButton,
+  toggleCheckbox,
 } from './support/screens';
 import { countTaps } from './support/tap-counter';
 import { importTwentyUnits } from './support/twenty-units';
+import { addTenant, addUnit, chooseStatement } from './support/workflows';
 
 /** Choosing the file in the system's picker is a tap that the page does not see. */
 const FILE_PICKER_TAP_COUNT = 1;
 
 async function openStatement(page, rows) {
   await tapButton(page, 'Import statement');
-  await chooseFile(page, ['Date,Description,Amount', ...rows, ''].join('\n'));
-}
-
-function chooseFile(page, text) {
-  const file = { name: 'statement.csv', buffer: Buffer.from(text) };
-  return pickFile(page, file, () => tapButton(page, 'Choose file'));
+  await chooseStatement(page, ['Date,Description,Amount', ...rows, ''].join('\n'));
 }
 
 test('20 rents are recorded from a file in at most 5 taps', async ({ page }) => {
@@ -59,7 +53,7 @@ test.describe('with one tenant', () => {
   }) => {
     const february = ['2025-02-01,HELEN CARTER FEB,1000.00', '2025-02-04,TESCO,-12.50'];
     await openStatement(page, february);
-    await page.getByRole('checkbox', { name: /HELEN CARTER/ }).click();
+    await toggleCheckbox(page, /HELEN CARTER/);
     await expect(getFigure(page, 'Priya Shah, Flat 1, Owes £1,000.00')).toBeVisible();
     await tapButton(page, 'Save 1 payment');
 
@@ -108,7 +102,7 @@ test.describe('with one tenant', () => {
     page,
   }) => {
     await tapButton(page, 'Import statement');
-    await chooseFile(page, '%PDF-1.7');
+    await chooseStatement(page, '%PDF-1.7');
     await expect(page.getByRole('alert')).toContainText('This file is a PDF');
     await goBack(page);
 

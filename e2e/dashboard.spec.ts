@@ -1,16 +1,9 @@
-import { openApp, setToday } from './support/app';
+import { openApp, openDemo, setToday } from './support/app';
 import { expect, test } from './support/fixtures';
-import {
-  addTenant,
-  addUnit,
-  chooseOption,
-  getButton,
-  getFigure,
-  goBack,
-  tapButton,
-} from './support/screens';
+import { chooseOption, getButton, getFigure, goBack, tapButton } from './support/screens';
 import { countTaps } from './support/tap-counter';
 import { importTwentyUnits } from './support/twenty-units';
+import { addTenant, addUnit } from './support/workflows';
 
 test('twenty full rents take at most 20 taps', async ({ page }) => {
   await openApp(page, { today: '2025-03-02' });
@@ -50,7 +43,7 @@ test('a charge turns overdue when the app returns to the foreground a day later'
 });
 
 test.describe('on the demo ledger', () => {
-  test.beforeEach(({ page }) => openApp(page, { today: '2027-01-07', query: 'demo' }));
+  test.beforeEach(({ page }) => openDemo(page));
 
   test('a wrong tap is taken back with one tap', async ({ page }) => {
     await tapButton(page, 'Mark Dec paid');

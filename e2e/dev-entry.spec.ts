@@ -1,6 +1,7 @@
 import { DEMO_UNITS } from '../dev/sample-data/demo-units';
 import { openApp } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/screens';
 
 test.describe('in a wide window', () => {
   test.use({ viewport: { width: 1024, height: 768 } });
@@ -25,6 +26,6 @@ test('/?demo opens the demo ledger and leaves the real ledger empty', async ({ p
 
   await openApp(page);
 
-  await expect(page.getByRole('button', { name: 'Add unit' })).toBeVisible();
+  await expect(getButton(page, 'Add unit')).toBeVisible();
   await expect(demoUnit).toBeHidden();
 });

@@ -1,29 +1,34 @@
 import { PRINT_PATH } from '../dev/server/print-protocol.ts';
-import { openApp } from './support/app';
+import { openApp, openDemo } from './support/app';
 import { failNextPrint } from './support/failures';
 import { captureDownload, readPdfPages } from './support/files';
 import { expect, test } from './support/fixtures';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  goBack,
+  selectTab,
+  tapButton,
+} from './support/screens';
 import { deleteDemoPackets } from './support/stored-files';
+import { downloadWithButton } from './support/workflows';
 
-const DEMO = { today: '2027-01-07', query: 'demo' };
 const PACKET_FILE_NAME = 'tax-packet-2026-27-20270107.pdf';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const downloadWithButton = (page, name) =>
-  captureDownload(page, () => getButton(page, name).click());
-
-async function openTaxPacket(page, options = DEMO) {
-  await openApp(page, options);
-  await getButton(page, 'Tax Packet').click();
+async function openTaxPacket(page, extraQuery = '') {
+  await openDemo(page, extraQuery);
+  await tapButton(page, 'Tax Packet');
 }
 
 async function openDemoUnit(page) {
-  await openApp(page, DEMO);
-  await getButton(page, /^Flat 2, Mill Lane/).click();
+  await openDemo(page);
+  await tapButton(page, /^Flat 2, Mill Lane/);
 }
 
 test('a ledger without data has nothing to export', async ({ page }) => {
-  await openTaxPacket(page, {});
+  await openApp(page);
+  await tapButton(page, 'Tax Packet');
 
   await expect(page.getByText('Nothing to export yet')).toBeVisible();
   await expect(getButton(page, 'Create PDF')).toHaveCount(0);
@@ -53,9 +58,9 @@ test('an export whose file is missing is explained and can be removed', async ({
   await downloadWithButton(page, 'Create PDF');
   await deleteDemoPackets(page);
 
-  await getButton(page, '2026-27, Created 7 Jan 2027').click();
+  await tapButton(page, '2026-27, Created 7 Jan 2027');
   await expect(page.getByText('This PDF is no longer on this phone')).toBeVisible();
-  await getButton(page, 'Remove from list').click();
+  await tapButton(page, 'Remove from list');
 
   await expect(page.getByText('Earlier exports')).toHaveCount(0);
 });
@@ -63,7 +68,7 @@ test('an export whose file is missing is explained and can be removed', async ({
 test('a failed PDF can be retried', async ({ page }) => {
   await openTaxPacket(page);
   await failNextPrint(page);
-  await getButton(page, 'Create PDF').click();
+  await tapButton(page, 'Create PDF');
   await expect(page.getByText("Couldn't create the PDF. Try again.")).toBeVisible();
 
   expect((await downloadWithButton(page, 'Retry')).name).toBe(PACKET_FILE_NAME);
@@ -72,11 +77,11 @@ test('a failed PDF can be retried', async ({ page }) => {
 test('no ad is shown until the PDF is finished', async ({ page }) => {
   const printRoute = Promise.withResolvers();
   await page.route(`**${PRINT_PATH}`, printRoute.resolve);
-  await openTaxPacket(page, { ...DEMO, query: 'demo&ads=visible' });
-  await getButton(page, 'Create PDF').click();
+  await openTaxPacket(page, 'ads=visible');
+  await tapButton(page, 'Create PDF');
   const pendingPrint = await printRoute.promise;
 
-  await page.getByRole('link', { name: /back/ }).click();
+  await goBack(page);
   await expect(getButton(page, 'Settings')).toBeVisible();
   await expect(page.getByText('Test ad')).toHaveCount(0);
 
@@ -86,8 +91,8 @@ test('no ad is shown until the PDF is finished', async ({ page }) => {
 
 test('the CSV covers the selected year', async ({ page }) => {
   await openTaxPacket(page);
-  await getButton(page, 'Tax year, 2026-27').click();
-  await page.getByRole('radio', { name: '2025-26' }).click();
+  await tapButton(page, 'Tax year, 2026-27');
+  await chooseOption(page, '2025-26');
   await expect(page.getByText('6 Apr 2025 to 5 Apr 2026')).toBeVisible();
 
   const { name, buffer } = await downloadWithButton(page, 'Export CSV');
@@ -100,10 +105,10 @@ test('the CSV covers the selected year', async ({ page }) => {
 
 test('a statement covers the chosen dates', async ({ page }) => {
   await openDemoUnit(page);
-  await page.getByRole('tab', { name: 'Tenants' }).click();
-  await getButton(page, /^Priya Shah/).click();
-  await getButton(page, 'Statement').click();
-  await page.getByLabel('From', { exact: true }).fill('2026-12-02');
+  await selectTab(page, 'Tenants');
+  await tapButton(page, /^Priya Shah/);
+  await tapButton(page, 'Statement');
+  await fillField(page, 'From', '2026-12-02');
 
   const { name, buffer } = await downloadWithButton(page, 'Share');
 
@@ -113,8 +118,8 @@ test('a statement covers the chosen dates', async ({ page }) => {
 
 test('a payment has a receipt', async ({ page }) => {
   await openDemoUnit(page);
-  await getButton(page, /^December 2026/).click();
-  await getButton(page, /^1 Dec 2026/).click();
+  await tapButton(page, /^December 2026/);
+  await tapButton(page, /^1 Dec 2026/);
 
   const { buffer } = await downloadWithButton(page, 'Share receipt');
 
@@ -123,7 +128,7 @@ test('a payment has a receipt', async ({ page }) => {
 
 test('an overdue charge has a reminder', async ({ page }) => {
   await openDemoUnit(page);
-  await getButton(page, /^December 2026/).click();
+  await tapButton(page, /^December 2026/);
 
   const { buffer } = await downloadWithButton(page, 'Share reminder');
 

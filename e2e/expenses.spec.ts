@@ -2,29 +2,28 @@ import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
 import { openApp, reloadApp } from './support/app';
-import { captureDownload, pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createReceiptPhoto, LOCATION_TEXT } from './support/receipt-photo';
 import {
-  addUnit,
   chooseOption,
   fillField,
   getButton,
   getFigure,
   goBack,
+  selectTab,
   tapButton,
+  toggleCheckbox,
 } from './support/screens';
+import { addUnit, choosePhoto, downloadWithButton } from './support/workflows';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { today: '2025-03-15' });
   await addUnit(page, { name: 'Flat 1' });
 });
 
-const openExpensesTab = (page: Page) => page.getByRole('tab', { name: 'Expenses' }).click();
-
 /** From Unit Detail to an Expense Form that holds `amount`. */
 async function startExpense(page: Page, amount: string) {
-  await openExpensesTab(page);
+  await selectTab(page, 'Expenses');
   await tapButton(page, 'Add expense');
   await fillField(page, 'Amount', amount);
 }
@@ -73,7 +72,7 @@ test('a repeating expense is added each month until it is stopped', async ({ pag
 
   await openApp(page, { today: '2025-05-15' });
   await tapButton(page, /^Flat 1/);
-  await openExpensesTab(page);
+  await selectTab(page, 'Expenses');
   await tapButton(page, '1 repeating expense');
   await tapButton(page, /next 15 Jun 2025/);
   await tapButton(page, 'Stop repeating');
@@ -88,18 +87,13 @@ test("a shared expense is listed with this unit's share", async ({ page }) => {
   await startExpense(page, '1000.01');
 
   await tapButton(page, 'More options');
-  await page.getByRole('checkbox', { name: 'Flat 1' }).click();
+  await toggleCheckbox(page, 'Flat 1');
   await tapButton(page, 'Save');
 
   await expect(getButton(page, /shared by 2 units/)).toContainText('£500.01');
 });
 
 test.describe('a receipt photo', () => {
-  const choosePhoto = (page: Page, buffer: Buffer) =>
-    pickFile(page, { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer }, () =>
-      tapButton(page, 'Choose photo'),
-    );
-
   async function addExpenseWithPhoto(page: Page) {
     await startExpense(page, '250');
     await choosePhoto(page, await createReceiptPhoto(page));
@@ -112,7 +106,7 @@ test.describe('a receipt photo', () => {
     await goBack(page);
     await tapButton(page, 'Tax Packet');
 
-    const zip = await captureDownload(page, () => tapButton(page, 'Share receipt photos'));
+    const zip = await downloadWithButton(page, 'Share receipt photos');
 
     const photo = Buffer.from(unzipSync(zip.buffer)['2025-03-15-flat-1-250.00-GBP.jpg']);
     expect(zip.name).toBe('receipt-photos-2025.zip');
@@ -125,7 +119,7 @@ test.describe('a receipt photo', () => {
     await addExpenseWithPhoto(page);
     await reloadApp(page);
     await tapButton(page, /^Flat 1/);
-    await openExpensesTab(page);
+    await selectTab(page, 'Expenses');
     await tapButton(page, /^Repairs.*1 photo/);
     await tapButton(page, 'View photo 1');
     const photo = page.getByRole('img', { name: 'Receipt' });

@@ -4,17 +4,19 @@ import { openApp } from './support/app';
 import { failNextWrite } from './support/failures';
 import { expect, test } from './support/fixtures';
 import {
-  addTenant,
-  addUnit,
+  chooseMenuAction,
   chooseOption,
   fillField,
   getButton,
   getField,
   getFigure,
   goBack,
+  selectTab,
   tapButton,
+  toggleSwitch,
 } from './support/screens';
 import { countTaps } from './support/tap-counter';
+import { addTenant, addUnit, recordPayment } from './support/workflows';
 
 const TODAYS_PAYMENT = /^15 Mar 2025/;
 
@@ -32,10 +34,8 @@ async function openJanuaryCharge(page: Page) {
 }
 
 async function payJanuaryCharge(page: Page, amount: string) {
-  await openJanuaryCharge(page);
-  await tapButton(page, 'Record payment');
-  await fillField(page, 'Amount', amount);
-  await tapButton(page, 'Save');
+  await tapButton(page, /^Flat 1/);
+  await recordPayment(page, /^January 2025/, amount);
 }
 
 test('a part payment takes at most 4 taps from the Dashboard', async ({ page }) => {
@@ -140,7 +140,7 @@ test('a refund can lower the amount due, so that the charge stays paid', async (
 
   await tapButton(page, 'Refund');
   await fillField(page, 'Amount', '120');
-  await page.getByRole('switch', { name: 'Lower the amount due too' }).click();
+  await toggleSwitch(page, 'Lower the amount due too');
   await tapButton(page, 'Save');
 
   await expect(getButton(page, /−£120\.00/)).toBeVisible();
@@ -173,10 +173,9 @@ test('the amount due can be set to a part period', async ({ page }) => {
 test.describe('a one-off charge', () => {
   test.beforeEach(async ({ page }) => {
     await tapButton(page, /^Flat 1/);
-    await page.getByRole('tab', { name: 'Tenants' }).click();
+    await selectTab(page, 'Tenants');
     await tapButton(page, /^Priya Shah/);
-    await tapButton(page, 'More actions');
-    await tapButton(page, 'Add one-off charge');
+    await chooseMenuAction(page, 'Add one-off charge');
     await fillField(page, 'Label', 'Late fee');
     await fillField(page, 'Amount', '25');
     await tapButton(page, 'Save');

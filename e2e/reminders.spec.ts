@@ -1,10 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { openApp, reloadApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { addTenant, addUnit, goBack, tapButton } from './support/screens';
-
-const getSwitch = (page: Page) => page.getByRole('switch', { name: 'Reminders' });
+import { getHeading, getSwitch, goBack, tapButton, toggleSwitch } from './support/screens';
+import { addTenant, addUnit } from './support/workflows';
 
 /** Headless Chromium shows no notification, so the page's are collected in `window.notifications`. */
 function recordNotifications(permission: NotificationPermission) {
@@ -29,8 +26,8 @@ test('a reminder of overdue rent opens the arrears', async ({ page }) => {
   await addTenant(page, { leaseStart: '2025-04-01' });
   await goBack(page);
   await tapButton(page, 'Settings');
-  await getSwitch(page).click();
-  await expect(getSwitch(page)).toBeChecked();
+  await toggleSwitch(page, 'Reminders');
+  await expect(getSwitch(page, 'Reminders')).toBeChecked();
   await reloadApp(page);
 
   await expect(async () => {
@@ -40,7 +37,7 @@ test('a reminder of overdue rent opens the arrears', async ({ page }) => {
   }).toPass({ intervals: [100] });
   await page.evaluate(() => window.notifications[0].dispatchEvent(new Event('click')));
 
-  await expect(page.getByRole('heading', { name: 'Who owes what' })).toBeVisible();
+  await expect(getHeading(page, 'Who owes what')).toBeVisible();
 });
 
 test('a refused permission is explained', async ({ page }) => {
@@ -48,8 +45,8 @@ test('a refused permission is explained', async ({ page }) => {
   await openApp(page);
   await tapButton(page, 'Settings');
 
-  await getSwitch(page).click();
+  await toggleSwitch(page, 'Reminders');
 
   await expect(page.getByRole('alert')).toContainText("isn't allowed to send notifications");
-  await expect(getSwitch(page)).not.toBeChecked();
+  await expect(getSwitch(page, 'Reminders')).not.toBeChecked();
 });

@@ -2,29 +2,31 @@ import type { Page } from '@playwright/test';
 
 import { openApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { fillField, getButton, getFigure, tapButton } from './support/screens';
+import {
+  chooseMenuAction,
+  chooseOption,
+  fillField,
+  getButton,
+  getFigure,
+  getHeading,
+  selectTab,
+  tapButton,
+  toggleCheckbox,
+  toggleSwitch,
+} from './support/screens';
 import { countTaps } from './support/tap-counter';
+import { addUnit, fillTenantForm } from './support/workflows';
 
 /** Adds a unit and leaves its Tenant Form filled in, but not saved. */
 async function startTenant(page: Page, { rent = '1000', leaseStart = '2025-01-01' } = {}) {
-  await tapButton(page, 'Add unit');
-  await fillField(page, 'Name', 'Flat 1');
-  await fillField(page, 'Monthly rent', rent);
-  await tapButton(page, 'Save');
-  await tapButton(page, 'Add tenant');
-  await fillField(page, 'Full name', 'Priya Shah');
-  await fillField(page, 'Lease start date', leaseStart);
+  await addUnit(page, { rent });
+  await fillTenantForm(page, { leaseStart });
 }
 
 async function saveAndOpenTenancy(page: Page) {
   await tapButton(page, 'Save');
-  await page.getByRole('tab', { name: 'Tenants' }).click();
+  await selectTab(page, 'Tenants');
   await tapButton(page, /^Priya Shah/);
-}
-
-async function chooseMenuAction(page: Page, label: string) {
-  await tapButton(page, 'More actions');
-  await tapButton(page, label);
 }
 
 test('a unit and its paid-up tenant of five years take at most 8 taps', async ({ page }) => {
@@ -32,7 +34,7 @@ test('a unit and its paid-up tenant of five years take at most 8 taps', async ({
 
   const tapCount = await countTaps(page, async () => {
     await startTenant(page, { rent: '1200', leaseStart: '2021-03-15' });
-    await page.getByRole('switch', { name: 'Rent has been paid so far' }).click();
+    await toggleSwitch(page, 'Rent has been paid so far');
     await tapButton(page, 'Save');
   });
 
@@ -48,7 +50,7 @@ test("choosing the country's tax year in the Tenant Form records all of that yea
 }) => {
   await openApp(page, { today: '2027-01-07' });
   await startTenant(page, { rent: '1200', leaseStart: '2021-03-15' });
-  await page.getByRole('switch', { name: 'Rent has been paid so far' }).click();
+  await toggleSwitch(page, 'Rent has been paid so far');
 
   await tapButton(page, 'Use 6 April');
   await tapButton(page, 'Save');
@@ -69,7 +71,7 @@ test.describe('the Tenant Form', () => {
     await startTenant(page, { leaseStart: '2026-07-01' });
     await fillField(page, 'Rent override (optional)', '950');
     await tapButton(page, 'More options');
-    await page.getByRole('radio', { name: 'Weekly', exact: true }).click();
+    await chooseOption(page, 'Weekly');
 
     await tapButton(page, 'Save');
     await expect(page.getByRole('alert')).toHaveText('Enter an amount.');
@@ -81,7 +83,7 @@ test.describe('the Tenant Form', () => {
   test('warns before saving an overlapping tenancy', async ({ page }) => {
     await startTenant(page);
     await tapButton(page, 'Save');
-    await page.getByRole('tab', { name: 'Tenants' }).click();
+    await selectTab(page, 'Tenants');
     await tapButton(page, 'Add tenant');
     await fillField(page, 'Full name', 'Tom Okafor');
     await fillField(page, 'Lease start date', '2025-06-01');
@@ -96,7 +98,7 @@ test.describe('the Tenant Form', () => {
   test('asks before a mistyped year adds hundreds of charges', async ({ page }) => {
     await startTenant(page, { leaseStart: '2005-01-01' });
     await tapButton(page, 'More options');
-    await page.getByRole('switch', { name: 'Keep extending' }).click();
+    await toggleSwitch(page, 'Keep extending');
 
     await tapButton(page, 'Save');
 
@@ -113,7 +115,7 @@ test.describe('the Tenant Form', () => {
 
     await tapButton(page, 'End tenancy');
     await fillField(page, 'End date', '2025-06-10');
-    await page.getByRole('switch', { name: 'Add a closing rent charge' }).click();
+    await toggleSwitch(page, 'Add a closing rent charge');
     await tapButton(page, 'Save');
 
     await tapButton(page, '3 upcoming');
@@ -140,7 +142,7 @@ test.describe('the tenancy screen', () => {
 
   test('records past rent as paid after the tenant was saved', async ({ page }) => {
     await tapButton(page, 'Edit tenancy');
-    await page.getByRole('switch', { name: 'Rent has been paid so far' }).click();
+    await toggleSwitch(page, 'Rent has been paid so far');
 
     await tapButton(page, 'Save');
 
@@ -175,7 +177,7 @@ test.describe('the tenancy screen', () => {
     await fillField(page, 'From date', '2025-07-01');
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(6);
 
-    await page.getByRole('checkbox', { name: 'July 2025' }).click();
+    await toggleCheckbox(page, 'July 2025');
     await tapButton(page, 'Save');
 
     await expect(getFigure(page, 'From 1 Aug 2025 £1,050.00')).toBeVisible();
@@ -228,6 +230,6 @@ test.describe('the tenancy screen', () => {
 
     await tapButton(page, 'Delete tenancy');
 
-    await expect(page.getByRole('heading', { name: 'No tenant yet' })).toBeVisible();
+    await expect(getHeading(page, 'No tenant yet')).toBeVisible();
   });
 });

@@ -1,8 +1,7 @@
 import { openApp, reloadApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
-  addTenant,
-  addUnit,
+  chooseMenuAction,
   fillField,
   getButton,
   getField,
@@ -11,6 +10,7 @@ import {
   swipeRow,
   tapButton,
 } from './support/screens';
+import { addTenant, addUnit } from './support/workflows';
 
 test.beforeEach(({ page }) => openApp(page, { today: '2025-03-15' }));
 
@@ -81,16 +81,14 @@ test.describe('a unit whose tenant owes March', () => {
     await fillField(page, 'Monthly rent', '900');
     await tapButton(page, 'Save');
 
-    await tapButton(page, 'More actions');
-    await tapButton(page, 'Change rent');
+    await chooseMenuAction(page, 'Change rent');
     await tapButton(page, 'Save');
 
     await expect(getFigure(page, 'Due £8,900.00')).toBeVisible();
   });
 
   test('offers "Add tenant" in its ledger once the tenant has left', async ({ page }) => {
-    await tapButton(page, 'More actions');
-    await tapButton(page, 'End tenancy');
+    await chooseMenuAction(page, 'End tenancy');
     await fillField(page, 'End date', '2025-03-14');
 
     await tapButton(page, 'Save');
@@ -99,8 +97,7 @@ test.describe('a unit whose tenant owes March', () => {
   });
 
   test('keeps its arrears on the Dashboard once archived', async ({ page }) => {
-    await tapButton(page, 'More actions');
-    await tapButton(page, 'Archive');
+    await chooseMenuAction(page, 'Archive');
     await expect(page.getByText('Removes 11 later charges.')).toBeVisible();
 
     await tapButton(page, 'Archive');

@@ -6,9 +6,10 @@ import type { Page } from '@playwright/test';
 import { openApp } from './support/app';
 import { failNextWrite } from './support/failures';
 import { expect, test } from './support/fixtures';
-import { fillField, getButton, getField, goBack, tapButton } from './support/screens';
+import { fillField, getButton, getField, goBack, selectTab, tapButton } from './support/screens';
 
-const selectTab = (name: string) => (page: Page) => page.getByRole('tab', { name }).click();
+const selectExpensesTab = (page: Page) => selectTab(page, 'Expenses');
+const selectTenantsTab = (page: Page) => selectTab(page, 'Tenants');
 
 /** A `path` starts where the previous form's save ends. Its steps are button names or functions. */
 const FORMS = [
@@ -27,7 +28,7 @@ const FORMS = [
   { screen: 'amount-due-form', path: ['Edit amount due'], fields: { 'Amount due': '1100' } },
   {
     screen: 'expense-form',
-    path: [goBack, selectTab('Expenses'), 'Add expense'],
+    path: [goBack, selectExpensesTab, 'Add expense'],
     fields: { Amount: '75', Date: '2025-03-10', 'Note (optional)': 'New lock' },
   },
   {
@@ -37,7 +38,7 @@ const FORMS = [
   },
   {
     screen: 'tenant-form',
-    path: [selectTab('Tenants'), /^Priya Shah/, 'Edit tenancy'],
+    path: [selectTenantsTab, /^Priya Shah/, 'Edit tenancy'],
     fields: { 'Full name': 'Priya Reid' },
   },
   { screen: 'rent-change-form', path: ['Change rent'], fields: { 'New rent': '1300' } },

@@ -1,13 +1,8 @@
 import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Databases } from '../../src/ports/database';
-import type { FileStorage, ReadableFile } from '../../src/ports/files';
-import { toReadableFile } from './readable-file';
-
-// expo-sqlite has no call that reads a damaged database. On the web it stores each database in a
-// randomly named file of this directory, after a header that starts with the database's path.
-const POOL_DIRECTORY = 'expo-sqlite';
-const POOL_HEADER_BYTES = 4096;
+import type { FileStorage } from '../../src/ports/files';
+import { findPoolFile } from './database-pool';
 
 export function createDatabases(dataDirectoryName: string, files: FileStorage): Databases {
   // expo-sqlite has no directories on the web, so the directory name is a prefix.
@@ -32,17 +27,4 @@ export function createDatabases(dataDirectoryName: string, files: FileStorage): 
     },
     deleteDatabaseFile,
   };
-}
-
-async function findPoolFile(name: string): Promise<ReadableFile | null> {
-  const root = await navigator.storage.getDirectory();
-  const poolDirectory = await root.getDirectoryHandle(POOL_DIRECTORY);
-  for await (const entryName of poolDirectory.keys()) {
-    const file = await (await poolDirectory.getFileHandle(entryName)).getFile();
-    const header = await file.slice(0, POOL_HEADER_BYTES).text();
-    if (header.startsWith(`/${name}\0`)) {
-      return toReadableFile(new File([file.slice(POOL_HEADER_BYTES)], name));
-    }
-  }
-  return null;
 }

@@ -1,11 +1,12 @@
 // Writes the README's images from the demo ledger. Run it with `npm run screenshots`.
 import { writeFile } from 'node:fs/promises';
 
+import { openDemo } from '../support/app';
 import { setColorScheme } from '../support/color-scheme';
-import { captureDownload } from '../support/files';
 import { test } from '../support/fixtures';
 import { getField, goBack, tapButton } from '../support/screens';
-import { openDemo, waitForState } from '../tour/tour';
+import { downloadWithButton } from '../support/workflows';
+import { waitForState } from '../tour/tour';
 import { drawFirstPdfPage, drawScreenStrip } from './draw-images';
 
 const OUTPUT_DIRECTORY = 'docs/images';
@@ -41,7 +42,7 @@ test('the main screens', async ({ page }) => {
 test("the packet's first page", async ({ page }) => {
   await openDemo(page);
   await tapButton(page, 'Tax Packet');
-  const { buffer } = await captureDownload(page, () => tapButton(page, 'Create PDF'));
+  const { buffer } = await downloadWithButton(page, 'Create PDF');
 
   await writeFile(`${OUTPUT_DIRECTORY}/packet.webp`, await drawFirstPdfPage(page, buffer));
 });

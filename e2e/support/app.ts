@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
 
 const DEFAULT_TODAY = '2025-03-15';
+const DEMO_TODAY = '2027-01-07';
 // The dev server bundles the SQLite worker on first use.
 const STARTUP_TIMEOUT_MS = 45_000;
 
@@ -24,6 +25,10 @@ export async function openApp(
   await setToday(page, today);
   await page.goto(`/app?${query}`);
   await waitForFirstScreen(page);
+}
+
+export function openDemo(page: Page, extraQuery = '') {
+  return openApp(page, { today: DEMO_TODAY, query: `demo&${extraQuery}` });
 }
 
 export async function reloadApp(page: Page) {

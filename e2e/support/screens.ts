@@ -7,9 +7,23 @@ export const getButton = (page: Page, name: string | RegExp) =>
 export const getFigure = (page: Page, name: string | RegExp) =>
   page.getByRole('group', { name, exact: true });
 
+export const getField = (page: Page, label: string) => page.getByLabel(label, { exact: true });
+
+export const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
+
+export const getSwitch = (page: Page, name: string) => page.getByRole('switch', { name });
+
 export const tapButton = (page: Page, name: string | RegExp) => getButton(page, name).click();
 
-export const getField = (page: Page, label: string) => page.getByLabel(label, { exact: true });
+export const tapDialogButton = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+export const toggleSwitch = (page: Page, name: string) => getSwitch(page, name).click();
+
+export const toggleCheckbox = (page: Page, name: string | RegExp) =>
+  page.getByRole('checkbox', { name }).click();
+
+export const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export const fillField = (page: Page, label: string, value: string) =>
   getField(page, label).fill(value);
@@ -19,30 +33,15 @@ export const chooseOption = (page: Page, name: string) =>
 
 export const goBack = (page: Page) => page.getByRole('link', { name: /back$/ }).click();
 
+export async function chooseMenuAction(page: Page, label: string) {
+  await tapButton(page, 'More actions');
+  await tapDialogButton(page, label);
+}
+
 export async function swipeRow(page: Page, row: Locator) {
   await row.hover();
   const { left, top, height } = await row.evaluate((element) => element.getBoundingClientRect());
   await page.mouse.down();
   await page.mouse.move(left + 20, top + height / 2, { steps: 10 });
   await page.mouse.up();
-}
-
-/** From the Dashboard to the new unit's Unit Detail. */
-export async function addUnit(page: Page, { name = 'Flat 1', rent = '1000', currency = '' } = {}) {
-  await tapButton(page, 'Add unit');
-  await fillField(page, 'Name', name);
-  if (currency) await chooseOption(page, currency);
-  await fillField(page, 'Monthly rent', rent);
-  await tapButton(page, 'Save');
-}
-
-/** Starts and ends on Unit Detail. */
-export async function addTenant(
-  page: Page,
-  { name = 'Priya Shah', leaseStart = '2025-01-01' } = {},
-) {
-  await tapButton(page, 'Add tenant');
-  await fillField(page, 'Full name', name);
-  await fillField(page, 'Lease start date', leaseStart);
-  await tapButton(page, 'Save');
 }

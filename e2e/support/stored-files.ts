@@ -1,15 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 
-/** The header that expo-sqlite puts before a database in the browser's private file system. */
-const POOL_HEADER_BYTES = 4096;
+import { POOL_DIRECTORY, POOL_HEADER_BYTES } from '../../dev/browser/database-pool';
+
 const LOCK_RELEASE_TIMEOUT_MS = 30_000;
 
 /** Leaves the app, then overwrites 4,096 bytes of its database from `offset`. */
 export async function damageDatabase(page: Page, offset: number) {
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
+  const target = { directoryName: POOL_DIRECTORY, position: POOL_HEADER_BYTES + offset };
   // The app's worker releases its file locks shortly after the page has gone.
-  await expect(() => page.evaluate(overwriteDatabase, POOL_HEADER_BYTES + offset)).toPass({
+  await expect(() => page.evaluate(overwriteDatabase, target)).toPass({
     timeout: LOCK_RELEASE_TIMEOUT_MS,
   });
 }
@@ -36,9 +37,9 @@ export function listFilesContaining(page: Page, text: string): Promise<string[]>
   }, text);
 }
 
-async function overwriteDatabase(position: number) {
+async function overwriteDatabase({ directoryName, position }) {
   const root = await navigator.storage.getDirectory();
-  for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+  for await (const handle of (await root.getDirectoryHandle(directoryName)).values()) {
     if ((await handle.getFile()).size <= position) continue;
     const writable = await handle.createWritable({ keepExistingData: true });
     await writable.write({ type: 'write', position, data: 'DAMAGED!'.repeat(512) });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { pickFile } from './files';
 import { goBack, tapButton } from './screens';
+import { chooseBackup, confirmImport } from './workflows';
 
 const CREATED_AT = '2025-03-01T12:00:00.000Z';
 
@@ -48,9 +48,7 @@ export async function importTwentyUnits(
   };
 
   await tapButton(page, 'Settings');
-  const file = { name: 'backup.json', buffer: Buffer.from(JSON.stringify(backup)) };
-  await pickFile(page, file, () => tapButton(page, 'Import backup'));
-  await tapButton(page, 'Replace my data');
-  await page.getByText('Backup imported').waitFor();
+  await chooseBackup(page, Buffer.from(JSON.stringify(backup)));
+  await confirmImport(page);
   await goBack(page);
 }

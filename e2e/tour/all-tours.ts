@@ -1,7 +1,9 @@
-import { packetTour, statementTour } from './files';
 import { firstRunTour } from './first-run';
-import { paymentsTour, tenanciesTour } from './rent';
+import { packetTour } from './packet';
+import { paymentsTour } from './payments';
 import { settingsTour } from './settings';
+import { statementTour } from './statement';
+import { tenanciesTour } from './tenancies';
 import { unitsTour } from './units';
 
 export const TOURS = [

@@ -1,7 +1,7 @@
 import { openApp } from '../support/app';
 import { failNextWrite } from '../support/failures';
-import { fillField, goBack, tapButton } from '../support/screens';
-import { closeDialog, selectTab, type Tour } from './tour';
+import { fillField, goBack, selectTab, tapButton, toggleSwitch } from '../support/screens';
+import { closeDialog, type Tour } from './tour';
 
 export const firstRunTour: Tour = {
   name: 'first run',
@@ -45,13 +45,13 @@ export const firstRunTour: Tour = {
     await fillField(page, 'Full name', 'Maria-Magdalena Featherstonehaugh-Cholmondeley');
     await fillField(page, 'Lease start date', '2005-03-01');
     await tapButton(page, 'More options');
-    await page.getByRole('switch', { name: 'Keep extending' }).click();
+    await toggleSwitch(page, 'Keep extending');
     await tapButton(page, 'Save');
     await inspect('long schedule dialog', 'Is the year right?');
     await closeDialog(page, 'Keep editing');
-    await page.getByRole('switch', { name: 'Rent has been paid so far' }).click();
+    await toggleSwitch(page, 'Rent has been paid so far');
     await inspect('expanded TenantForm', 'Paid up to');
-    await page.getByRole('switch', { name: 'Rent has been paid so far' }).click();
+    await toggleSwitch(page, 'Rent has been paid so far');
     await fillField(page, 'Lease start date', '2025-03-01');
     await tapButton(page, 'Save');
     await inspect('UnitDetail with long names', 'Undo');

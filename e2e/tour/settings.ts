@@ -1,7 +1,8 @@
 import { openApp } from '../support/app';
-import { captureDownload, pickFile } from '../support/files';
-import { addUnit, goBack, tapButton } from '../support/screens';
+import { pickFile } from '../support/files';
+import { getButton, goBack, tapButton, toggleSwitch } from '../support/screens';
 import { damageDatabase } from '../support/stored-files';
+import { addUnit, downloadWithButton } from '../support/workflows';
 import { closeDialog, type Tour } from './tour';
 
 export const settingsTour: Tour = {
@@ -17,7 +18,7 @@ export const settingsTour: Tour = {
     await tapButton(page, 'Settings');
     await inspect('Settings', 'Default currency');
     await page.evaluate(() => (Notification.requestPermission = async () => 'denied'));
-    await page.getByRole('switch', { name: 'Reminders' }).click();
+    await toggleSwitch(page, 'Reminders');
     await inspect('refused notifications', 'Open phone settings');
     await tapButton(page, /^Tax year start/);
     await inspect('TaxYearStartForm', 'Usual dates');
@@ -29,7 +30,7 @@ export const settingsTour: Tour = {
     await inspect('delete all dialog', 'Type DELETE to confirm');
     await closeDialog(page);
 
-    const backupFile = await captureDownload(page, () => tapButton(page, 'Export backup'));
+    const backupFile = await downloadWithButton(page, 'Export backup');
     await inspect('backup saved dialog', 'Did you save the backup?');
     await closeDialog(page, 'No');
     await pickFile(page, backupFile, () => tapButton(page, 'Import backup'));
@@ -38,7 +39,9 @@ export const settingsTour: Tour = {
 
     await tapButton(page, /^Safety copies/);
     await inspect('SafetyCopies', 'Daily copy');
-    await page.getByRole('button', { name: 'Daily copy' }).first().click();
+    await getButton(page, /Daily copy/)
+      .first()
+      .click();
     await inspect('restore dialog', 'Restore this copy?');
     await closeDialog(page);
     await goBack(page);

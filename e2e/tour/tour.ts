@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { RouteParams } from '../../src/screens/routes';
-import { openApp } from '../support/app';
 import { expect } from '../support/fixtures';
+import { tapDialogButton } from '../support/screens';
 
 /** Called for each state of the app that a tour reaches. */
 type Inspect = (stateName: string, expectedText: string | RegExp) => Promise<void>;
@@ -15,14 +15,10 @@ export interface Tour {
   run: (page: Page, inspect: Inspect) => Promise<void>;
 }
 
-export const openDemo = (page: Page) => openApp(page, { today: '2027-01-07', query: 'demo' });
-
-export const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-
 /** Presses `label` in the open dialog or sheet, and waits until that one has closed. */
 export async function closeDialog(page: Page, label = 'Cancel') {
   const dialog = await page.getByRole('dialog').elementHandle();
-  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+  await tapDialogButton(page, label);
   await dialog.waitForElementState('hidden');
 }
 

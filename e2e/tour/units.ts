@@ -1,7 +1,8 @@
-import { pickFile } from '../support/files';
+import { openDemo } from '../support/app';
 import { createReceiptPhoto } from '../support/receipt-photo';
-import { tapButton } from '../support/screens';
-import { closeDialog, openDemo, selectTab, type Tour } from './tour';
+import { selectTab, tapButton } from '../support/screens';
+import { choosePhoto } from '../support/workflows';
+import { closeDialog, type Tour } from './tour';
 
 export const unitsTour: Tour = {
   name: 'units and expenses',
@@ -33,10 +34,7 @@ export const unitsTour: Tour = {
 
     await tapButton(page, 'Add expense');
     await inspect('ExpenseForm', 'Category');
-    const buffer = await createReceiptPhoto(page);
-    await pickFile(page, { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer }, () =>
-      tapButton(page, 'Choose photo'),
-    );
+    await choosePhoto(page, await createReceiptPhoto(page));
     await tapButton(page, 'View photo 1');
     await page.getByRole('img', { name: 'Receipt' }).waitFor();
     await inspect('PhotoViewer', 'Close');
