@@ -16,10 +16,10 @@ export function createRecordError(
   record: unknown,
   fault: string,
 ): Error {
-  const position = getRecords(lists, listName).indexOf(record) + 1;
+  const recordNumber = getRecords(lists, listName).indexOf(record) + 1;
   const titles = listTitles(lists, listName, record);
   const details = titles.length > 0 ? ` (${titles.join(', ')})` : '';
-  return createBackupError(`${RECORD_FORMATS[listName].noun} ${position}${details}: ${fault}`);
+  return createBackupError(`${RECORD_FORMATS[listName].noun} ${recordNumber}${details}: ${fault}`);
 }
 
 /** The titles of `record` and of its ancestors, as far as they are readable. */

@@ -19,7 +19,10 @@ const INFLATE_STEP_BYTES = 16 * 1024;
 const MAX_PENDING_BYTES = 128 * 1024;
 
 export async function listZipEntries(file: ReadableFile): Promise<ZipEntry[]> {
-  const entries = await refuseMalformed(readZipDirectory(file), 'The zip is cut short or damaged');
+  const entries = await refuseMalformedZip(
+    readZipDirectory(file),
+    'The zip is cut short or damaged',
+  );
   if (entries.some((entry) => entry.isEncrypted)) {
     throw createBackupError('The zip is protected by a password');
   }
@@ -32,11 +35,14 @@ export async function listZipEntries(file: ReadableFile): Promise<ZipEntry[]> {
 /** Returns the verified content. The caller must have checked the entry's declared sizes. */
 export function readZipEntry(file: ReadableFile, entry: ZipEntry): Promise<Uint8Array> {
   const fault = `The file ${quoteValue(entry.name)} in the zip is damaged`;
-  return refuseMalformed(unpackEntry(file, entry), fault);
+  return refuseMalformedZip(unpackEntry(file, entry), fault);
 }
 
 /** A `RangeError` means malformed content. Any other error is a failure to read the file. */
-async function refuseMalformed<Result>(reading: Promise<Result>, fault: string): Promise<Result> {
+async function refuseMalformedZip<Result>(
+  reading: Promise<Result>,
+  fault: string,
+): Promise<Result> {
   try {
     return await reading;
   } catch (error) {

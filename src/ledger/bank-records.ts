@@ -37,6 +37,6 @@ export interface LearnedPayee extends LearnedParty {
   groupId: string;
   unitId: string;
   category: ExpenseCategory;
-  /** Whether this payee's expenses take the place of a repeating expense's occurrences. */
+  /** Whether this payee's expenses replace a repeating expense's occurrences. */
   replacesOccurrence: boolean;
 }

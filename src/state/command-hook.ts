@@ -2,13 +2,11 @@ import { useCallback } from 'react';
 
 import { revertChanges } from '../store/commands/undo';
 import { type Command, runCommand } from '../store/run-command';
-import { type Failure, toFailure } from './failure';
+import { type Failure, SAVE_FAILED_MESSAGE, toFailure } from './failure';
 import { invalidateQueries, type Runtime, useRuntime } from './runtime';
 
 export type CommandOutcome<Result> =
   { ok: true; result: Result; undo: () => CommandOutcome<unknown> } | Failure;
-
-export const SAVE_FAILED_MESSAGE = "Couldn't save. Try again.";
 
 /** Runs `command` and refreshes the focused screen. It never throws. */
 export function executeCommand<Args extends unknown[], Result>(

@@ -11,11 +11,9 @@ import {
   listUnitRepeats,
 } from '../store/queries/expenses';
 import { createCommandHook } from './command-hook';
-import { createQueryHook } from './query-hook';
+import { createLookupHook, createQueryHook } from './query-hook';
 
-export const useBill = createQueryHook((context, billId: string | undefined) =>
-  billId === undefined ? undefined : findBill(context, billId),
-);
+export const useBill = createLookupHook(findBill);
 export const useUnitExpenses = createQueryHook(listUnitExpenses);
 export const useUnitRepeats = createQueryHook(listUnitRepeats);
 export const useRepeatingSeries = createQueryHook(findRepeatingSeries);

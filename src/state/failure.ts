@@ -6,6 +6,8 @@ export interface Failure {
   message: string;
 }
 
+export const SAVE_FAILED_MESSAGE = "Couldn't save. Try again.";
+
 export function toFailure(error: unknown, fallbackMessage: string): Failure {
   if (error instanceof UserError) return { ok: false, message: error.message };
   console.warn(error);

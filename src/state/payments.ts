@@ -1,6 +1,7 @@
 import { moveCredit } from '../store/commands/move-credit';
 import {
   deleteReceipt,
+  markChargePaid,
   recordPayment,
   setPaymentBounced,
   updatePayment,
@@ -9,6 +10,7 @@ import { recordRefund } from '../store/commands/refunds';
 import { createCommandHook } from './command-hook';
 
 export const useRecordPayment = createCommandHook(recordPayment);
+export const useMarkChargePaid = createCommandHook(markChargePaid);
 export const useUpdatePayment = createCommandHook(updatePayment);
 export const useDeleteReceipt = createCommandHook(deleteReceipt);
 export const useSetPaymentBounced = createCommandHook(setPaymentBounced);

@@ -18,3 +18,12 @@ export function createQueryHook<Args extends QueryArgument[], Result>(
     return useMemo(() => query({ store, ...revision }, ...args), [store, revision, ...args]);
   };
 }
+
+/** `createQueryHook` for a record that a form edits. A form that adds one passes no `id`. */
+export function createLookupHook<Result>(
+  findRecord: Query<[id: string], Result>,
+): (id: string | undefined) => Result | undefined {
+  return createQueryHook((context, id: string | undefined) =>
+    id === undefined ? undefined : findRecord(context, id),
+  );
+}

@@ -10,7 +10,7 @@ import {
   type ReminderStatus,
   syncReminders,
 } from '../tasks/reminders';
-import { SAVE_FAILED_MESSAGE } from './command-hook';
+import { SAVE_FAILED_MESSAGE } from './failure';
 import { type Runtime, useRuntime } from './runtime';
 import { createTaskHook } from './task-hook';
 import { useFocusedState } from './use-focused-state';

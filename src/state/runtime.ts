@@ -28,7 +28,7 @@ export interface Toast {
   actions: readonly ToastAction[];
 }
 
-export interface AppState {
+export interface RuntimeState {
   revision: LedgerRevision;
   /** Null selects the tax year that contains today. */
   selectedStartYear: number | null;
@@ -44,14 +44,14 @@ export interface AppState {
 
 export interface Runtime extends TaskContext {
   /** A valtio proxy. */
-  state: AppState;
+  state: RuntimeState;
   session: Session;
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
 export function createRuntime(session: Session, store: Store): Runtime {
-  const state = proxy<AppState>({
+  const state = proxy<RuntimeState>({
     revision: readRevision(store),
     selectedStartYear: null,
     toast: null,

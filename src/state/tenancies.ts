@@ -9,11 +9,9 @@ import { changeRent } from '../store/commands/rent-change';
 import { createTenancy, updateTenancy } from '../store/commands/tenancies';
 import { findDeposit, findLease, listUnitTenancies } from '../store/queries/tenancies';
 import { createCommandHook } from './command-hook';
-import { createQueryHook } from './query-hook';
+import { createLookupHook, createQueryHook } from './query-hook';
 
-export const useLease = createQueryHook((context, tenancyId: string | undefined) =>
-  tenancyId === undefined ? undefined : findLease(context, tenancyId),
-);
+export const useLease = createLookupHook(findLease);
 export const useUnitTenancies = createQueryHook(listUnitTenancies);
 export const useDeposit = createQueryHook(findDeposit);
 

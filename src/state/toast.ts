@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { ref, useSnapshot } from 'valtio';
 
 import type { CommandOutcome } from './command-hook';
-import { type AppState, type Toast, type ToastAction, useRuntime } from './runtime';
+import { type RuntimeState, type Toast, type ToastAction, useRuntime } from './runtime';
 import type { TaskOutcome } from './task-hook';
 
 export interface ToastControls {
@@ -28,7 +28,7 @@ export function useCurrentToast(): Toast | null {
   return useSnapshot(useRuntime().state).toast;
 }
 
-export function createToastControls(state: AppState): ToastControls {
+export function createToastControls(state: RuntimeState): ToastControls {
   const showSuccess: ToastControls['showSuccess'] = (message, actions = []) => {
     state.toast = ref<Toast>({ message, tone: 'success', actions });
   };

@@ -1,9 +1,9 @@
 import { subscribeKey } from 'valtio/utils';
 
-import type { AppState } from './runtime';
+import type { RuntimeState } from './runtime';
 
 /** Runs `callback` once no action of the current toast is on offer, which may be immediately. */
-export function runWhenUndoExpires(state: Pick<AppState, 'toast'>, callback: () => void): void {
+export function runWhenUndoExpires(state: Pick<RuntimeState, 'toast'>, callback: () => void): void {
   const actions = state.toast?.actions ?? [];
   if (actions.length === 0) {
     callback();

@@ -1,13 +1,11 @@
 import { archiveUnit, createUnit, unarchiveUnit, updateUnit } from '../store/commands/units';
-import { findUnitDetail } from '../store/queries/unit-detail';
 import { listOpenLeases } from '../store/queries/tenancies';
+import { findUnitDetail } from '../store/queries/unit-detail';
 import { countUnitRecords, findUnit, isCurrencyLocked, listUnits } from '../store/queries/units';
 import { createCommandHook } from './command-hook';
-import { createQueryHook } from './query-hook';
+import { createLookupHook, createQueryHook } from './query-hook';
 
-export const useUnit = createQueryHook((context, unitId: string | undefined) =>
-  unitId === undefined ? undefined : findUnit(context, unitId),
-);
+export const useUnit = createLookupHook(findUnit);
 export const useIsCurrencyLocked = createQueryHook(
   (context, unitId: string | undefined) =>
     unitId !== undefined && isCurrencyLocked(context, unitId),

@@ -6,7 +6,9 @@ type CheckRow = Record<string, string>;
 
 const verifiedConnections = new WeakSet<DatabaseConnection>();
 
-const quickCheck = prepareOnce(({ connection }) => connection.prepareSync('PRAGMA quick_check(1)'));
+const getQuickCheckStatement = prepareOnce(({ connection }) =>
+  connection.prepareSync('PRAGMA quick_check(1)'),
+);
 
 /**
  * Throws unless every page and record is well formed. Every write calls this first; only the first
@@ -19,7 +21,7 @@ export function verifyStructureOnce(store: Store): void {
   // Evaluating the CHECK constraints would quadruple the time. `verifyIntegrity` covers them.
   connection.execSync('PRAGMA ignore_check_constraints = ON');
   try {
-    requireOkResult(quickCheck(store).executeSync<CheckRow>([]).getAllSync());
+    assertOkResult(getQuickCheckStatement(store).executeSync<CheckRow>([]).getAllSync());
   } finally {
     connection.execSync('PRAGMA ignore_check_constraints = OFF');
   }
@@ -34,11 +36,11 @@ export async function verifyIntegrity({ connection }: Store): Promise<void> {
       // Without a file there is no lock or I/O error, so the content is at fault.
       throw new DatabaseError('damaged', 'integrity_check did not complete', { cause });
     });
-  requireOkResult(rows);
+  assertOkResult(rows);
   verifiedConnections.add(connection);
 }
 
-function requireOkResult(rows: CheckRow[]): void {
+function assertOkResult(rows: CheckRow[]): void {
   const result = rows.flatMap((row) => Object.values(row)).join('\n');
   if (result !== 'ok') throw new DatabaseError('damaged', `Integrity check failed: ${result}`);
 }

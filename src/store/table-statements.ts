@@ -9,27 +9,27 @@ export type RowOf<Table extends TableWithId> = Table['$inferSelect'] & { id: str
 
 const BATCH_ROW_COUNT = 100;
 
-const selectStatements = prepareOncePerTable(({ db }, table) =>
+const getSelectStatement = prepareOncePerTable(({ db }, table) =>
   db
     .select()
     .from(table)
     .where(eq(table.id, sql.placeholder('id')))
     .prepare(),
 );
-const insertStatements = prepareOncePerTable(({ db }, table) =>
+const getInsertStatement = prepareOncePerTable(({ db }, table) =>
   db.insert(table).values(createPlaceholders(table)).prepare(),
 );
-const batchInsertStatements = prepareOncePerTable(({ db }, table) => {
+const getBatchInsertStatement = prepareOncePerTable(({ db }, table) => {
   const rows = Array.from({ length: BATCH_ROW_COUNT }, (_, rowIndex) =>
     createPlaceholders(table, `${rowIndex}.`),
   );
   return db.insert(table).values(rows).prepare();
 });
-const updateStatements = prepareOncePerTable(({ db }, table) => {
+const getUpdateStatement = prepareOncePerTable(({ db }, table) => {
   const { id, ...placeholders } = createPlaceholders(table);
   return db.update(table).set(placeholders).where(eq(table.id, id)).prepare();
 });
-const deleteStatements = prepareOncePerTable(({ db }, table) =>
+const getDeleteStatement = prepareOncePerTable(({ db }, table) =>
   db
     .delete(table)
     .where(eq(table.id, sql.placeholder('id')))
@@ -41,7 +41,7 @@ export function findRow<Table extends TableWithId>(
   table: Table,
   id: string,
 ): RowOf<Table> | undefined {
-  return selectStatements(store, table).get({ id }) as RowOf<Table> | undefined;
+  return getSelectStatement(store, table).get({ id }) as RowOf<Table> | undefined;
 }
 
 export function getRow<Table extends TableWithId>(
@@ -61,7 +61,7 @@ export function insertRow<Table extends TableWithId>(
   row: RowOf<Table>,
 ): void {
   verifyStructureOnce(store);
-  insertStatements(store, table).run(row);
+  getInsertStatement(store, table).run(row);
 }
 
 /** Inserts `rows` in order, in batches, since each statement is a synchronous native call. */
@@ -77,7 +77,7 @@ export function insertRows(
     for (const [rowIndex, row] of rows.slice(offset, offset + BATCH_ROW_COUNT).entries()) {
       for (const [key, value] of Object.entries(row)) values[`${rowIndex}.${key}`] = value;
     }
-    batchInsertStatements(store, table).run(values);
+    getBatchInsertStatement(store, table).run(values);
   }
   for (const row of rows.slice(batchedRowCount)) insertRow(store, table, row);
 }
@@ -88,12 +88,12 @@ export function updateRow<Table extends TableWithId>(
   row: RowOf<Table>,
 ): void {
   verifyStructureOnce(store);
-  updateStatements(store, table).run(row);
+  getUpdateStatement(store, table).run(row);
 }
 
 export function deleteRow(store: Store, table: TableWithId, id: string): void {
   verifyStructureOnce(store);
-  deleteStatements(store, table).run({ id });
+  getDeleteStatement(store, table).run({ id });
 }
 
 function createPlaceholders(table: TableWithId, prefix = ''): Record<string, unknown> {

@@ -4,14 +4,14 @@ import { prepareOnce, type Store } from './store';
 export type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
 
 // drizzle's own transaction() leaks two statements per call and masks the first error.
-const transactionStatements = prepareOnce(({ connection }) => ({
+const getTransactionStatements = prepareOnce(({ connection }) => ({
   begin: connection.prepareSync('BEGIN IMMEDIATE'),
   commit: connection.prepareSync('COMMIT'),
   rollback: connection.prepareSync('ROLLBACK'),
 }));
 
 export function runTransaction<Result>(store: Store, write: () => Synchronous<Result>): Result {
-  const { begin, commit, rollback } = transactionStatements(store);
+  const { begin, commit, rollback } = getTransactionStatements(store);
   begin.executeSync([]);
   try {
     const result = write();

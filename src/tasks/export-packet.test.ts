@@ -41,8 +41,8 @@ test('a failed print keeps the earlier packet', async () => {
 });
 
 test('a write during the layout does not reach the packet', async () => {
-  await createPacketPdf(context, 2025, ({ ratio }) => {
-    if (ratio > 0) ledger.addUnit({ name: 'Added meanwhile' });
+  await createPacketPdf(context, 2025, ({ fraction }) => {
+    if (fraction > 0) ledger.addUnit({ name: 'Added meanwhile' });
   });
 
   expect(services.recorded.printJobs[0].html).not.toContain('Added meanwhile');

@@ -15,13 +15,13 @@ import { yieldToEventLoop } from './yield-to-event-loop';
 
 const PACKET_DIRECTORY = 'packets';
 /** The printer reports no progress, so its share of the work is a single step. */
-const LAYOUT_PROGRESS_RATIO = 0.6;
+const LAYOUT_PROGRESS_FRACTION = 0.6;
 
 export interface PacketProgress {
   /** Written for the user. */
   label: string;
   /** From 0 to 1. */
-  ratio: number;
+  fraction: number;
 }
 
 export function createPacketPdf(
@@ -37,20 +37,20 @@ async function writePacketPdf(
   startYear: number,
   onProgress?: (progress: PacketProgress) => void,
 ): Promise<PacketExport> {
-  onProgress?.({ label: 'Adding up the year…', ratio: 0 });
+  onProgress?.({ label: 'Adding up the year…', fraction: 0 });
   await yieldToEventLoop();
 
   // One synchronous read, so that no write can fall between two of the packet's figures.
   const packet = runQuery(store, getPacket, startYear);
   const content = createPacketContent(packet, services.region);
-  const { html, page, pageCount } = await renderDocument(content, services.region, (ratio) => {
-    onProgress?.({ label: 'Laying out pages…', ratio: ratio * LAYOUT_PROGRESS_RATIO });
+  const { html, page, pageCount } = await renderDocument(content, services.region, (fraction) => {
+    onProgress?.({ label: 'Laying out pages…', fraction: fraction * LAYOUT_PROGRESS_FRACTION });
     return yieldToEventLoop();
   });
 
   onProgress?.({
     label: `Writing ${formatCount(pageCount, 'page')}…`,
-    ratio: LAYOUT_PROGRESS_RATIO,
+    fraction: LAYOUT_PROGRESS_FRACTION,
   });
   const outputPath = `${PACKET_DIRECTORY}/${formatPacketFileName(packet, 'pdf')}`;
   await services.printer.printToFile({ html, page, outputPath });

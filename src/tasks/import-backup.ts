@@ -9,7 +9,7 @@ import type { ProgressListener, TaskContext } from './task-context';
 import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** The transaction reports no progress, so its share of the work is a single step. */
-const PHOTO_PROGRESS_RATIO = 0.7;
+const PHOTO_PROGRESS_FRACTION = 0.7;
 
 /** A backup that passed every check. */
 export interface PickedBackup extends Backup {
@@ -47,9 +47,9 @@ export async function restoreBackup(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const storedFileNames = await storePhotos(services, backup, (fraction) =>
-    onProgress?.(fraction * PHOTO_PROGRESS_RATIO),
+    onProgress?.(fraction * PHOTO_PROGRESS_FRACTION),
   );
-  onProgress?.(PHOTO_PROGRESS_RATIO);
+  onProgress?.(PHOTO_PROGRESS_FRACTION);
   await yieldToEventLoop();
   const expensePhotos = backup.snapshot.expensePhotos.map((photo) => ({
     ...photo,

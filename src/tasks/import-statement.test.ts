@@ -159,7 +159,7 @@ describe('an expense that also repeats', () => {
     ledger.run(catchUpLedger);
   }
 
-  test('takes the place of a generated occurrence', () => {
+  test('replaces a generated occurrence', () => {
     addMonthlyPremium('2025-01-20');
     importWithExpenses([PREMIUM]);
     expect(listExpenseAmounts()).toEqual([
@@ -168,7 +168,7 @@ describe('an expense that also repeats', () => {
     ]);
   });
 
-  test('takes the place of an occurrence that is still to come', () => {
+  test('replaces an occurrence that is still to come', () => {
     addMonthlyPremium('2025-03-01');
     importWithExpenses([PREMIUM]);
     advanceTo('2025-04-01');
@@ -178,7 +178,7 @@ describe('an expense that also repeats', () => {
     ]);
   });
 
-  test('takes the place of the occurrence that is closest in amount', () => {
+  test('replaces the occurrence that is closest in amount', () => {
     addMonthlyPremium('2025-02-20');
     addMonthlyPremium('2025-02-25', 200_00);
     importWithExpenses([PREMIUM]);

@@ -45,9 +45,9 @@ async function prepareLedger(context: TaskContext): Promise<void> {
 }
 
 async function createLedger({ services, store }: TaskContext): Promise<void> {
-  const { length: copyCount } = await listCopies(services.files);
-  if (copyCount > 0) {
-    throw new DatabaseError('missing', `The database is empty, but ${copyCount} copies exist`);
+  const copies = await listCopies(services.files);
+  if (copies.length > 0) {
+    throw new DatabaseError('missing', `The database is empty, but ${copies.length} copies exist`);
   }
   await migrateStore(store, getDefaultSettings(services.region));
 }

@@ -43,14 +43,14 @@ export function startEmptyLedger(services: Services): Promise<void> {
 }
 
 export async function shareDatabaseFile(services: Services): Promise<void> {
-  await shareUnchanged(services, await services.databases.openDatabaseFile(DATABASE_NAME));
+  await shareUnchangedFile(services, await services.databases.openDatabaseFile(DATABASE_NAME));
 }
 
 export async function shareCopyFile(services: Services, copy: SafetyCopy): Promise<void> {
-  await shareUnchanged(services, await services.files.openFile(getImagePath(copy)));
+  await shareUnchangedFile(services, await services.files.openFile(getImagePath(copy)));
 }
 
-async function shareUnchanged(services: Services, file: ReadableFile | null): Promise<void> {
+async function shareUnchangedFile(services: Services, file: ReadableFile | null): Promise<void> {
   if (file === null) throw new UserError('There is no file to share.');
   await shareTemporaryFile(services, SHARED_FILE_NAME, file.readChunks());
 }

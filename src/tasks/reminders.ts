@@ -3,28 +3,26 @@ import { Mutex } from 'async-mutex';
 import type { Services } from '../ports/services';
 import { listReminders } from '../store/queries/reminders';
 import { runQuery } from '../store/run-query';
+import { clearMarker, hasMarker, type Marker, setMarker } from './markers';
 import type { TaskContext } from './task-context';
 
 /** `blocked` means switched on, but without the system's permission. */
 export type ReminderStatus = 'off' | 'on' | 'blocked';
 
-/**
- * An empty file that exists while reminders are switched on. Like the pending notifications, and
- * unlike a row, it belongs to this phone and outlives a recovery that replaces the database.
- */
-const MARKER_FILE_NAME = 'reminders-enabled';
+/** Not a setting: like the pending notifications, it belongs to this phone. */
+const MARKER: Marker = 'reminders-enabled';
 
 /** Keeps a sync in progress from scheduling after reminders were switched off. */
 const mutex = new Mutex();
 
-export async function areRemindersEnabled({ files }: Services): Promise<boolean> {
-  return (await files.openFile(MARKER_FILE_NAME)) !== null;
+export function areRemindersEnabled({ files }: Services): Promise<boolean> {
+  return hasMarker(files, MARKER);
 }
 
 /** Resolves to `off` if the permission is refused. The next sync schedules the notifications. */
 export async function enableReminders({ files, notifier }: Services): Promise<ReminderStatus> {
   if (!(await notifier.requestPermission())) return 'off';
-  await mutex.runExclusive(() => files.writeFile(MARKER_FILE_NAME, []));
+  await mutex.runExclusive(() => setMarker(files, MARKER));
   return 'on';
 }
 
@@ -32,7 +30,7 @@ export function disableReminders({ files, notifier }: Services): Promise<Reminde
   return mutex.runExclusive(async (): Promise<ReminderStatus> => {
     // In this order, an interruption cannot leave notifications pending while switched off.
     await notifier.removeAll();
-    await files.deleteFile(MARKER_FILE_NAME);
+    await clearMarker(files, MARKER);
     return 'off';
   });
 }

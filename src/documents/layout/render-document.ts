@@ -22,12 +22,12 @@ export interface RenderedDocument {
 
 /**
  * Paginates in code, since WebKit repeats no table headers and has no CSS page numbers.
- * `onProgress` is awaited after each section with the completed ratio, from 0 to 1.
+ * `onProgress` is awaited after each section with the completed fraction, from 0 to 1.
  */
 export async function renderDocument(
   content: DocumentContent,
   region: Region,
-  onProgress?: (ratio: number) => Promise<void>,
+  onProgress?: (fraction: number) => Promise<void>,
 ): Promise<RenderedDocument> {
   const page = getPageSetup(region);
   const width = (page.width - 2 * page.margin) * USABLE_WIDTH_RATIO;

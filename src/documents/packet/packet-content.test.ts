@@ -14,7 +14,7 @@ async function readPacketTables(ledger, startYear = 2025) {
 }
 
 /** "Flat 1", let from 1 January 2025, with the first `paidCount` rents paid when due. */
-async function createLetUnit({
+async function createOccupiedUnit({
   today = '2026-02-01',
   paidCount = 12,
   rentMinor = 1000_00,
@@ -30,7 +30,7 @@ async function createLetUnit({
 
 describe('the balance line', () => {
   test('ends below zero when January is paid in December', async () => {
-    const { ledger, tenancyId } = await createLetUnit({ rentMinor: 1500_00 });
+    const { ledger, tenancyId } = await createOccupiedUnit({ rentMinor: 1500_00 });
     ledger.run(extendTenancy, tenancyId);
     ledger.addPayment(ledger.listCharges(tenancyId)[12], { paidOn: '2025-12-30' });
 
@@ -40,7 +40,7 @@ describe('the balance line', () => {
   });
 
   test('names the part not yet due in an unfinished year', async () => {
-    const { ledger } = await createLetUnit({ today: '2025-10-01', paidCount: 9 });
+    const { ledger } = await createOccupiedUnit({ today: '2025-10-01', paidCount: 9 });
 
     expect((await readPacketTables(ledger))['Flat 1'].Balance).toEqual([
       ['1 Jan 2025 to 31 Dec 2025', '0.00', '12,000.00', '0.00', '9,000.00', '3,000.00'],
@@ -51,7 +51,7 @@ describe('the balance line', () => {
 
 describe("a unit's totals", () => {
   test('count a waived charge in due, with the waived part beside it', async () => {
-    const { ledger, charges } = await createLetUnit({ paidCount: 11 });
+    const { ledger, charges } = await createOccupiedUnit({ paidCount: 11 });
     ledger.run(setChargeWaived, charges[11].id, true);
 
     expect((await readPacketTables(ledger))['Flat 1'].Totals).toEqual([
@@ -60,7 +60,7 @@ describe("a unit's totals", () => {
   });
 
   test('name the part that is not rent', async () => {
-    const { ledger, tenancyId } = await createLetUnit();
+    const { ledger, tenancyId } = await createOccupiedUnit();
     ledger.run(createOneOffCharge, tenancyId, {
       label: 'Late fee',
       amountDueMinor: 45_00,
@@ -72,7 +72,7 @@ describe("a unit's totals", () => {
   });
 
   test('keep the arrears of other years on a separate line', async () => {
-    const { ledger } = await createLetUnit({ paidCount: 11 });
+    const { ledger } = await createOccupiedUnit({ paidCount: 11 });
 
     expect((await readPacketTables(ledger, 2026))['Flat 1'].Totals).toEqual([
       ['2026', '0.00', '0.00', '0.00', '0.00', '0.00'],
@@ -82,7 +82,7 @@ describe("a unit's totals", () => {
 });
 
 test('a refund is a negative row in the year of its own date', async () => {
-  const { ledger, charges } = await createLetUnit();
+  const { ledger, charges } = await createOccupiedUnit();
   ledger.run(recordRefund, charges[11].id, {
     amountMinor: 800_00,
     paidOn: '2026-01-10',
@@ -100,7 +100,7 @@ test.each([
   ['2025-12-31', undefined],
   ['2026-01-01', [['1 Jan 2025', 'Priya Shah', 'Scheme', '2,000.00']]],
 ])("a deposit settled on %s is listed at the year's end as %j", async (settledOn, expected) => {
-  const { ledger, tenancyId } = await createLetUnit();
+  const { ledger, tenancyId } = await createOccupiedUnit();
   const depositId = ledger.run(saveDeposit, tenancyId, {
     amountMinor: 2000_00,
     receivedOn: '2025-01-01',
@@ -114,7 +114,7 @@ test.each([
 });
 
 test('quarters run from the start of the tax year and accumulate', async () => {
-  const { ledger, unitId } = await createLetUnit({ settings: UK_TAX_YEAR });
+  const { ledger, unitId } = await createOccupiedUnit({ settings: UK_TAX_YEAR });
   ledger.addExpense({ unitIds: [unitId], date: '2025-07-05', amountMinor: 10_00 });
   ledger.addExpense({ unitIds: [unitId], date: '2025-07-06', amountMinor: 20_00 });
 
@@ -174,7 +174,7 @@ test('page one holds the summary of 20 units in five currencies, also on Letter 
 });
 
 test('each chart has a text alternative in one currency', async () => {
-  const { ledger, unitId } = await createLetUnit({ paidCount: 1 });
+  const { ledger, unitId } = await createOccupiedUnit({ paidCount: 1 });
   ledger.addExpense({ unitIds: [unitId] });
 
   const { html } = await renderPacket(ledger, 2025);
@@ -185,7 +185,7 @@ test('each chart has a text alternative in one currency', async () => {
 });
 
 test('the packet gives no tax advice', async () => {
-  const { ledger, unitId } = await createLetUnit();
+  const { ledger, unitId } = await createOccupiedUnit();
   ledger.addExpense({ unitIds: [unitId] });
 
   const { html } = await renderPacket(ledger, 2025);

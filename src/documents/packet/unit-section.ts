@@ -53,7 +53,7 @@ function createDetailsTable({ unit, tenancies }: PacketUnit, range: DateRange): 
     rows.push({ cells: ['Address', unit.addressLabel], lastCellSpan: 2 });
   if (tenancies.length === 0) rows.push({ cells: ['Tenant', 'None in this tax year'] });
   for (const tenancy of tenancies) {
-    rows.push({ cells: ['Tenant', tenancy.tenantName, describeLeaseDates(tenancy)] });
+    rows.push({ cells: ['Tenant', tenancy.tenantName, describeLease(tenancy)] });
     const missingHistory = describeMissingHistory(tenancy, range);
     if (missingHistory !== null)
       rows.push({ variant: 'detail', cells: ['', missingHistory], lastCellSpan: 2 });
@@ -69,7 +69,7 @@ function createDetailsTable({ unit, tenancies }: PacketUnit, range: DateRange): 
   };
 }
 
-function describeLeaseDates({ leaseStart, leaseEnd }: Tenancy): string {
+function describeLease({ leaseStart, leaseEnd }: Tenancy): string {
   return leaseEnd === null
     ? `Lease from ${formatDate(leaseStart)}`
     : `Lease ${formatDateRange({ start: leaseStart, end: leaseEnd })}`;

@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 
 import type { Review } from '../../bank/matching/review';
 import { useSaveReview } from '../../state/bank';
-import { usePlayHaptic } from '../../state/mark-paid';
+import { usePlayHaptic } from '../../state/haptics';
 import { useToast } from '../../state/toast';
 import type { OpenedStatement } from '../../tasks/open-statement';
 import { Button } from '../../ui/button';

@@ -1,5 +1,6 @@
 import type { Currency, MinorUnits } from '../../ledger/money';
-import { useMarkChargePaid, usePlayHaptic } from '../../state/mark-paid';
+import { usePlayHaptic } from '../../state/haptics';
+import { useMarkChargePaid } from '../../state/payments';
 import { useToast } from '../../state/toast';
 import { useFormatMoney } from '../../ui/ui-provider';
 import { useAppNavigation } from '../routes';

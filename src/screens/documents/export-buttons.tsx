@@ -28,7 +28,7 @@ export function ExportButtons({ startYear }: { startYear: number }): ReactNode {
 
   return (
     <>
-      {progress && <ProgressBar label={progress.label} progress={progress.ratio} />}
+      {progress && <ProgressBar label={progress.label} progress={progress.fraction} />}
       {failureMessage !== null && (
         <Notice
           tone="danger"

@@ -13,7 +13,7 @@ import { parseAmount } from '../../ledger/parse-amount';
 import { getFirstChargeForEdit, planPayment } from '../../ledger/payment-plan';
 import type { Receipt } from '../../ledger/receipt';
 import { useChargeDetail } from '../../state/charges';
-import { usePlayHaptic } from '../../state/mark-paid';
+import { usePlayHaptic } from '../../state/haptics';
 import { useRecordPayment, useUpdatePayment } from '../../state/payments';
 import { useSettings, useToday } from '../../state/settings';
 import type { ChargeDetail } from '../../store/queries/charge-detail';

@@ -77,7 +77,7 @@ export function getImportLedger(
     tenancies: importTenancies,
     records,
     occurrences: [
-      ...records.flatMap(listGeneratedOccurrence),
+      ...records.map(toGeneratedOccurrence).filter((occurrence) => occurrence !== null),
       ...listRepeatingSeries(context).map(getNextOccurrence).filter(isForActiveUnits),
     ],
     payers: listLearnedPayers(context),
@@ -98,13 +98,13 @@ function listImportTenancies(context: QueryContext, currency: Currency): ImportT
     });
 }
 
-function listGeneratedOccurrence(record: LedgerRecord): Occurrence[] {
+function toGeneratedOccurrence(record: LedgerRecord): Occurrence | null {
   if (record.type !== 'expense' || record.repeatInterval === null || record.bankLineKey !== null) {
-    return [];
+    return null;
   }
   const { id, date, unitIds, category, repeatInterval: interval } = record;
   const amountMinor = negateAmount(record.amountMinor);
-  return [{ id, isGenerated: true, date, unitIds, category, interval, amountMinor }];
+  return { id, isGenerated: true, date, unitIds, category, interval, amountMinor };
 }
 
 function getNextOccurrence(series: RepeatingSeries): Occurrence {

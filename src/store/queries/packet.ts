@@ -14,7 +14,7 @@ import { charges, payments, tenancies } from '../schema';
 import { prepareOnce } from '../store';
 import { listUnitChargesDueIn } from './charges';
 import { listUnitExpenses } from './expenses';
-import { isWithinRange } from './sql-fragments';
+import { isWithinRange, PAYMENT_ORDER } from './sql-fragments';
 import { findDeposit, listUnitTenancies } from './tenancies';
 import { getTotalsByUnit } from './totals';
 import { getYearSummary } from './year-summary';
@@ -34,7 +34,7 @@ const selectUnitPayments = prepareOnce(({ db }) =>
         eq(payments.bounced, false),
       ),
     )
-    .orderBy(payments.paidOn, payments.createdAt, charges.dueDate, payments.id)
+    .orderBy(...PAYMENT_ORDER)
     .prepare(),
 );
 

@@ -6,6 +6,7 @@ import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { charges, payments } from '../schema';
 import { prepareOnce, type Store } from '../store';
+import { PAYMENT_ORDER } from './sql-fragments';
 
 type PaymentQuery = (store: Store, parameters: Record<string, string>) => Payment[];
 
@@ -51,13 +52,13 @@ export function getLastPaymentMethod({ store }: QueryContext, tenancyId: string)
   return selectLastMethod(store).get({ tenancyId })?.method ?? DEFAULT_PAYMENT_METHOD;
 }
 
-/** The payments that match `condition`, oldest first; a receipt's parts by their charges' due dates. */
+/** The payments that match `condition`, oldest first. */
 function createPaymentQuery(condition: SQL): PaymentQuery {
   return prepareSelect(getTableColumns(payments), (select) =>
     select
       .from(payments)
       .innerJoin(charges, eq(charges.id, payments.chargeId))
       .where(condition)
-      .orderBy(payments.paidOn, payments.createdAt, charges.dueDate, payments.id),
+      .orderBy(...PAYMENT_ORDER),
   );
 }

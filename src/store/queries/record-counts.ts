@@ -4,7 +4,7 @@ import type { RecordCounts } from '../../ledger/safety-copies';
 import { expenses, payments, units } from '../schema';
 import { prepareOnce, type Store } from '../store';
 
-const countStatements = prepareOnce(({ db }) => ({
+const getCountStatements = prepareOnce(({ db }) => ({
   units: db.select({ total: count() }).from(units).prepare(),
   receipts: db
     .select({ total: countDistinct(payments.receiptId) })
@@ -17,7 +17,7 @@ const countStatements = prepareOnce(({ db }) => ({
 }));
 
 export function countRecords(store: Store): RecordCounts {
-  const statements = countStatements(store);
+  const statements = getCountStatements(store);
   return {
     unitCount: statements.units.get()?.total ?? 0,
     paymentCount: statements.receipts.get()?.total ?? 0,

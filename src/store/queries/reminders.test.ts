@@ -7,7 +7,7 @@ import { listReminders } from './reminders';
 import { listRenewals } from './renewals';
 
 /** Priya Shah owes £1,000 for Flat 1 on the first of each month, from April 2025 to March 2026. */
-async function createLetFlat(tenancyFields = {}) {
+async function createOccupiedUnit(tenancyFields = {}) {
   const ledger = await createTestLedger({ today: '2025-03-15' });
   const tenancyId = ledger.addTenancy({ leaseStart: '2025-04-01', ...tenancyFields });
   return {
@@ -23,7 +23,7 @@ async function createLetFlat(tenancyFields = {}) {
 }
 
 test('unpaid rent has a reminder at 9:00 on its due date and on the day it turns overdue', async () => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
 
   expect(ledger.query(listReminders).slice(0, 2)).toMatchObject([
     { deliverAt: new Date('2025-04-01T09:00'), title: 'Rent is due today', target: 'Dashboard' },
@@ -34,7 +34,7 @@ test('unpaid rent has a reminder at 9:00 on its due date and on the day it turns
 test.each([0, 1, 5])(
   'with %i grace days, the overdue reminder is on the first day with that status',
   async (graceDays) => {
-    const ledger = await createLetFlat();
+    const ledger = await createOccupiedUnit();
     ledger.run(updateSettings, { graceDays });
     const [reminderDate] = ledger.listDates(/overdue/);
 
@@ -49,7 +49,7 @@ test.each([
   ['08:59', '2025-04-07'],
   ['09:00', '2025-05-01'],
 ])('at %s on the day that rent turns overdue, the next reminder is on %s', async (time, date) => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
   ledger.run(updateSettings, { graceDays: 5 });
 
   ledger.store.getCurrentTime = () => new Date(`2025-04-07T${time}`);
@@ -58,7 +58,7 @@ test.each([
 });
 
 test("the renewal reminder is on the first day of the Dashboard's prompt", async () => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
   const [reminderDate] = ledger.listDates(/run out/);
 
   ledger.setToday(addDays(reminderDate, -1));
@@ -68,13 +68,13 @@ test("the renewal reminder is on the first day of the Dashboard's prompt", async
 });
 
 test('a rolling schedule has no renewal reminder', async () => {
-  const ledger = await createLetFlat({ rolling: true });
+  const ledger = await createOccupiedUnit({ rolling: true });
 
   expect(ledger.listDates(/run out/)).toEqual([]);
 });
 
 test('a paid charge has no reminder', async () => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
 
   ledger.addPayment(ledger.getFirstCharge(), { paidOn: '2025-03-15' });
 
@@ -82,7 +82,7 @@ test('a paid charge has no reminder', async () => {
 });
 
 test('a waived charge has no reminder', async () => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
 
   ledger.run(setChargeWaived, ledger.getFirstCharge().id, true);
 
@@ -90,7 +90,7 @@ test('a waived charge has no reminder', async () => {
 });
 
 test('a part-paid charge keeps its reminders', async () => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
 
   ledger.addPayment(ledger.getFirstCharge(), { paidOn: '2025-03-15', amountMinor: 999_99 });
 
@@ -98,7 +98,7 @@ test('a part-paid charge keeps its reminders', async () => {
 });
 
 test('a one-off charge is not announced as rent', async () => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
 
   ledger.run(createOneOffCharge, ledger.tenancyId, {
     label: 'Keys',
@@ -110,7 +110,7 @@ test('a one-off charge is not announced as rent', async () => {
 });
 
 test('an archived unit has no reminder, although rent is still to come', async () => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
 
   ledger.run(archiveUnit, ledger.getFirstCharge().unitId, { [ledger.tenancyId]: '2025-06-30' });
 
@@ -123,7 +123,7 @@ describe('when other rent turns overdue on a due date', () => {
     ledger.addTenancy({ leaseStart: '2025-03-31', frequency: 'weekly' });
 
   test('the day has one reminder, led by the overdue rent', async () => {
-    const ledger = await createLetFlat();
+    const ledger = await createOccupiedUnit();
 
     addTenancyDueOnMarch31(ledger);
     addTenancyDueOnMarch31(ledger);
@@ -137,7 +137,7 @@ describe('when other rent turns overdue on a due date', () => {
   });
 
   test("the reminder's id changes with its text", async () => {
-    const ledger = await createLetFlat();
+    const ledger = await createOccupiedUnit();
     const [{ id: previousId }] = ledger.query(listReminders);
 
     addTenancyDueOnMarch31(ledger);
@@ -147,7 +147,7 @@ describe('when other rent turns overdue on a due date', () => {
 });
 
 test('no text holds a name or an amount', async () => {
-  const ledger = await createLetFlat();
+  const ledger = await createOccupiedUnit();
 
   const texts = ledger.query(listReminders).map(({ title, body }) => `${title}: ${body}`);
 
@@ -159,7 +159,7 @@ test('no text holds a name or an amount', async () => {
 });
 
 test('only the earliest 59 reminders are planned', async () => {
-  const ledger = await createLetFlat({ frequency: 'weekly' });
+  const ledger = await createOccupiedUnit({ frequency: 'weekly' });
 
   expect(ledger.listDates()).toHaveLength(59);
   expect(ledger.listDates().at(-1)).toBe(addDays('2025-04-01', 29 * 7));

@@ -6,6 +6,9 @@ import { charges, payments, units } from '../schema';
 /** Units are listed in the order they were added. */
 export const UNIT_ORDER = [units.createdAt, units.name, units.id];
 
+/** Oldest first; a receipt's parts by their charges' due dates. Requires a join with `charges`. */
+export const PAYMENT_ORDER = [payments.paidOn, payments.createdAt, charges.dueDate, payments.id];
+
 /** The SQL form of `getSignedAmount`. */
 export const signedPaymentAmount = sql`case when ${payments.bounced} then 0 when ${payments.kind} = 'refund' then -${payments.amountMinor} else ${payments.amountMinor} end`;
 

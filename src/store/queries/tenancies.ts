@@ -13,12 +13,14 @@ import { listTenancyPayments } from './payments';
 
 export type TenancySummary = ReturnType<typeof selectUnexpired>[number];
 
+const TENANCY_ORDER = [tenancies.leaseStart, tenancies.tenantName, tenancies.id];
+
 const selectByUnit = prepareOnce(({ db }) =>
   db
     .select()
     .from(tenancies)
     .where(eq(tenancies.unitId, sql.placeholder('unitId')))
-    .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id)
+    .orderBy(...TENANCY_ORDER)
     .prepare(),
 );
 
@@ -35,7 +37,7 @@ const selectUnexpired = prepareSelect(
     select
       .from(tenancies)
       .where(or(isNull(tenancies.leaseEnd), gte(tenancies.leaseEnd, sql.placeholder('today'))))
-      .orderBy(tenancies.leaseStart, tenancies.tenantName, tenancies.id),
+      .orderBy(...TENANCY_ORDER),
 );
 
 const selectPastRents = prepareOnce(({ db }) =>

@@ -9,14 +9,19 @@ import {
 import type { LearnedParty } from '../../ledger/bank-records';
 import { EXPENSE_CATEGORIES } from '../../ledger/records';
 import { checkBoolean, checkDate, checkEnum, checkLength, checkPositiveAmount } from './checks';
-import { amountColumn, booleanColumn, dateColumn, idColumn } from './columns';
-import { tenancies } from './tenancies';
-import { units } from './units';
+import {
+  createAmountColumn,
+  createBooleanColumn,
+  createDateColumn,
+  createIdColumn,
+} from './columns';
+import { createTenancyIdColumn } from './tenancies';
+import { createUnitIdColumn } from './units';
 
 export const layoutAnswers = sqliteTable(
   'layout_answers',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     layoutSignature: text('layout_signature').notNull(),
     topic: text('topic').notNull(),
     answer: text('answer').notNull(),
@@ -29,10 +34,8 @@ export const layoutAnswers = sqliteTable(
 export const learnedPayers = sqliteTable(
   'learned_payers',
   {
-    id: idColumn(),
-    tenancyId: text('tenancy_id')
-      .notNull()
-      .references(() => tenancies.id, { onDelete: 'cascade' }),
+    id: createIdColumn(),
+    tenancyId: createTenancyIdColumn(),
     ...createPartyColumns(),
   },
   (table) => [index('learned_payers_by_tenancy').on(table.tenancyId), ...checkPartyColumns(table)],
@@ -41,13 +44,11 @@ export const learnedPayers = sqliteTable(
 export const learnedPayees = sqliteTable(
   'learned_payees',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     groupId: text('group_id').notNull(),
-    unitId: text('unit_id')
-      .notNull()
-      .references(() => units.id, { onDelete: 'cascade' }),
+    unitId: createUnitIdColumn(),
     category: text('category', { enum: EXPENSE_CATEGORIES }).notNull(),
-    replacesOccurrence: booleanColumn('replaces_occurrence'),
+    replacesOccurrence: createBooleanColumn('replaces_occurrence'),
     ...createPartyColumns(),
   },
   (table) => [
@@ -62,8 +63,8 @@ function createPartyColumns() {
   return {
     nameWords: text('name_words').notNull(),
     referenceWords: text('reference_words'),
-    amountMinor: amountColumn('amount_minor'),
-    lastSeenOn: dateColumn('last_seen_on').notNull(),
+    amountMinor: createAmountColumn('amount_minor'),
+    lastSeenOn: createDateColumn('last_seen_on').notNull(),
   };
 }
 

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, sqliteTable } from 'drizzle-orm/sqlite-core';
 
 import { checkDate } from './checks';
-import { dateColumn, idColumn } from './columns';
+import { createDateColumn, createIdColumn } from './columns';
 
 export const CHANGE_DATES_ROW_ID = 'change_dates';
 
@@ -10,10 +10,10 @@ export const CHANGE_DATES_ROW_ID = 'change_dates';
 export const changeDates = sqliteTable(
   'change_dates',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     /** Null while the last backup holds every change. */
-    firstSinceBackup: dateColumn('first_since_backup'),
-    latest: dateColumn('latest').notNull(),
+    firstSinceBackup: createDateColumn('first_since_backup'),
+    latest: createDateColumn('latest').notNull(),
   },
   (table) => [
     check('single_row', sql`${table.id} = 'change_dates'`),

@@ -5,19 +5,24 @@ import { MAX_CHARGE_LABEL_LENGTH } from '../../ledger/limits';
 import { MAX_AMOUNT } from '../../ledger/money';
 import { CHARGE_KINDS } from '../../ledger/records';
 import { checkBoolean, checkDate, checkEnum, checkInteger, checkLength } from './checks';
-import { amountColumn, booleanColumn, dateColumn, idColumn } from './columns';
+import {
+  createAmountColumn,
+  createBooleanColumn,
+  createDateColumn,
+  createIdColumn,
+} from './columns';
 import { tenancies } from './tenancies';
 
 export const charges = sqliteTable(
   'charges',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     tenancyId: text('tenancy_id').notNull(),
     unitId: text('unit_id').notNull(),
-    periodStart: dateColumn('period_start').notNull(),
-    dueDate: dateColumn('due_date').notNull(),
-    amountDueMinor: amountColumn('amount_due_minor'),
-    waived: booleanColumn('waived'),
+    periodStart: createDateColumn('period_start').notNull(),
+    dueDate: createDateColumn('due_date').notNull(),
+    amountDueMinor: createAmountColumn('amount_due_minor'),
+    waived: createBooleanColumn('waived'),
     kind: text('kind', { enum: CHARGE_KINDS }).notNull(),
     label: text('label'),
   },

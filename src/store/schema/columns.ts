@@ -3,7 +3,7 @@ import { integer, text } from 'drizzle-orm/sqlite-core';
 import type { IsoDate } from '../../ledger/dates';
 import type { MinorUnits } from '../../ledger/money';
 
-export const idColumn = () => text('id').primaryKey();
-export const dateColumn = (name: string) => text(name).$type<IsoDate>();
-export const amountColumn = (name: string) => integer(name).$type<MinorUnits>().notNull();
-export const booleanColumn = (name: string) => integer(name, { mode: 'boolean' }).notNull();
+export const createIdColumn = () => text('id').primaryKey();
+export const createDateColumn = (name: string) => text(name).$type<IsoDate>();
+export const createAmountColumn = (name: string) => integer(name).$type<MinorUnits>().notNull();
+export const createBooleanColumn = (name: string) => integer(name, { mode: 'boolean' }).notNull();

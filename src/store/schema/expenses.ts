@@ -9,24 +9,27 @@ import {
   checkLength,
   checkPositiveAmount,
 } from './checks';
-import { amountColumn, booleanColumn, dateColumn, idColumn } from './columns';
-import { units } from './units';
+import {
+  createAmountColumn,
+  createBooleanColumn,
+  createDateColumn,
+  createIdColumn,
+} from './columns';
+import { createUnitIdColumn } from './units';
 
 export const repeatingExpenses = sqliteTable(
   'repeating_expenses',
   {
-    id: idColumn(),
-    unitId: text('unit_id')
-      .notNull()
-      .references(() => units.id, { onDelete: 'cascade' }),
+    id: createIdColumn(),
+    unitId: createUnitIdColumn(),
     category: text('category', { enum: EXPENSE_CATEGORIES }).notNull(),
-    amountMinor: amountColumn('amount_minor'),
+    amountMinor: createAmountColumn('amount_minor'),
     note: text('note'),
     interval: text('interval', { enum: REPEAT_INTERVALS }).notNull(),
-    firstDate: dateColumn('first_date').notNull(),
+    firstDate: createDateColumn('first_date').notNull(),
     occurrenceCount: integer('occurrence_count').notNull(),
     seriesId: text('series_id').notNull(),
-    stopped: booleanColumn('stopped'),
+    stopped: createBooleanColumn('stopped'),
   },
   (table) => [
     index('repeating_expenses_by_unit').on(table.unitId),
@@ -43,13 +46,11 @@ export const repeatingExpenses = sqliteTable(
 export const expenses = sqliteTable(
   'expenses',
   {
-    id: idColumn(),
-    unitId: text('unit_id')
-      .notNull()
-      .references(() => units.id, { onDelete: 'cascade' }),
-    date: dateColumn('date').notNull(),
+    id: createIdColumn(),
+    unitId: createUnitIdColumn(),
+    date: createDateColumn('date').notNull(),
     category: text('category', { enum: EXPENSE_CATEGORIES }).notNull(),
-    amountMinor: amountColumn('amount_minor'),
+    amountMinor: createAmountColumn('amount_minor'),
     note: text('note'),
     billId: text('bill_id').notNull(),
     repeatingExpenseId: text('repeating_expense_id').references(() => repeatingExpenses.id),
@@ -70,7 +71,7 @@ export const expenses = sqliteTable(
 export const expensePhotos = sqliteTable(
   'expense_photos',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     expenseId: text('expense_id')
       .notNull()
       .references(() => expenses.id, { onDelete: 'cascade' }),

@@ -4,23 +4,28 @@ import { check, index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { PAYMENT_KINDS, PAYMENT_METHODS } from '../../ledger/records';
 import { charges } from './charges';
 import { checkBoolean, checkDate, checkEnum, checkLength, checkPositiveAmount } from './checks';
-import { amountColumn, booleanColumn, dateColumn, idColumn } from './columns';
+import {
+  createAmountColumn,
+  createBooleanColumn,
+  createDateColumn,
+  createIdColumn,
+} from './columns';
 
 export const payments = sqliteTable(
   'payments',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     chargeId: text('charge_id')
       .notNull()
       .references(() => charges.id, { onDelete: 'cascade' }),
-    amountMinor: amountColumn('amount_minor'),
-    paidOn: dateColumn('paid_on').notNull(),
+    amountMinor: createAmountColumn('amount_minor'),
+    paidOn: createDateColumn('paid_on').notNull(),
     method: text('method', { enum: PAYMENT_METHODS }).notNull(),
     note: text('note'),
     createdAt: text('created_at').notNull(),
     kind: text('kind', { enum: PAYMENT_KINDS }).notNull(),
     receiptId: text('receipt_id').notNull(),
-    bounced: booleanColumn('bounced'),
+    bounced: createBooleanColumn('bounced'),
     bankLineKey: text('bank_line_key'),
   },
   (table) => [

@@ -4,14 +4,14 @@ import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { MAX_GRACE_DAYS } from '../../ledger/limits';
 import { CURRENCIES } from '../../ledger/money';
 import { checkEnum, checkInteger } from './checks';
-import { idColumn } from './columns';
+import { createIdColumn } from './columns';
 
 export const SETTINGS_ROW_ID = 'settings';
 
 export const settings = sqliteTable(
   'settings',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     taxYearStartMonth: integer('tax_year_start_month').notNull(),
     taxYearStartDay: integer('tax_year_start_day').notNull(),
     defaultCurrency: text('default_currency', { enum: CURRENCIES }).notNull(),

@@ -11,26 +11,29 @@ import {
   checkLength,
   checkPositiveAmount,
 } from './checks';
-import { amountColumn, booleanColumn, dateColumn, idColumn } from './columns';
-import { units } from './units';
+import {
+  createAmountColumn,
+  createBooleanColumn,
+  createDateColumn,
+  createIdColumn,
+} from './columns';
+import { createUnitIdColumn } from './units';
 
 export const tenancies = sqliteTable(
   'tenancies',
   {
-    id: idColumn(),
-    unitId: text('unit_id')
-      .notNull()
-      .references(() => units.id, { onDelete: 'cascade' }),
+    id: createIdColumn(),
+    unitId: createUnitIdColumn(),
     tenantName: text('tenant_name').notNull(),
     contactNote: text('contact_note'),
-    leaseStart: dateColumn('lease_start').notNull(),
-    leaseEnd: dateColumn('lease_end'),
-    rentMinor: amountColumn('rent_minor'),
+    leaseStart: createDateColumn('lease_start').notNull(),
+    leaseEnd: createDateColumn('lease_end'),
+    rentMinor: createAmountColumn('rent_minor'),
     status: text('status', { enum: TENANCY_STATUSES }).notNull(),
     frequency: text('frequency', { enum: RENT_FREQUENCIES }).notNull(),
     dueDay: integer('due_day'),
-    rolling: booleanColumn('rolling'),
-    recordsFrom: dateColumn('records_from'),
+    rolling: createBooleanColumn('rolling'),
+    recordsFrom: createDateColumn('records_from'),
   },
   (table) => [
     uniqueIndex('tenancies_by_unit').on(table.unitId, table.id),
@@ -55,12 +58,10 @@ export const tenancies = sqliteTable(
 export const pastRents = sqliteTable(
   'past_rents',
   {
-    id: idColumn(),
-    tenancyId: text('tenancy_id')
-      .notNull()
-      .references(() => tenancies.id, { onDelete: 'cascade' }),
-    rentMinor: amountColumn('rent_minor'),
-    replacedOn: dateColumn('replaced_on').notNull(),
+    id: createIdColumn(),
+    tenancyId: createTenancyIdColumn(),
+    rentMinor: createAmountColumn('rent_minor'),
+    replacedOn: createDateColumn('replaced_on').notNull(),
   },
   (table) => [
     index('past_rents_by_tenancy').on(table.tenancyId, table.replacedOn),
@@ -72,14 +73,12 @@ export const pastRents = sqliteTable(
 export const deposits = sqliteTable(
   'deposits',
   {
-    id: idColumn(),
-    tenancyId: text('tenancy_id')
-      .notNull()
-      .references(() => tenancies.id, { onDelete: 'cascade' }),
-    amountMinor: amountColumn('amount_minor'),
-    receivedOn: dateColumn('received_on').notNull(),
+    id: createIdColumn(),
+    tenancyId: createTenancyIdColumn(),
+    amountMinor: createAmountColumn('amount_minor'),
+    receivedOn: createDateColumn('received_on').notNull(),
     heldAt: text('held_at'),
-    settledOn: dateColumn('settled_on'),
+    settledOn: createDateColumn('settled_on'),
     bankLineKey: text('bank_line_key'),
   },
   (table) => [
@@ -91,3 +90,10 @@ export const deposits = sqliteTable(
     check('settlement_follows_receipt', sql`${table.settledOn} >= ${table.receivedOn}`),
   ],
 );
+
+/** A row with this column is deleted with its tenancy. */
+export function createTenancyIdColumn() {
+  return text('tenancy_id')
+    .notNull()
+    .references(() => tenancies.id, { onDelete: 'cascade' });
+}

@@ -3,18 +3,18 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { MAX_DUE_DAY, MAX_UNIT_NAME_LENGTH } from '../../ledger/limits';
 import { CURRENCIES } from '../../ledger/money';
 import { checkBoolean, checkEnum, checkInteger, checkLength, checkPositiveAmount } from './checks';
-import { amountColumn, booleanColumn, idColumn } from './columns';
+import { createAmountColumn, createBooleanColumn, createIdColumn } from './columns';
 
 export const units = sqliteTable(
   'units',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     name: text('name').notNull(),
     addressLabel: text('address_label'),
     currency: text('currency', { enum: CURRENCIES }).notNull(),
-    monthlyRentMinor: amountColumn('monthly_rent_minor'),
+    monthlyRentMinor: createAmountColumn('monthly_rent_minor'),
     dueDay: integer('due_day').notNull(),
-    archived: booleanColumn('archived'),
+    archived: createBooleanColumn('archived'),
     createdAt: text('created_at').notNull(),
   },
   (table) => [
@@ -26,3 +26,10 @@ export const units = sqliteTable(
     checkBoolean(table.archived),
   ],
 );
+
+/** A row with this column is deleted with its unit. */
+export function createUnitIdColumn() {
+  return text('unit_id')
+    .notNull()
+    .references(() => units.id, { onDelete: 'cascade' });
+}

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
 import { parseDocument } from '../../../src/backup/parse-document';
-import { executeCommand, SAVE_FAILED_MESSAGE } from '../../../src/state/command-hook';
+import { executeCommand } from '../../../src/state/command-hook';
+import { SAVE_FAILED_MESSAGE } from '../../../src/state/failure';
 import { catchUpLedger } from '../../../src/store/commands/catch-up';
 import { createQueryContext } from '../../../src/store/run-query';
 import { readSnapshot } from '../../../src/store/snapshot';

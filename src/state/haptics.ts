@@ -1,0 +1,5 @@
+import { useRuntime } from './runtime';
+
+export function usePlayHaptic(): () => void {
+  return useRuntime().services.playHaptic;
+}
