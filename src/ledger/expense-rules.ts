@@ -1,4 +1,5 @@
 import { addMonths, countMonthsBetween, type IsoDate } from './dates';
+import type { NonEmptyArray } from './group-by';
 import { type MinorUnits, sumAmounts, toMinorUnits } from './money';
 import {
   type Expense,
@@ -7,6 +8,14 @@ import {
   type RepeatingExpense,
   type RepeatInterval,
 } from './records';
+
+/** An expense as it was paid: one part, or one for each unit that shares it. */
+export interface Bill {
+  /** The part that took the odd minor units comes first. */
+  parts: NonEmptyArray<Expense>;
+  amountMinor: MinorUnits;
+  photoFileNames: string[];
+}
 
 export interface CategoryTotal {
   category: ExpenseCategory;

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import type { IsoDate } from '../dates';
-import { countDueOccurrences, getOccurrenceDate } from '../expense-rules';
+import { type Bill, countDueOccurrences, getOccurrenceDate } from '../expense-rules';
 import {
   createAmountParser,
   createField,
@@ -11,6 +11,7 @@ import {
   parseNote,
 } from '../input-fields';
 import type { Currency } from '../money';
+import { formatPlainAmount } from '../money-format';
 import {
   type Expense,
   EXPENSE_CATEGORIES,
@@ -104,4 +105,31 @@ export function getLatestRecordedDate(
   const schedule = { firstDate: date, interval: repeat };
   const dueCount = countDueOccurrences(schedule, today);
   return dueCount === 0 ? null : getOccurrenceDate(schedule, dueCount - 1);
+}
+
+export function getNewExpenseValues(unitId: string, today: IsoDate): ExpenseFormValues {
+  return {
+    unitId,
+    date: today,
+    category: 'repairs',
+    amountMinor: '',
+    note: '',
+    photoFileNames: [],
+    repeat: 'never',
+    sharedUnitIds: [],
+  };
+}
+
+export function getBillValues(bill: Bill, region: Region): ExpenseFormValues {
+  const [{ unitId, date, category, note }, ...otherParts] = bill.parts;
+  return {
+    unitId,
+    date,
+    category,
+    amountMinor: formatPlainAmount(bill.amountMinor, region),
+    note: note ?? '',
+    photoFileNames: bill.photoFileNames,
+    repeat: 'never',
+    sharedUnitIds: otherParts.map((part) => part.unitId),
+  };
 }

@@ -100,23 +100,23 @@ export function MoneyOutForm({ reviewLine, ledger, onSubmit }: LineFormProps): R
   );
 }
 
-/** The tenancies that fit the line come first, and former ones last. */
+/** The matcher's candidates come first, and ended tenancies last. */
 function listTenancyOptions(
   { verdict }: ReviewLine,
   { tenancies, today }: ImportLedger,
 ): Option<string>[] {
-  const fittingIds = verdict.status === 'ambiguous' ? verdict.tenancyIds : [];
+  const candidateIds = verdict.status === 'ambiguous' ? verdict.tenancyIds : [];
   return tenancies
     .map((tenancy) => {
       const { id, leaseEnd } = tenancy;
       const hasLeft = leaseEnd !== null && leaseEnd < today;
       const label =
         formatTenancyLabel(tenancy) + (hasLeft ? ` · left ${formatDate(leaseEnd)}` : '');
-      return { value: id, label, isFitting: fittingIds.includes(id), hasLeft };
+      return { value: id, label, isCandidate: candidateIds.includes(id), hasLeft };
     })
     .sort(
       (first, second) =>
-        Number(second.isFitting) - Number(first.isFitting) ||
+        Number(second.isCandidate) - Number(first.isCandidate) ||
         Number(first.hasLeft) - Number(second.hasLeft),
     );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { formatChargeName } from '../../ledger/charge-name';
 import { createAmountDueSchema } from '../../ledger/forms/charge-form';
 import { formatPlainAmount } from '../../ledger/money-format';
 import { suggestPartPeriod } from '../../ledger/part-period';
@@ -11,6 +10,7 @@ import { LargeAmountField } from '../../ui/forms/amount-field';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
 import { useRegion } from '../../ui/ui-provider';
+import { formatChargeCaption } from '../common/charge-caption';
 import { PartPeriodHelper } from '../common/part-period-helper';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
@@ -23,7 +23,6 @@ export function AmountDueFormScreen({ route }: ScreenProps<'AmountDueForm'>): Re
 
 function AmountDueForm({ charge, lease }: ChargeDetail): ReactNode {
   const { currency } = lease.unit;
-  const { tenantName, frequency } = lease.tenancy;
   const region = useRegion();
   const setAmountDue = useSetAmountDue();
   const finishForm = useFinishForm();
@@ -46,7 +45,7 @@ function AmountDueForm({ charge, lease }: ChargeDetail): ReactNode {
         control={form.control}
         name="amountDueMinor"
         label="Amount due"
-        caption={`${tenantName} · ${formatChargeName(charge, frequency)}`}
+        caption={formatChargeCaption(charge, lease.tenancy)}
         hint="Only this charge changes"
         currency={currency}
         autoFocus
@@ -54,7 +53,7 @@ function AmountDueForm({ charge, lease }: ChargeDetail): ReactNode {
       {range && (
         <PartPeriodHelper
           rentMinor={getFullRent(lease, charge.periodStart)}
-          frequency={frequency}
+          frequency={lease.tenancy.frequency}
           currency={currency}
           defaultRange={range}
           onApply={(amountText) =>

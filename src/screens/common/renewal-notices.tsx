@@ -11,7 +11,7 @@ import { Disclosure } from '../../ui/disclosure';
 import { Notice } from '../../ui/notice';
 import { useTapGuard } from '../../ui/use-tap-guard';
 
-const UNFOLDED_NOTICE_COUNT = 2;
+const INITIAL_NOTICE_COUNT = 2;
 
 /** The renewal prompts of one unit or, without `unitId`, of all units. */
 export function RenewalNotices({ unitId }: { unitId?: string }): ReactNode {
@@ -36,10 +36,10 @@ export function RenewalNotices({ unitId }: { unitId?: string }): ReactNode {
     );
   }
 
-  const foldedCount = renewals.length - UNFOLDED_NOTICE_COUNT;
+  const collapsedCount = renewals.length - INITIAL_NOTICE_COUNT;
   return (
     <>
-      {(isExpanded ? renewals : renewals.slice(0, UNFOLDED_NOTICE_COUNT)).map((renewal) => (
+      {(isExpanded ? renewals : renewals.slice(0, INITIAL_NOTICE_COUNT)).map((renewal) => (
         <Notice
           key={renewal.tenancy.id}
           message={`${unitId === undefined ? renewal.unitName : renewal.tenancy.tenantName}: ${describeRenewal(renewal, today)}`}
@@ -57,10 +57,10 @@ export function RenewalNotices({ unitId }: { unitId?: string }): ReactNode {
           ]}
         />
       ))}
-      {foldedCount > 0 && (
+      {collapsedCount > 0 && (
         <Disclosure
           variant="link"
-          label={`${foldedCount} more to renew`}
+          label={`${collapsedCount} more to renew`}
           isExpanded={isExpanded}
           onChange={setIsExpanded}
         />

@@ -21,10 +21,10 @@ export function TenantStatementFormScreen({
   route,
 }: ScreenProps<'TenantStatementForm'>): ReactNode {
   const lease = useLease(route.params.tenancyId);
-  return lease && <StatementForm lease={lease} />;
+  return lease && <TenantStatementForm lease={lease} />;
 }
 
-function StatementForm({ lease }: { lease: Lease }): ReactNode {
+function TenantStatementForm({ lease }: { lease: Lease }): ReactNode {
   const navigation = useAppNavigation();
   const shareStatement = useShareStatement();
   const form = useLedgerForm({

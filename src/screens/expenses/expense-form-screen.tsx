@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
-import type { IsoDate } from '../../ledger/dates';
 import {
   createExpenseSchema,
-  type ExpenseFormValues,
+  getBillValues,
   getChosenUnit,
+  getNewExpenseValues,
 } from '../../ledger/forms/expense-form';
-import { formatPlainAmount } from '../../ledger/money-format';
-import type { Region } from '../../ledger/region';
 import { useBill, useDeleteBill } from '../../state/expenses';
 import { useImportPhoto } from '../../state/photos';
 import { useToday } from '../../state/settings';
 import { useUnits } from '../../state/units';
-import type { Bill } from '../../store/queries/expenses';
 import { AmountField } from '../../ui/forms/amount-field';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { DateField } from '../../ui/forms/date-field';
@@ -40,7 +37,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
   const region = useRegion();
   const today = useToday();
   const bill = useInitialValue(useBill(billId));
-  const defaultValues = bill ? getBillValues(bill, region) : getBlankValues(unitId, today);
+  const defaultValues = bill ? getBillValues(bill, region) : getNewExpenseValues(unitId, today);
   const initialUnitIds = [defaultValues.unitId, ...defaultValues.sharedUnitIds];
   const units = useUnits().filter((unit) => !unit.archived || initialUnitIds.includes(unit.id));
   const saveExpense = useSaveExpense(route.params, units);
@@ -96,31 +93,4 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
       <ExpenseOptions form={form} unit={unit} units={units} canRepeat={bill === undefined} />
     </FormScreen>
   );
-}
-
-function getBlankValues(unitId: string, today: IsoDate): ExpenseFormValues {
-  return {
-    unitId,
-    date: today,
-    category: 'repairs',
-    amountMinor: '',
-    note: '',
-    photoFileNames: [],
-    repeat: 'never',
-    sharedUnitIds: [],
-  };
-}
-
-function getBillValues(bill: Bill, region: Region): ExpenseFormValues {
-  const [{ unitId, date, category, note }, ...otherParts] = bill.parts;
-  return {
-    unitId,
-    date,
-    category,
-    amountMinor: formatPlainAmount(bill.amountMinor, region),
-    note: note ?? '',
-    photoFileNames: bill.photoFileNames,
-    repeat: 'never',
-    sharedUnitIds: otherParts.map((part) => part.unitId),
-  };
 }

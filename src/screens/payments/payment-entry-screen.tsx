@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatChargeName } from '../../ledger/charge-name';
 import {
   createPaymentSchema,
   type PaymentFormValues,
@@ -24,6 +23,7 @@ import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
 import { useRegion } from '../../ui/ui-provider';
+import { formatChargeCaption } from '../common/charge-caption';
 import { METHOD_OPTIONS } from '../common/field-options';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
@@ -109,7 +109,7 @@ function PaymentForm({ detail, receipt }: { detail: ChargeDetail; receipt?: Rece
         control={control}
         name="amountMinor"
         label="Amount"
-        caption={`${lease.tenancy.tenantName} · ${formatChargeName(charge, lease.tenancy.frequency)}`}
+        caption={formatChargeCaption(charge, lease.tenancy)}
         hint={describeTypedAmount()}
         currency={currency}
         autoFocus={!receipt}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatChargeName } from '../../ledger/charge-name';
 import { getCredit } from '../../ledger/charge-status';
 import { createRefundSchema } from '../../ledger/forms/payment-form';
 import { type MinorUnits, subtractAmounts, ZERO_AMOUNT } from '../../ledger/money';
@@ -20,6 +19,7 @@ import { SwitchField } from '../../ui/forms/switch-field';
 import { TextField } from '../../ui/forms/text-field';
 import { useLedgerForm } from '../../ui/forms/use-ledger-form';
 import { useRegion } from '../../ui/ui-provider';
+import { formatChargeCaption } from '../common/charge-caption';
 import { METHOD_OPTIONS } from '../common/field-options';
 import { useFinishForm } from '../common/use-finish-form';
 import { useInitialValue } from '../common/use-initial-value';
@@ -32,7 +32,7 @@ export function RefundFormScreen({ route }: ScreenProps<'RefundForm'>): ReactNod
 
 function RefundForm({ charge, lease, lastMethod }: ChargeDetail): ReactNode {
   const { currency } = lease.unit;
-  const { tenantName, frequency } = lease.tenancy;
+  const { tenantName } = lease.tenancy;
   const region = useRegion();
   const today = useToday();
   const recordRefund = useRecordRefund();
@@ -81,7 +81,7 @@ function RefundForm({ charge, lease, lastMethod }: ChargeDetail): ReactNode {
         control={control}
         name="amountMinor"
         label="Amount"
-        caption={`${tenantName} · ${formatChargeName(charge, frequency)}`}
+        caption={formatChargeCaption(charge, lease.tenancy)}
         hint={`${formatAmount(charge.paidMinor)} was paid on this charge`}
         currency={currency}
         autoFocus

@@ -23,32 +23,32 @@ export function useListReceiptActions(charge: Charge): (receipt: Receipt) => She
   const shareReceipt = useShareReceipt();
 
   return ({ receiptId, kind, bounced }) => {
-    const share: SheetAction = {
+    const shareAction: SheetAction = {
       label: 'Share receipt',
       icon: ShareIcon,
       onPress: () => void shareReceipt.run(receiptId).then(showFailure),
     };
-    const edit: SheetAction = {
+    const editAction: SheetAction = {
       label: 'Edit payment',
       icon: PencilIcon,
       onPress: () => navigation.navigate('PaymentEntry', { chargeId: charge.id, receiptId }),
     };
-    const markBounced: SheetAction = {
+    const bouncedAction: SheetAction = {
       label: 'Mark as bounced',
       icon: CircleAlertIcon,
       onPress: () => showUndoable(setPaymentBounced(receiptId, true), 'Payment marked as bounced'),
     };
-    const markNotBounced: SheetAction = {
+    const notBouncedAction: SheetAction = {
       label: 'Mark as not bounced',
       icon: UndoIcon,
       onPress: () => showUndoable(setPaymentBounced(receiptId, false), 'The payment counts again'),
     };
-    const openTenancy: SheetAction = {
+    const depositAction: SheetAction = {
       label: 'Change it in the deposit',
       icon: UsersIcon,
       onPress: () => navigation.navigate('TenancyDetail', { tenancyId: charge.tenancyId }),
     };
-    const remove: SheetAction = {
+    const deleteAction: SheetAction = {
       label: `Delete ${kind}`,
       icon: TrashIcon,
       isDestructive: true,
@@ -59,8 +59,10 @@ export function useListReceiptActions(charge: Charge): (receipt: Receipt) => She
         ),
     };
 
-    if (kind === 'deposit') return [share, openTenancy];
-    if (kind === 'refund') return [share, remove];
-    return bounced ? [markNotBounced, remove] : [share, edit, markBounced, remove];
+    if (kind === 'deposit') return [shareAction, depositAction];
+    if (kind === 'refund') return [shareAction, deleteAction];
+    return bounced
+      ? [notBouncedAction, deleteAction]
+      : [shareAction, editAction, bouncedAction, deleteAction];
   };
 }

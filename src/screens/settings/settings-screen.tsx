@@ -4,9 +4,9 @@ import { DISCLAIMER } from '../../ledger/labels';
 import { Screen } from '../../ui/screen';
 import { ScreenTitle } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { BackupSection } from '../backup/backup-section';
+import { BackupSettings } from '../backup/backup-settings';
 import { BankSettings } from '../bank/bank-settings';
-import { SafetySection } from '../safety/safety-section';
+import { SafetySettings } from '../safety/safety-settings';
 import { LedgerSettings } from './ledger-settings';
 import { ReminderSettings } from './reminder-settings';
 
@@ -17,8 +17,8 @@ export function SettingsScreen(): ReactNode {
       <LedgerSettings />
       <ReminderSettings />
       <BankSettings />
-      <BackupSection />
-      <SafetySection />
+      <BackupSettings />
+      <SafetySettings />
       <Text variant="caption" tone="muted">
         {DISCLAIMER}
       </Text>

@@ -1,8 +1,9 @@
 import { and, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
+import type { Bill } from '../../ledger/expense-rules';
 import { listGroups, type NonEmptyArray } from '../../ledger/group-by';
-import { type MinorUnits, sumAmounts } from '../../ledger/money';
+import { sumAmounts } from '../../ledger/money';
 import type { Expense, ExpensePhoto, RepeatingExpense } from '../../ledger/records';
 import { getTaxYear } from '../../ledger/tax-year';
 import { prepareSelect } from '../prepare-select';
@@ -10,14 +11,6 @@ import type { QueryContext } from '../run-query';
 import { expensePhotos, expenses, repeatingExpenses, units } from '../schema';
 import { prepareOnce } from '../store';
 import { isWithinRange, UNIT_ORDER } from './sql-fragments';
-
-/** An expense as it was paid: one part, or one for each unit that shares it. */
-export interface Bill {
-  /** The part that took the odd minor units comes first. */
-  parts: NonEmptyArray<Expense>;
-  amountMinor: MinorUnits;
-  photoFileNames: string[];
-}
 
 export interface ListedExpense extends Expense {
   /** The number of units that share the expense's bill, its own included. */

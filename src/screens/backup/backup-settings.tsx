@@ -22,7 +22,7 @@ import { Section } from '../../ui/section';
 import { useAppNavigation } from '../routes';
 import { ImportDialog } from './import-dialog';
 
-export function BackupSection(): ReactNode {
+export function BackupSettings(): ReactNode {
   const navigation = useAppNavigation();
   const shareTask = useShareBackup();
   const confirmTask = useConfirmBackup();

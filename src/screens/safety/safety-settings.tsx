@@ -9,7 +9,7 @@ import { Section } from '../../ui/section';
 import { useAppNavigation } from '../routes';
 import { DeleteAllDialog } from './delete-all-dialog';
 
-export function SafetySection(): ReactNode {
+export function SafetySettings(): ReactNode {
   const navigation = useAppNavigation();
   const deleteTask = useDeleteAllData();
   const { showFailure } = useToast();

@@ -1,0 +1,7 @@
+import { formatChargeName } from '../../ledger/charge-name';
+import type { Charge, Tenancy } from '../../ledger/records';
+
+/** "Priya Shah · March 2025" */
+export function formatChargeCaption(charge: Charge, { tenantName, frequency }: Tenancy): string {
+  return `${tenantName} · ${formatChargeName(charge, frequency)}`;
+}
