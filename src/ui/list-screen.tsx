@@ -19,6 +19,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Marks the items, such as section headings, that stand between cards. */
   isOutsideCard?: (item: Item) => boolean;
   estimatedItemSize?: number;
+  /** Keeps the first frame from rendering the rows that the header pushes out of view. */
+  estimatedHeaderSize?: number;
   /** Scrolls with the list, above the rows. */
   header?: ReactNode;
   /** Replaces the rows while `items` is empty. */
@@ -44,6 +46,7 @@ export function ListScreen<Item>({
   areItemsEqual = Object.is,
   isOutsideCard,
   estimatedItemSize = DEFAULT_ROW_HEIGHT,
+  estimatedHeaderSize,
   header,
   empty,
   listFooter,
@@ -64,6 +67,7 @@ export function ListScreen<Item>({
         // A recycled row would keep its swipe open.
         recycleItems={false}
         estimatedItemSize={estimatedItemSize}
+        estimatedHeaderSize={estimatedHeaderSize}
         style={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -24,6 +24,7 @@ import { ArrearsSummary } from './arrears-summary';
 import { DashboardButtons } from './dashboard-buttons';
 import { UnitRow } from './unit-row';
 
+const HEADER_HEIGHT = 190;
 const UNIT_ROW_HEIGHT = 140;
 const ARCHIVE_TOGGLE = 'archive-toggle';
 
@@ -103,6 +104,7 @@ function UnitList({
       // A payment renders only the row that it changed.
       areItemsEqual={dequal}
       estimatedItemSize={UNIT_ROW_HEIGHT}
+      estimatedHeaderSize={HEADER_HEIGHT}
       header={
         <>
           <ArrearsSummary {...dashboard} />

@@ -15,6 +15,7 @@ import { useTenantsTab } from './tenants-tab';
 import { UnitActions } from './unit-actions';
 import { UnitSummary } from './unit-summary';
 
+const HEADER_HEIGHT = 270;
 const TAB_LABELS = { ledger: 'Ledger', expenses: 'Expenses', tenants: 'Tenants' };
 
 export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNode {
@@ -45,6 +46,7 @@ function UnitTabs({ detail }: { detail: UnitDetail }): ReactNode {
       items={rows}
       getKey={(row) => String(row.key)}
       renderItem={(row) => row}
+      estimatedHeaderSize={HEADER_HEIGHT}
       header={
         <>
           <UnitSummary detail={detail} />
