@@ -1,4 +1,5 @@
-import { createFilledPhone, readBackupJson } from '../../test/backup-files';
+import { readBackupJson } from '../../test/backup-files';
+import { createFilledPhone } from '../../test/test-phone';
 import { parseDocument } from './parse-document';
 
 let validJson;

@@ -3,13 +3,13 @@ import { createHash } from 'node:crypto';
 import { zipSync } from 'fflate';
 
 import {
-  createFilledPhone,
   createMemoryFile,
   patchZipEntry,
   PHOTO_BYTES,
   PHOTO_NAME,
   readBackupJson,
 } from '../../test/backup-files';
+import { createFilledPhone } from '../../test/test-phone';
 import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from './format';
 import { parseDocument } from './parse-document';
 import { readBackup } from './read-backup';

@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 
-import { createFilledPhone, createTestPhone, PHOTO_NAME } from '../../test/backup-files';
+import { PHOTO_NAME } from '../../test/backup-files';
+import { createFilledPhone, createTestPhone } from '../../test/test-phone';
 import { getSettings } from '../store/queries/settings';
 import { saveBackupToDirectory, shareBackup } from './export-backup';
 import { TEMPORARY_DIRECTORY } from './temporary-files';

@@ -1,11 +1,5 @@
-import {
-  createFilledPhone,
-  createMemoryFile,
-  createTestPhone,
-  PHOTO_BYTES,
-  PHOTO_NAME,
-  readBackupJson,
-} from '../../test/backup-files';
+import { createMemoryFile, PHOTO_BYTES, PHOTO_NAME, readBackupJson } from '../../test/backup-files';
+import { createFilledPhone, createTestPhone } from '../../test/test-phone';
 import { PHOTO_DIRECTORY } from '../ledger/photo-files';
 import { findChangeDates } from '../store/change-dates';
 import { readSnapshot } from '../store/snapshot';

@@ -1,4 +1,5 @@
-import { createMemoryFile, createTestPhone } from '../../test/backup-files';
+import { createMemoryFile } from '../../test/backup-files';
+import { createTestPhone } from '../../test/test-phone';
 import {
   createTransaction,
   importTransactions,

@@ -1,8 +1,9 @@
 import { readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createFilledPhone, createMemoryFile } from '../../test/backup-files';
+import { createMemoryFile } from '../../test/backup-files';
 import { createStoredLedger, interruptAfter, tryOpenLedger } from '../../test/stored-ledger';
+import { createFilledPhone } from '../../test/test-phone';
 import { applyMigrations } from '../store/migrate';
 import { closeStore, openStore } from './ledger-database';
 import { maintainStorage } from './maintain-storage';

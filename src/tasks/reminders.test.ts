@@ -1,4 +1,5 @@
-import { createTestPhone, readBackupJson } from '../../test/backup-files';
+import { readBackupJson } from '../../test/backup-files';
+import { createTestPhone } from '../../test/test-phone';
 import { areRemindersEnabled, disableReminders, enableReminders, syncReminders } from './reminders';
 
 async function createPhone() {

@@ -13,7 +13,8 @@ import {
   MAX_JSON_VALUE_COUNT,
   MAX_RECORD_COUNT,
 } from '../../src/backup/format';
-import { createTestPhone, patchZipEntry } from '../backup-files';
+import { patchZipEntry } from '../backup-files';
+import { createTestPhone } from '../test-phone';
 import { bundleScript } from './bundle-script';
 import { selectTrialSize, TRIAL_SEED, TRIAL_TIMEOUT_MS } from './trial-size';
 

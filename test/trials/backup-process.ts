@@ -4,7 +4,7 @@ import { createNodeFileStorage } from '../../dev/node/file-storage';
 import { UserError } from '../../src/ledger/user-error';
 import { shareBackup } from '../../src/tasks/export-backup';
 import { restoreBackup } from '../../src/tasks/import-backup';
-import { createTestPhone } from '../backup-files';
+import { createTestPhone } from '../test-phone';
 
 // A child process of the memory trial: it imports the given file, exports the ledger again, and
 // prints the outcome as JSON. It needs --expose-gc.

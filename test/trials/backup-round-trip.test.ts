@@ -8,8 +8,8 @@ import { LIST_NAMES } from '../../src/ledger/snapshot';
 import { updateSettings } from '../../src/store/commands/settings';
 import { settings, SETTINGS_ROW_ID } from '../../src/store/schema';
 import { LIST_TABLES, LOCAL_TABLES } from '../../src/store/snapshot-tables';
-import { createFilledPhone, createTestPhone } from '../backup-files';
 import { UK_TAX_YEAR } from '../test-ledger';
+import { createFilledPhone, createTestPhone } from '../test-phone';
 import { selectTrialSize, TRIAL_SEED, TRIAL_TIMEOUT_MS } from './trial-size';
 
 jest.setTimeout(TRIAL_TIMEOUT_MS);

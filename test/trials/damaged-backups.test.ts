@@ -8,7 +8,8 @@ import { getDashboard } from '../../src/store/queries/dashboard';
 import { getYearReport } from '../../src/store/queries/year-report';
 import { readSnapshot } from '../../src/store/snapshot';
 import { restoreBackup } from '../../src/tasks/import-backup';
-import { createFilledPhone, createMemoryFile, PHOTO_BYTES, PHOTO_NAME } from '../backup-files';
+import { createMemoryFile, PHOTO_BYTES, PHOTO_NAME } from '../backup-files';
+import { createFilledPhone } from '../test-phone';
 import { selectTrialSize, TRIAL_SEED, TRIAL_TIMEOUT_MS } from './trial-size';
 
 jest.setTimeout(TRIAL_TIMEOUT_MS);

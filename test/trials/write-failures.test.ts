@@ -8,7 +8,7 @@ import { executeCommand } from '../../src/state/command-hook';
 import { toFailure } from '../../src/state/failure';
 import { recordBackup } from '../../src/store/change-dates';
 import { readSnapshot, replaceSnapshot } from '../../src/store/snapshot';
-import { createFilledPhone } from '../backup-files';
+import { createFilledPhone } from '../test-phone';
 import { openFailingConnection } from './commands/failing-connection';
 import { GENERATORS } from './commands/generate-command';
 import { COMMANDS_PER_LEDGER, createTrialLedger, isUndoable } from './commands/trial-ledger';

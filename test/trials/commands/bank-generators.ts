@@ -5,6 +5,7 @@ import {
 } from '../../../src/store/commands/learned';
 import { getImportLedger } from '../../../src/store/queries/import-ledger';
 import { createReviewer, saveReview } from '../../../src/tasks/import-statement';
+import { createExpenseAssignment } from '../../test-statement';
 import { addDays } from '../model/calendar';
 
 const LAYOUT_ANSWER = {
@@ -24,13 +25,11 @@ function listPossibleLines(source, { tenancies, units, occurrences, records }) {
     assignment,
   });
   const createExpenseLine = ({ unitIds, category }, replacesOccurrence) =>
-    createLine(`Northgate ${category}`, -1, {
-      type: 'expense',
-      unitIds,
-      category,
-      interestMinor: null,
-      replacesOccurrence,
-    });
+    createLine(
+      `Northgate ${category}`,
+      -1,
+      createExpenseAssignment(unitIds, { category, replacesOccurrence }),
+    );
   return [
     ...tenancies.flatMap(({ id, tenantName }) => [
       createLine(tenantName, 1),

@@ -8,7 +8,7 @@ import { createQueryContext } from '../../../src/store/run-query';
 import { readSnapshot } from '../../../src/store/snapshot';
 import { toBackupJson } from '../../backup-files';
 import { MODEL_COMMANDS } from '../model/commands';
-import { createModel, Refusal } from '../model/state';
+import { createModel, RefusalError } from '../model/state';
 import {
   assertSameDashboard,
   assertSamePacket,
@@ -106,7 +106,7 @@ function applyToModel(model, command, args) {
     MODEL_COMMANDS[command.name](nextModel, ...args);
     return { nextModel };
   } catch (error) {
-    if (error instanceof Refusal) return { refusal: error.message };
+    if (error instanceof RefusalError) return { refusal: error.message };
     throw error;
   }
 }

@@ -1,5 +1,5 @@
 import { addDays, formatDate } from './calendar';
-import { ALL_TIME, getBalance, getPaid, getShortfall, listTenancies, sumBy } from './state';
+import { ALL_TIME, getBalance, getPaidAmount, getShortfall, listTenancies, sumBy } from './state';
 
 const isWithin = (date, { start, end }) => start <= date && date <= end;
 
@@ -11,7 +11,7 @@ export function getTaxYearRange({ settings }, startYear) {
 export function getStatus({ today, settings }, charge) {
   if (getBalance(charge) === 0) return 'paid';
   if (today > addDays(charge.dueDate, settings.graceDays)) return 'overdue';
-  return getPaid(charge) > 0 ? 'part-paid' : 'due';
+  return getPaidAmount(charge) > 0 ? 'part-paid' : 'due';
 }
 
 export function listUnitCharges(model, unit) {
@@ -30,13 +30,13 @@ export function getTotals(model, units, range) {
   const due = charges.filter(({ dueDate }) => isWithin(dueDate, range));
   const overdue = due.filter((charge) => getStatus(model, charge) === 'overdue');
   const isOneOff = ({ kind }) => kind === 'one_off';
-  const getCollected = (charge) => getPaid(charge, range);
+  const getCollected = (charge) => getPaidAmount(charge, range);
   const collectedMinor = sumBy(charges, getCollected);
   const expensesMinor = sumBy(expenses, (expense) => expense.amountMinor);
   return {
     dueMinor: sumBy(due, (charge) => charge.amountDueMinor),
     dueNotRentMinor: sumBy(due.filter(isOneOff), (charge) => charge.amountDueMinor),
-    waivedMinor: sumBy(due, getWaived),
+    waivedMinor: sumBy(due, getWaivedAmount),
     collectedMinor,
     collectedNotRentMinor: sumBy(charges.filter(isOneOff), getCollected),
     arrearsMinor: sumBy(overdue, getBalance),
@@ -45,15 +45,16 @@ export function getTotals(model, units, range) {
   };
 }
 
-function getWaived(charge) {
+function getWaivedAmount(charge) {
   return charge.waived ? getShortfall(charge) : 0;
 }
 
 /** What is owed on `charges` at the end of `date`. Negative for rent paid ahead. */
 export function getBalanceOn(charges, date) {
   return sumBy(charges, (charge) => {
-    const chargedMinor = charge.dueDate <= date ? charge.amountDueMinor - getWaived(charge) : 0;
-    return chargedMinor - getPaid(charge, { ...ALL_TIME, end: date });
+    const chargedMinor =
+      charge.dueDate <= date ? charge.amountDueMinor - getWaivedAmount(charge) : 0;
+    return chargedMinor - getPaidAmount(charge, { ...ALL_TIME, end: date });
   });
 }
 

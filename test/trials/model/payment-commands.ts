@@ -1,7 +1,7 @@
 import {
   findById,
   getBalance,
-  getPaid,
+  getPaidAmount,
   getShortfall,
   isAfterLeaseEnd,
   listCharges,
@@ -25,7 +25,7 @@ function removeReceipts(tenancy, isRemoved) {
 
 function checkRefunds({ charges }) {
   refuseIf(
-    charges.some((charge) => getPaid(charge) < 0),
+    charges.some((charge) => getPaidAmount(charge) < 0),
     'refunds exceed payments',
   );
 }
@@ -110,7 +110,7 @@ export function recordRefund(model, chargeId, { amountMinor, paidOn, lowerAmount
 /** The newest money is the credit. It stays in its receipt, and so keeps its date. */
 export function moveCredit(model, chargeId) {
   const charge = findById(listCharges(model), chargeId);
-  const targets = spreadAmount(charge, Math.max(0, getPaid(charge) - charge.amountDueMinor));
+  const targets = spreadAmount(charge, Math.max(0, getPaidAmount(charge) - charge.amountDueMinor));
   refuseIf(
     targets.every((target) => target.charge === charge),
     'no credit, or no unpaid charge',

@@ -4,10 +4,10 @@
 
 export const ALL_TIME = { start: '0000-01-01', end: '9999-12-31' };
 
-export class Refusal extends Error {}
+export class RefusalError extends Error {}
 
 export function refuseIf(condition, reason) {
-  if (condition) throw new Refusal(reason);
+  if (condition) throw new RefusalError(reason);
 }
 
 export function createModel(today) {
@@ -29,7 +29,7 @@ export const listReceipts = (model) => model.tenancies.flatMap(({ receipts }) =>
 export const listDeposits = (model) => model.tenancies.flatMap(({ deposit }) => deposit ?? []);
 
 /** Payments less refunds on `charge`, dated from `start` to `end`. */
-export function getPaid(charge, { start, end } = ALL_TIME) {
+export function getPaidAmount(charge, { start, end } = ALL_TIME) {
   let paidMinor = 0;
   for (const { kind, paidOn, bounced, parts } of charge.tenancy.receipts) {
     const amountMinor = parts.find((part) => part.charge === charge)?.amountMinor ?? 0;
@@ -39,7 +39,7 @@ export function getPaid(charge, { start, end } = ALL_TIME) {
   return paidMinor;
 }
 
-export const getShortfall = (charge) => Math.max(0, charge.amountDueMinor - getPaid(charge));
+export const getShortfall = (charge) => Math.max(0, charge.amountDueMinor - getPaidAmount(charge));
 export const getBalance = (charge) => (charge.waived ? 0 : getShortfall(charge));
 
 export function hasPayments(charge) {
