@@ -84,6 +84,7 @@ module.exports = defineConfig(
     files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      curly: ['error', 'multi-line'],
     },
   },
   {

@@ -80,8 +80,9 @@ test('every form keeps its input after a failed write, and then saves', async ({
 
   for (const { screen, path, fields, submitLabel = 'Save' } of FORMS) {
     await test.step(screen, async () => {
-      for (const step of path)
+      for (const step of path) {
         await (typeof step === 'function' ? step(page) : tapButton(page, step));
+      }
       for (const [label, value] of Object.entries(fields)) await fillField(page, label, value);
 
       await failNextWrite(page);

@@ -28,8 +28,9 @@ export function reviewTransactions(ledger, transactions, assignLine = () => unde
   const decisions = new Map();
   for (const reviewLine of buildReview(decisions).lines) {
     const assignment = assignLine(reviewLine);
-    if (assignment !== undefined)
+    if (assignment !== undefined) {
       decisions.set(reviewLine.line.key, { assignment, isTicked: true });
+    }
   }
   return buildReview(decisions);
 }

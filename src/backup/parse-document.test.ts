@@ -151,8 +151,9 @@ describe('a record at fault', () => {
 
 describe('the unit limit', () => {
   beforeEach(() => {
-    while (json.units.length < 21)
+    while (json.units.length < 21) {
       json.units.push({ ...json.units[0], id: `u${json.units.length}` });
+    }
   });
 
   test('21 active units are refused', () => {

@@ -30,8 +30,9 @@ export function formatPeriodName(
 
 /** Short enough for the button "Mark Dec paid". */
 export function formatShortChargeName(charge: NamedFields, frequency: RentFrequency): string {
-  if (charge.label !== null)
+  if (charge.label !== null) {
     return charge.label.length <= MAX_SHORT_NAME_LENGTH ? charge.label : 'one-off';
+  }
   if (charge.kind === 'opening_arrears') return 'earlier rent';
   return frequency === 'monthly'
     ? formatShortMonth(charge.periodStart)

@@ -43,9 +43,11 @@ export function createToastControls(state: RuntimeState): ToastControls {
         // A second tap can arrive after the toast was replaced but before the next render.
         if (!state.toast?.actions.includes(action)) return;
         const outcome = undo();
-        if (outcome.ok) showSuccess('Undone');
-        else
+        if (outcome.ok) {
+          showSuccess('Undone');
+        } else {
           state.toast = ref<Toast>({ message: outcome.message, tone: 'error', actions: [action] });
+        }
       },
     };
     return action;

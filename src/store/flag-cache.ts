@@ -35,7 +35,8 @@ export function writeCachedFlags(store: Store, flags: Flags): void {
   const fetchedAt = store.getCurrentTime().toISOString();
   verifyStructureOnce(store);
   runTransaction(store, () => {
-    for (const [key, value] of Object.entries<unknown>({ ...flags }))
+    for (const [key, value] of Object.entries<unknown>({ ...flags })) {
       upsertFlag(store).run({ key, value, fetchedAt });
+    }
   });
 }

@@ -50,8 +50,9 @@ export function getRow<Table extends TableWithId>(
   id: string,
 ): RowOf<Table> {
   const row = findRow(store, table, id);
-  if (row === undefined)
+  if (row === undefined) {
     throw new Error(`No row with id "${id}" in table "${getTableName(table)}"`);
+  }
   return row;
 }
 

@@ -67,9 +67,9 @@ export const setNotificationChannelAsync = jest.fn(async (id, channel) => {
 export const getAllScheduledNotificationsAsync = jest.fn(async () => listPendingRequests());
 
 export const scheduleNotificationAsync = jest.fn(async (request) => {
-  if (request.trigger.date > new Date())
+  if (request.trigger.date > new Date()) {
     notificationCenter.pending.set(request.identifier, request);
-  else if (Platform.OS === 'ios') throw new Error('time interval must be greater than 0');
+  } else if (Platform.OS === 'ios') throw new Error('time interval must be greater than 0');
 });
 
 export const cancelScheduledNotificationAsync = jest.fn(async (id) => {

@@ -48,8 +48,9 @@ function createZipBomb(declaredBytes) {
 async function createPhotoBackup(photoCount) {
   const phone = await createTestPhone();
   const photoFileNames = Array.from({ length: photoCount }, (_, index) => `${index}.jpg`);
-  for (const name of photoFileNames)
+  for (const name of photoFileNames) {
     await phone.writePhoto(name, Buffer.alloc(PHOTO_SIZE_BYTES, name));
+  }
   phone.addExpense({ unitIds: [phone.addUnit()], photoFileNames });
   return phone.exportBackup();
 }

@@ -89,8 +89,9 @@ test.each([
   for await (const backup of pickDamagedBackups(() => damage(jsonBytes))) {
     await restoreBackup(phone, backup);
     const restored = readSnapshot(phone.store);
-    for (const name of LIST_NAMES)
+    for (const name of LIST_NAMES) {
       expect(restored[name]).toHaveLength(backup.snapshot[name].length);
+    }
 
     expect(() => {
       phone.run(catchUpLedger);

@@ -41,6 +41,7 @@ function* findChargeFaults({ tenancies, charges }: RecordLists): Generator<Fault
     rentCharges,
     (charge) => `${charge.tenancyId} ${charge.periodStart}`,
   );
-  for (const [charge] of duplicates)
+  for (const [charge] of duplicates) {
     yield ['charges', charge, 'rent for its period is charged twice'];
+  }
 }

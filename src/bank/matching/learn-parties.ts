@@ -23,8 +23,9 @@ export function learnParties({
     if (assignment?.type === 'expense') {
       const { unitIds, category, replacesOccurrence } = assignment;
       const party = extractParty(reviewLine.line);
-      if (party)
+      if (party) {
         seenPayees.push({ ...party, groupId: null, unitIds, category, replacesOccurrence });
+      }
     } else if (assignment !== null) {
       const { tenancyId } = assignment;
       const party = extractParty(reviewLine.line, getImportTenancy(ledger, tenancyId).tenantName);

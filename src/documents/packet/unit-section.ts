@@ -49,14 +49,16 @@ export function createUnitSection(packetUnit: PacketUnit, packet: Packet): Secti
 
 function createDetailsTable({ unit, tenancies }: PacketUnit, range: DateRange): Table {
   const rows: Row[] = [];
-  if (unit.addressLabel !== null)
+  if (unit.addressLabel !== null) {
     rows.push({ cells: ['Address', unit.addressLabel], lastCellSpan: 2 });
+  }
   if (tenancies.length === 0) rows.push({ cells: ['Tenant', 'None in this tax year'] });
   for (const tenancy of tenancies) {
     rows.push({ cells: ['Tenant', tenancy.tenantName, describeLease(tenancy)] });
     const missingHistory = describeMissingHistory(tenancy, range);
-    if (missingHistory !== null)
+    if (missingHistory !== null) {
       rows.push({ variant: 'detail', cells: ['', missingHistory], lastCellSpan: 2 });
+    }
   }
   return {
     type: 'table',

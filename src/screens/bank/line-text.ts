@@ -76,8 +76,9 @@ export function explainLine(
     );
   }
   if (entry?.type === 'expense') sentences.push(...describeExpense(entry, formatAmount));
-  if (assignment && isInterestMissing(assignment))
+  if (assignment && isInterestMissing(assignment)) {
     sentences.push('Tick it to enter the interest part');
+  }
   return sentences.flatMap((sentence) => (sentence === null ? [] : `${sentence}.`)).join(' ');
 }
 
@@ -93,8 +94,9 @@ export function formatEntryCounts(entries: readonly ImportEntry[]): string | nul
 
 function describeReason({ verdict, assignment, isOverruled }: ReviewLine): string | null {
   const isOfferedAssignment = 'assignment' in verdict && verdict.assignment === assignment;
-  if (isOverruled && !isOfferedAssignment)
+  if (isOverruled && !isOfferedAssignment) {
     return assignment === null ? 'Left out' : 'Assigned by you';
+  }
 
   switch (verdict.status) {
     case 'ticked':

@@ -71,7 +71,8 @@ export function RenewalNotices({ unitId }: { unitId?: string }): ReactNode {
 
 function describeRenewal({ lastCharge, unchargedCount }: Renewal, today: IsoDate): string {
   const lastDueDate = formatDate(lastCharge.dueDate);
-  if (unchargedCount > 0)
+  if (unchargedCount > 0) {
     return `${formatCount(unchargedCount, 'rent date')} passed uncharged since ${lastDueDate}`;
+  }
   return `last charge ${lastCharge.dueDate < today ? 'was' : 'is'} due ${lastDueDate}`;
 }

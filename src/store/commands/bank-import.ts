@@ -82,15 +82,17 @@ function linkRecord(
   switch (type) {
     case 'payment':
     case 'refund':
-      for (const part of getReceipt(context, id).parts)
+      for (const part of getReceipt(context, id).parts) {
         rows.update(payments, part.id, { bankLineKey });
+      }
       break;
     case 'deposit':
       rows.update(deposits, id, { bankLineKey });
       break;
     case 'expense':
-      for (const part of listBillParts(context, id))
+      for (const part of listBillParts(context, id)) {
         rows.update(expenses, part.id, { bankLineKey });
+      }
       break;
   }
 }

@@ -44,8 +44,9 @@ export function settleDeposit(
 ): void {
   const deposit = getRow(context.store, deposits, depositId);
   assertUnsettled(deposit);
-  if (settledOn < deposit.receivedOn)
+  if (settledOn < deposit.receivedOn) {
     throw new UserError("A deposit can't be settled before it was received.");
+  }
   if (sumAmounts(applied, (allocation) => allocation.amountMinor) > deposit.amountMinor) {
     throw new UserError("The amounts applied can't add up to more than the deposit.");
   }
@@ -68,8 +69,9 @@ export function reopenDeposit(context: CommandContext, depositId: string): void 
 }
 
 function assertUnsettled(deposit: Deposit): void {
-  if (deposit.settledOn !== null)
+  if (deposit.settledOn !== null) {
     throw new UserError('This deposit is settled. Reopen it to change it.');
+  }
 }
 
 function assertApplicable(

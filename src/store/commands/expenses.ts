@@ -91,7 +91,8 @@ function setExpensePhotos(
   }
   for (const fileName of fileNames) {
     const isStored = storedPhotos.some((photo) => photo.fileName === fileName);
-    if (!isStored)
+    if (!isStored) {
       rows.insert(expensePhotos, { id: createId(), expenseId, fileName, createdAt: now });
+    }
   }
 }

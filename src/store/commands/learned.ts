@@ -21,8 +21,9 @@ export function savePayeeGroup(context: CommandContext, { unitIds, ...fields }: 
 }
 
 export function deletePayeeGroup(context: CommandContext, groupId: string): void {
-  for (const { id } of listPayeeGroupParts(context, groupId))
+  for (const { id } of listPayeeGroupParts(context, groupId)) {
     context.rows.delete(learnedPayees, id);
+  }
 }
 
 /** Replaces any earlier answer to the same question for the same layout. */

@@ -33,8 +33,9 @@ export function insertReceipt(
     bounced: false,
     createdAt: now,
   };
-  for (const allocation of allocations)
+  for (const allocation of allocations) {
     rows.insert(payments, { ...shared, ...allocation, id: createId() });
+  }
   return shared.receiptId;
 }
 
@@ -73,13 +74,15 @@ export function updatePayment(
   firstChargeId?: string,
 ): void {
   const receipt = getReceipt(context, receiptId);
-  if (receipt.kind !== 'payment')
+  if (receipt.kind !== 'payment') {
     throw new Error(`Receipt "${receiptId}" has kind "${receipt.kind}", expected "payment"`);
+  }
   const { paidOn, method, note } = fields;
 
   if (fields.amountMinor === receipt.amountMinor) {
-    for (const part of receipt.parts)
+    for (const part of receipt.parts) {
       context.rows.update(payments, part.id, { paidOn, method, note });
+    }
     return;
   }
 

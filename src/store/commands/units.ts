@@ -46,13 +46,15 @@ export function archiveUnit(
   );
   for (const tenancy of openTenancies) {
     const leaseEnd = leaseEnds[tenancy.id];
-    if (leaseEnd === undefined)
+    if (leaseEnd === undefined) {
       throw new UserError(`Choose an end date for ${tenancy.tenantName}.`);
+    }
     setLeaseEnd(context, tenancy.id, { leaseEnd });
   }
 
-  for (const repeat of listUnitRepeats(context, unitId))
+  for (const repeat of listUnitRepeats(context, unitId)) {
     context.rows.update(repeatingExpenses, repeat.id, { stopped: true });
+  }
 
   context.rows.update(units, unitId, { archived: true });
 }

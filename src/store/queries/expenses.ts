@@ -115,7 +115,8 @@ export function findRepeatingSeries(
 
 export function getRepeatingSeries(context: QueryContext, seriesId: string): RepeatingSeries {
   const series = findRepeatingSeries(context, seriesId);
-  if (series === undefined)
+  if (series === undefined) {
     throw new Error(`No running repeating expense with seriesId "${seriesId}"`);
+  }
   return series;
 }

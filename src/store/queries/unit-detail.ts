@@ -83,8 +83,9 @@ function listLedgerRows(
 
   return listUnitCharges(context, unitId).map((charge) => {
     const tenancy = tenanciesById.get(charge.tenancyId);
-    if (tenancy === undefined)
+    if (tenancy === undefined) {
       throw new Error(`Tenancy "${charge.tenancyId}" is not in unit "${unitId}"`);
+    }
     return {
       ...charge,
       name: formatChargeName(charge, tenancy.frequency),

@@ -63,8 +63,9 @@ export function runAgainstModel(ledger, commandCount) {
     model = nextModel;
     compareWithModel();
     if (!isUndone) return;
-    if (random.nextBoolean(LATE_UNDO_PROBABILITY))
+    if (random.nextBoolean(LATE_UNDO_PROBABILITY)) {
       return undoOnAnotherDay(command, outcome, previousModel);
+    }
 
     assert.equal(outcome.undo().ok, true);
     assert.deepEqual(ledger.dumpTables(), previousTables);
@@ -118,7 +119,8 @@ function assertSameFigures({ random, store }, model) {
   assertSameDashboard(...subjects);
   assertSameYearReport(...subjects);
   if (model.units.length > 0) assertSameUnitDetail(...subjects, random.pickItem(model.units));
-  if (model.tenancies.length > 0)
+  if (model.tenancies.length > 0) {
     assertSameRunningBalance(...subjects, random.pickItem(model.tenancies));
+  }
   if (random.nextBoolean(PACKET_PROBABILITY)) assertSamePacket(...subjects);
 }

@@ -77,8 +77,9 @@ function generateBounce(source) {
 function generateRefund(source) {
   const { id, paidMinor } = pickCharge(source, (charge) => charge.paidMinor > 0);
   const fields = generatePaymentFields(source);
-  if (paidMinor > 0 && source.nextBoolean(0.8))
+  if (paidMinor > 0 && source.nextBoolean(0.8)) {
     fields.amountMinor = Math.min(fields.amountMinor, paidMinor);
+  }
   return [id, { ...fields, lowerAmountDue: source.nextBoolean(0.5) }];
 }
 
