@@ -20,7 +20,8 @@ import { selectTrialSize, TRIAL_SEED, TRIAL_TIMEOUT_MS } from './trial-size';
 
 const HEAP_LIMIT_MEGABYTES = 64;
 const PHOTO_SIZE_BYTES = 200 * 1024;
-const PHOTO_COUNT = selectTrialSize({ quick: 20, full: 200 });
+// With fewer photos, the code that the JIT compiler adds meanwhile outweighs them.
+const PHOTO_COUNT = selectTrialSize({ quick: 80, full: 200 });
 const BOMB_BYTES = selectTrialSize({ quick: 160, full: 1024 }) * BYTES_PER_MEGABYTE;
 
 jest.setTimeout(TRIAL_TIMEOUT_MS);
