@@ -41,7 +41,7 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
-  globalSetup: '<rootDir>/test/global-setup.js',
+  globalSetup: '<rootDir>/test/jest/global-setup.js',
   // On a cold cache, the first render of a test file also transforms React Native.
   testTimeout: 300_000,
   projects: [
@@ -51,7 +51,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,dev,bench,scripts,test}/**/*.test.ts', '!**/src/device/**'],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       transformIgnorePatterns: ignoreAllPackagesExcept(ESM_ONLY_PACKAGES),
-      setupFiles: ['<rootDir>/test/seed-property-tests.ts'],
+      setupFiles: ['<rootDir>/test/jest/seed-property-tests.ts'],
     },
     createNativeProject('ios'),
     createNativeProject('android'),

@@ -2,7 +2,7 @@ import type { Services } from '../src/ports/services';
 import { listUnits } from '../src/store/queries/units';
 import { runCommand } from '../src/store/run-command';
 import { runQuery } from '../src/store/run-query';
-import { openLedger } from '../src/tasks/open-ledger';
+import { openLedger } from '../src/tasks/storage/open-ledger';
 import { seedDemoLedger } from './sample-data/demo-ledger';
 
 /** Returns services whose ledger, if it has no units, is seeded before the app opens it. */

@@ -2,16 +2,16 @@ import * as fc from 'fast-check';
 
 import { generateLedger } from '../dev/sample-data/generate-ledger';
 import { renderPacketCsv } from '../src/documents/packet/packet-csv';
-import { sumAmounts } from '../src/ledger/money';
+import { sumAmounts } from '../src/ledger/money/money';
 import { RENT_FREQUENCIES } from '../src/ledger/records';
-import { getRunningBalance } from '../src/ledger/running-balance';
+import { getRunningBalance } from '../src/ledger/reports/running-balance';
 import { getPacket } from '../src/store/queries/packet';
 import { listTaxYearsWithData } from '../src/store/queries/tax-years';
 import { getLease, listUnitTenancies } from '../src/store/queries/tenancies';
 import { getYearSummary } from '../src/store/queries/year-summary';
-import { parseMinorUnits, readCsv, readTables, renderPacket } from './documents';
-import { GERMAN_REGION, UK_REGION, US_REGION } from './regions';
-import { createTestLedger } from './test-ledger';
+import { parseMinorUnits, readCsv, readTables, renderPacket } from './support/documents';
+import { GERMAN_REGION, UK_REGION, US_REGION } from './support/regions';
+import { createTestLedger } from './support/test-ledger';
 
 const LEDGER_COUNT = 8;
 

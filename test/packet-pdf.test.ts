@@ -4,9 +4,9 @@ import { findChromium } from '../dev/server/find-chromium';
 import { renderPdf } from '../dev/server/render-pdf';
 import { renderDocument } from '../src/documents/layout/render-document';
 import { MAX_NOTE_LENGTH } from '../src/ledger/limits';
-import { renderPacket } from './documents';
-import { createExtremeLedger, repeatToLength, TEXT_PATTERNS } from './extreme-ledger';
-import { UK_REGION, US_REGION } from './regions';
+import { renderPacket } from './support/documents';
+import { createExtremeLedger, repeatToLength, TEXT_PATTERNS } from './support/extreme-ledger';
+import { UK_REGION, US_REGION } from './support/regions';
 
 jest.setTimeout(120_000);
 

@@ -3,7 +3,6 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { SYNC_DELAY_MS } from '../src/state/reminders';
-import { readBackupJson } from './backup-files';
 import {
   advanceTime,
   fillField,
@@ -20,7 +19,8 @@ import {
   notificationCenter,
   tapNotification,
 } from './native/expo-notifications';
-import { createTestLedger } from './test-ledger';
+import { readBackupJson } from './support/backup-files';
+import { createTestLedger } from './support/test-ledger';
 
 const APRIL_REMINDER_TIME = new Date('2025-04-01T09:00');
 const MAY_REMINDER_TIME = new Date('2025-05-01T09:00');

@@ -1,6 +1,6 @@
 import { getDeviceRegion } from '../../src/device/region';
-import { CURRENCIES, type Currency } from '../../src/ledger/money';
-import type { Region } from '../../src/ledger/region';
+import { CURRENCIES, type Currency } from '../../src/ledger/money/money';
+import type { Region } from '../../src/ledger/settings/region';
 
 const COUNTRIES_BY_CURRENCY: Record<Currency, string[]> = {
   AUD: ['AU'],

@@ -1,5 +1,5 @@
-import { addDays, addMonths, getMonthRange, type IsoDate } from '../../src/ledger/dates';
-import { MINOR_UNITS_PER_MAJOR, type MinorUnits, toMinorUnits } from '../../src/ledger/money';
+import { addDays, addMonths, getMonthRange, type IsoDate } from '../../src/ledger/dates/dates';
+import { MINOR_UNITS_PER_MAJOR, type MinorUnits, toMinorUnits } from '../../src/ledger/money/money';
 import { saveDeposit } from '../../src/store/commands/deposits';
 import { createBill } from '../../src/store/commands/expenses';
 import { setLeaseEnd } from '../../src/store/commands/lease-end';

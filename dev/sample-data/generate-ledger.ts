@@ -6,9 +6,9 @@ import {
   getMonthRange,
   type IsoDate,
   MONTHS_PER_YEAR,
-} from '../../src/ledger/dates';
+} from '../../src/ledger/dates/dates';
 import { MAX_ACTIVE_UNITS, MAX_DUE_DAY } from '../../src/ledger/limits';
-import { CURRENCIES, toMinorUnits } from '../../src/ledger/money';
+import { CURRENCIES, toMinorUnits } from '../../src/ledger/money/money';
 import { EXPENSE_CATEGORIES, type RentFrequency, type Unit } from '../../src/ledger/records';
 import { type BillFields, createBill } from '../../src/store/commands/expenses';
 import { createRepeatingBill } from '../../src/store/commands/repeating-expenses';

@@ -1,7 +1,7 @@
 import type { BankTransaction } from '../../src/bank/statement';
-import { formatShortMonth } from '../../src/ledger/date-format';
-import { addDays, addMonths, compareDates, type IsoDate } from '../../src/ledger/dates';
-import { type MinorUnits, toMinorUnits } from '../../src/ledger/money';
+import { formatShortMonth } from '../../src/ledger/dates/date-format';
+import { addDays, addMonths, compareDates, type IsoDate } from '../../src/ledger/dates/dates';
+import { type MinorUnits, toMinorUnits } from '../../src/ledger/money/money';
 import { createRandom, type Random } from './random';
 
 interface GeneratedTenant {

@@ -1,7 +1,12 @@
-import { allocateToBalances, type ExcessHandling } from '../../src/ledger/allocation';
-import type { AssessedCharge } from '../../src/ledger/charge-status';
-import { addDays, addMonths, type IsoDate, MONTHS_PER_YEAR } from '../../src/ledger/dates';
-import { addAmounts, type MinorUnits, subtractAmounts, toMinorUnits } from '../../src/ledger/money';
+import type { AssessedCharge } from '../../src/ledger/charges/charge-status';
+import { addDays, addMonths, type IsoDate, MONTHS_PER_YEAR } from '../../src/ledger/dates/dates';
+import {
+  addAmounts,
+  type MinorUnits,
+  subtractAmounts,
+  toMinorUnits,
+} from '../../src/ledger/money/money';
+import { allocateToBalances, type ExcessHandling } from '../../src/ledger/payments/allocation';
 import { PAYMENT_METHODS, type RentFrequency, type Unit } from '../../src/ledger/records';
 import { createOneOffCharge, setChargeWaived } from '../../src/store/commands/charges';
 import { saveDeposit, settleDeposit } from '../../src/store/commands/deposits';

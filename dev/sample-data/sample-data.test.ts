@@ -1,7 +1,7 @@
 import { getDashboard } from '../../src/store/queries/dashboard';
 import { listActiveUnits } from '../../src/store/queries/units';
 import { getYearReport } from '../../src/store/queries/year-report';
-import { createTestLedger } from '../../test/test-ledger';
+import { createTestLedger } from '../../test/support/test-ledger';
 import { seedDemoLedger } from './demo-ledger';
 import { generateLedger } from './generate-ledger';
 

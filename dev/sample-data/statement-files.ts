@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import type { BankTransaction } from '../../src/bank/statement';
-import { MINOR_UNITS_PER_MAJOR } from '../../src/ledger/money';
+import { MINOR_UNITS_PER_MAJOR } from '../../src/ledger/money/money';
 
 const DEFAULT_CURRENCY = 'GBP';
 const OPENING_BALANCE_MINOR = 500_000;

@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import type { Services } from '../ports/services';
 import { RecoveryScreen } from '../screens/recovery/recovery-screen';
-import { type Session, startSession, useSessionPhase } from '../state/session';
+import { type Session, startSession, useSessionPhase } from '../state/runtime/session';
 import { QuestionProvider } from '../ui/overlays/question';
 import { AppFrame } from './app-frame';
 import { LedgerApp } from './ledger-app';

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { CrashScreen } from '../screens/recovery/crash-screen';
-import { useDayChange } from '../state/day-change';
 import { useFlagRefresh } from '../state/flags';
 import { useReminderSync } from '../state/reminders';
-import { type Runtime, RuntimeContext, useRuntime } from '../state/runtime';
+import { useDayChange } from '../state/runtime/day-change';
+import { type Runtime, RuntimeContext, useRuntime } from '../state/runtime/runtime';
+import { useStorageMaintenance } from '../state/runtime/storage-maintenance';
 import { useToday } from '../state/settings';
-import { useStorageMaintenance } from '../state/storage-maintenance';
 import { useCurrentToast, useToast } from '../state/toast';
 import { ToastProvider } from '../ui/overlays/toast';
 import { UiProvider } from '../ui/ui-provider';

@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
-import type { ReminderTarget } from '../ledger/reminders';
+import type { ReminderTarget } from '../ledger/charges/reminders';
 import type { RouteParams } from '../screens/routes';
 import { useReminderTapListener } from '../state/reminders';
 

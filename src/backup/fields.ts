@@ -1,11 +1,11 @@
 import { type } from 'arktype';
 import { DateTime } from 'luxon';
 
-import { isIsoDate, ISO_DATE_LENGTH, type IsoDate } from '../ledger/dates';
+import { isIsoDate, ISO_DATE_LENGTH, type IsoDate } from '../ledger/dates/dates';
+import { isPhotoFileName } from '../ledger/expenses/photo-files';
 import { MAX_NOTE_LENGTH } from '../ledger/limits';
-import { MAX_AMOUNT, type MinorUnits } from '../ledger/money';
-import { isPhotoFileName } from '../ledger/photo-files';
-import type { ListName } from '../ledger/snapshot';
+import { MAX_AMOUNT, type MinorUnits } from '../ledger/money/money';
+import type { ListName } from '../ledger/storage/snapshot';
 import type { JsonObject } from './parse-json';
 
 /** One field of a record. `label` and `expectation` appear in messages to the user. */

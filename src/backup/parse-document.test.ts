@@ -1,5 +1,5 @@
-import { readBackupJson } from '../../test/backup-files';
-import { createFilledPhone } from '../../test/test-phone';
+import { readBackupJson } from '../../test/support/backup-files';
+import { createFilledPhone } from '../../test/support/test-phone';
 import { parseDocument } from './parse-document';
 
 let validJson;

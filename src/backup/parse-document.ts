@@ -1,11 +1,11 @@
+import { getMaxStartDay } from '../ledger/dates/tax-year';
 import type { Settings } from '../ledger/records';
 import {
   createRecordLists,
   type LedgerSnapshot,
   type ListName,
   type RecordTypes,
-} from '../ledger/snapshot';
-import { getMaxStartDay } from '../ledger/tax-year';
+} from '../ledger/storage/snapshot';
 import { checkConsistency } from './consistency/check-consistency';
 import { allowNull, defineTimestamp, type Fields } from './fields';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './format';

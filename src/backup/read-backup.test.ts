@@ -8,12 +8,12 @@ import {
   PHOTO_BYTES,
   PHOTO_NAME,
   readBackupJson,
-} from '../../test/backup-files';
-import { createFilledPhone } from '../../test/test-phone';
+} from '../../test/support/backup-files';
+import { createFilledPhone } from '../../test/support/test-phone';
 import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from './format';
 import { parseDocument } from './parse-document';
 import { readBackup } from './read-backup';
-import { writeZip } from './zip-writer';
+import { writeZip } from './zip/zip-writer';
 
 const PHOTO_PATH = `photos/${PHOTO_NAME}`;
 

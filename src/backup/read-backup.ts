@@ -1,10 +1,10 @@
 import type { ReadableFile } from '../ports/files';
-import { resolveArchiveLayout } from './archive-layout';
 import { BYTES_PER_MEGABYTE, MAX_JSON_BYTES } from './format';
 import { type BackupDocument, parseDocument } from './parse-document';
 import { parseJson } from './parse-json';
 import { createBackupError, createNotABackupError } from './refusals';
-import { listZipEntries, readZipEntry } from './zip-reader';
+import { resolveArchiveLayout } from './zip/archive-layout';
+import { listZipEntries, readZipEntry } from './zip/zip-reader';
 
 export interface Backup extends BackupDocument {
   /** Keyed by the photo's file name. A reader works for as long as the backup file exists. */

@@ -1,7 +1,7 @@
-import { formatDate } from '../ledger/date-format';
-import { isIsoDate } from '../ledger/dates';
+import { formatDate } from '../ledger/dates/date-format';
+import { isIsoDate } from '../ledger/dates/dates';
 import { MAX_TENANT_NAME_LENGTH } from '../ledger/limits';
-import type { ListName } from '../ledger/snapshot';
+import type { ListName } from '../ledger/storage/snapshot';
 import { isJsonObject } from './parse-json';
 import { listFields, RECORD_FORMATS } from './record-formats';
 import { createBackupError } from './refusals';

@@ -1,5 +1,5 @@
-import type { LearnedParty } from '../ledger/bank-records';
-import { MONTHS_PER_YEAR } from '../ledger/dates';
+import type { LearnedParty } from '../ledger/bank/learned-records';
+import { MONTHS_PER_YEAR } from '../ledger/dates/dates';
 import {
   MAX_CHARGE_LABEL_LENGTH,
   MAX_DUE_DAY,
@@ -7,7 +7,7 @@ import {
   MAX_TENANT_NAME_LENGTH,
   MAX_UNIT_NAME_LENGTH,
 } from '../ledger/limits';
-import { CURRENCIES } from '../ledger/money';
+import { CURRENCIES } from '../ledger/money/money';
 import {
   CHARGE_KINDS,
   EXPENSE_CATEGORIES,
@@ -18,7 +18,7 @@ import {
   type Settings,
   TENANCY_STATUSES,
 } from '../ledger/records';
-import type { ListName, RecordTypes } from '../ledger/snapshot';
+import type { ListName, RecordTypes } from '../ledger/storage/snapshot';
 import {
   allowNull,
   defineAmount,

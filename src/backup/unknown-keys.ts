@@ -1,4 +1,4 @@
-import { LIST_NAMES } from '../ledger/snapshot';
+import { LIST_NAMES } from '../ledger/storage/snapshot';
 import { isJsonObject, type JsonObject } from './parse-json';
 import { RECORD_FORMATS, SETTINGS_FIELDS } from './record-formats';
 

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { type LedgerSnapshot, LIST_NAMES } from '../ledger/snapshot';
+import { type LedgerSnapshot, LIST_NAMES } from '../ledger/storage/snapshot';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './format';
 
 const RECORDS_PER_CHUNK = 500;

@@ -1,5 +1,5 @@
 import { formatCount } from '../ledger/labels';
-import { CURRENCIES, type Currency } from '../ledger/money';
+import { CURRENCIES, type Currency } from '../ledger/money/money';
 import type { Unit } from '../ledger/records';
 import { UserError } from '../ledger/user-error';
 import type { Statement } from './statement';

@@ -1,5 +1,5 @@
-import type { IsoDate } from '../ledger/dates';
-import type { MinorUnits } from '../ledger/money';
+import type { IsoDate } from '../ledger/dates/dates';
+import type { MinorUnits } from '../ledger/money/money';
 
 export interface BankTransaction {
   /** The booking date as the file writes it, with no zone conversion. */

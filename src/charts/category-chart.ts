@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
-import type { CategoryTotal } from '../ledger/expense-rules';
+import type { CategoryTotal } from '../ledger/expenses/expense-rules';
 import { EXPENSE_CATEGORY_LABELS } from '../ledger/labels';
 
 /** Keeps the bar of a very small amount visible. */

@@ -1,4 +1,4 @@
-import type { ChargeStatus } from '../ledger/charge-status';
+import type { ChargeStatus } from '../ledger/charges/charge-status';
 import { formatCount } from '../ledger/labels';
 
 const STATUS_ORDER: readonly ChargeStatus[] = ['paid', 'part-paid', 'overdue', 'due'];

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { addMonths } from '../ledger/dates';
+import { addMonths } from '../ledger/dates/dates';
 import { describeMonthlyChart, layOutMonthlyChart } from './monthly-chart';
 
 const SIZE = { width: 300, height: 100 };

@@ -1,9 +1,9 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
 
-import { formatMonthAndYear } from '../ledger/date-format';
-import type { IsoDate } from '../ledger/dates';
-import type { MinorUnits } from '../ledger/money';
-import type { AmountFormatter } from '../ledger/money-format';
+import { formatMonthAndYear } from '../ledger/dates/date-format';
+import type { IsoDate } from '../ledger/dates/dates';
+import type { MinorUnits } from '../ledger/money/money';
+import type { AmountFormatter } from '../ledger/money/money-format';
 
 /** The part of each month's width that is left empty. */
 const MONTH_PADDING_RATIO = 0.26;

@@ -2,8 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 
-import { formatDate } from '../ledger/date-format';
-import { getLocalDate, getLocalInstant, isIsoDate, type IsoDate } from '../ledger/dates';
+import { formatDate } from '../ledger/dates/date-format';
+import { getLocalDate, getLocalInstant, isIsoDate, type IsoDate } from '../ledger/dates/dates';
 import type { DatePickerProps } from '../ports/date-picker';
 import { CalendarDialog } from './calendar-dialog';
 

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import type { Region } from '../ledger/region';
+import type { Region } from '../ledger/settings/region';
 
 export function getDeviceRegion(): Region {
   const [locale] = getLocales();

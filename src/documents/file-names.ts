@@ -1,8 +1,8 @@
-import { formatCompactDate } from '../ledger/date-format';
-import type { DateRange, IsoDate } from '../ledger/dates';
-import { createFileNameSlug } from '../ledger/file-name';
-import type { Packet } from '../ledger/packet';
+import { formatCompactDate } from '../ledger/dates/date-format';
+import type { DateRange, IsoDate } from '../ledger/dates/dates';
 import type { Tenancy } from '../ledger/records';
+import type { Packet } from '../ledger/reports/packet';
+import { createFileNameSlug } from '../ledger/storage/file-name';
 
 export function formatPacketFileName(
   { taxYear, createdOn }: Packet,

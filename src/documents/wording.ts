@@ -1,7 +1,7 @@
-import { formatDate } from '../ledger/date-format';
-import type { DateRange } from '../ledger/dates';
+import { formatDate } from '../ledger/dates/date-format';
+import type { DateRange } from '../ledger/dates/dates';
 import { PAYMENT_METHOD_LABELS } from '../ledger/labels';
-import type { Currency } from '../ledger/money';
+import type { Currency } from '../ledger/money/money';
 import type { Payment, Tenancy } from '../ledger/records';
 
 export const NEGATIVE_BALANCE_NOTE = 'A negative balance is rent paid ahead';

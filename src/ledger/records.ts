@@ -1,5 +1,5 @@
-import type { IsoDate } from './dates';
-import type { Currency, MinorUnits } from './money';
+import type { IsoDate } from './dates/dates';
+import type { Currency, MinorUnits } from './money/money';
 
 export interface Unit {
   id: string;

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
-import type { IsoDate } from '../ledger/dates';
+import type { IsoDate } from '../ledger/dates/dates';
 
 export interface DatePickerProps {
   /** The control's accessible name. */

@@ -1,4 +1,4 @@
-import type { Region } from '../ledger/region';
+import type { Region } from '../ledger/settings/region';
 import type { AdSlot } from './ad-slot';
 import type { Databases } from './database';
 import type { DatePicker } from './date-picker';

@@ -1,5 +1,5 @@
 import { findOverdueChangeDate } from '../store/queries/backup-reminder';
-import { createQueryHook } from './query-hook';
+import { createQueryHook } from './runtime/query-hook';
 
 // Separate from backup.ts, so that the Dashboard does not load the backup code.
 export const useOverdueChangeDate = createQueryHook(findOverdueChangeDate);

@@ -1,15 +1,15 @@
-import { type LedgerSummary, summarizeLedger } from '../ledger/ledger-summary';
+import { type LedgerSummary, summarizeLedger } from '../ledger/storage/ledger-summary';
 import { recordBackup } from '../store/change-dates';
 import { readSnapshot } from '../store/snapshot';
-import { saveBackupToDirectory, shareBackup } from '../tasks/export-backup';
-import { pickBackup, type PickedBackup, restoreBackup } from '../tasks/import-backup';
-import { runWithSafetyCopy } from '../tasks/safety-copies';
+import { saveBackupToDirectory, shareBackup } from '../tasks/backup/export-backup';
+import { pickBackup, type PickedBackup, restoreBackup } from '../tasks/backup/import-backup';
+import { runWithSafetyCopy } from '../tasks/storage/safety-copies';
 import type { ProgressListener } from '../tasks/task-context';
-import { publishLedgerChange } from './command-hook';
-import { SAVE_FAILED_MESSAGE } from './failure';
-import { publishLedgerReplacement } from './refresh-ledger';
-import type { Runtime } from './runtime';
-import { createTaskHook } from './task-hook';
+import { publishLedgerChange } from './runtime/command-hook';
+import { SAVE_FAILED_MESSAGE } from './runtime/failure';
+import { publishLedgerReplacement } from './runtime/refresh-ledger';
+import type { Runtime } from './runtime/runtime';
+import { createTaskHook } from './runtime/task-hook';
 
 export interface ImportPreview {
   backup: PickedBackup;

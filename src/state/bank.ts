@@ -3,11 +3,15 @@ import { useMemo } from 'react';
 import { deleteLayoutAnswer, deletePayeeGroup, deletePayer } from '../store/commands/learned';
 import { getImportLedger } from '../store/queries/import-ledger';
 import { listLayoutAnswers, listLearnedPayers, listPayeeGroups } from '../store/queries/learned';
-import { createReviewer, type Reviewer, saveReview } from '../tasks/import-statement';
-import { type OpenedStatement, openStatement, pickStatementFile } from '../tasks/open-statement';
-import { createCommandHook } from './command-hook';
-import { createQueryHook } from './query-hook';
-import { createTaskHook } from './task-hook';
+import { createReviewer, type Reviewer, saveReview } from '../tasks/bank/import-statement';
+import {
+  type OpenedStatement,
+  openStatement,
+  pickStatementFile,
+} from '../tasks/bank/open-statement';
+import { createCommandHook } from './runtime/command-hook';
+import { createQueryHook } from './runtime/query-hook';
+import { createTaskHook } from './runtime/task-hook';
 
 const READ_FAILED_MESSAGE = "Couldn't read this file. Download it again, or try another format.";
 

@@ -6,8 +6,8 @@ import {
   updateOneOffCharge,
 } from '../store/commands/charges';
 import { findChargeDetail } from '../store/queries/charge-detail';
-import { createCommandHook } from './command-hook';
-import { createQueryHook } from './query-hook';
+import { createCommandHook } from './runtime/command-hook';
+import { createQueryHook } from './runtime/query-hook';
 
 export const useChargeDetail = createQueryHook(findChargeDetail);
 

@@ -1,6 +1,6 @@
 import { listArrears } from '../store/queries/arrears';
 import { getDashboard } from '../store/queries/dashboard';
-import { createQueryHook } from './query-hook';
+import { createQueryHook } from './runtime/query-hook';
 
 export const useDashboard = createQueryHook(getDashboard);
 export const useArrears = createQueryHook(listArrears);

@@ -1,13 +1,13 @@
-import type { CopyReason } from '../ledger/safety-copies';
+import type { CopyReason } from '../ledger/storage/safety-copies';
 import { deleteTenancy } from '../store/commands/tenancies';
 import { deleteUnit } from '../store/commands/units';
 import { type Command, runCommand } from '../store/run-command';
-import { requestDeletion } from '../tasks/delete-all-data';
-import { runWithSafetyCopy } from '../tasks/safety-copies';
-import { publishLedgerChange } from './command-hook';
-import { SAVE_FAILED_MESSAGE } from './failure';
-import type { Runtime } from './runtime';
-import { createTaskHook, type TaskRunner } from './task-hook';
+import { requestDeletion } from '../tasks/storage/delete-all-data';
+import { runWithSafetyCopy } from '../tasks/storage/safety-copies';
+import { publishLedgerChange } from './runtime/command-hook';
+import { SAVE_FAILED_MESSAGE } from './runtime/failure';
+import type { Runtime } from './runtime/runtime';
+import { createTaskHook, type TaskRunner } from './runtime/task-hook';
 import { createToastControls } from './toast';
 
 export const useDeleteUnit = createDeletionHook(deleteUnit, 'unit-deletion');

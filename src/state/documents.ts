@@ -7,12 +7,16 @@ import {
   type PacketProgress,
   sharePacketCsv,
   sharePacketPdf,
-} from '../tasks/export-packet';
-import { shareReceipt, shareReminder, shareStatement } from '../tasks/share-tenant-documents';
-import { createCommandHook } from './command-hook';
-import { createQueryHook } from './query-hook';
-import { invalidateQueries, type Runtime } from './runtime';
-import { createTaskHook, type TaskRunner } from './task-hook';
+} from '../tasks/documents/export-packet';
+import {
+  shareReceipt,
+  shareReminder,
+  shareStatement,
+} from '../tasks/documents/share-tenant-documents';
+import { createCommandHook } from './runtime/command-hook';
+import { createQueryHook } from './runtime/query-hook';
+import { invalidateQueries, type Runtime } from './runtime/runtime';
+import { createTaskHook, type TaskRunner } from './runtime/task-hook';
 
 export const useYearSummary = createQueryHook(getYearSummary);
 export const usePacketExports = createQueryHook(listPacketExports);

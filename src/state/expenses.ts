@@ -10,8 +10,8 @@ import {
   listUnitExpenses,
   listUnitRepeats,
 } from '../store/queries/expenses';
-import { createCommandHook } from './command-hook';
-import { createLookupHook, createQueryHook } from './query-hook';
+import { createCommandHook } from './runtime/command-hook';
+import { createLookupHook, createQueryHook } from './runtime/query-hook';
 
 export const useBill = createLookupHook(findBill);
 export const useUnitExpenses = createQueryHook(listUnitExpenses);

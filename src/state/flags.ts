@@ -3,8 +3,8 @@ import { ref, useSnapshot } from 'valtio';
 
 import type { AdSlot } from '../ports/ad-slot';
 import { refreshFlags } from '../tasks/refresh-flags';
-import { runAfterNextFrame } from './next-frame';
-import { type Runtime, useRuntime } from './runtime';
+import { runAfterNextFrame } from './runtime/next-frame';
+import { type Runtime, useRuntime } from './runtime/runtime';
 
 /** Reads the flag source once after start-up. Until it answers, the cached flags apply. */
 export function useFlagRefresh(): void {

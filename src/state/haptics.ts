@@ -1,4 +1,4 @@
-import { useRuntime } from './runtime';
+import { useRuntime } from './runtime/runtime';
 
 export function usePlayHaptic(): () => void {
   return useRuntime().services.playHaptic;

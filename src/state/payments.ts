@@ -7,7 +7,7 @@ import {
   updatePayment,
 } from '../store/commands/payments';
 import { recordRefund } from '../store/commands/refunds';
-import { createCommandHook } from './command-hook';
+import { createCommandHook } from './runtime/command-hook';
 
 export const useRecordPayment = createCommandHook(recordPayment);
 export const useMarkChargePaid = createCommandHook(markChargePaid);

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { getPhotoPath } from '../ledger/photo-files';
+import { getPhotoPath } from '../ledger/expenses/photo-files';
 import { listYearPhotos } from '../store/queries/photos';
-import { createPhotoRetainer, importPhoto, type PhotoRetainer } from '../tasks/photos';
-import { shareYearPhotos } from '../tasks/share-year-photos';
-import { createQueryHook } from './query-hook';
-import { useRuntime } from './runtime';
-import { createTaskHook } from './task-hook';
-import { runWhenUndoExpires } from './undo-expiry';
+import { createPhotoRetainer, importPhoto, type PhotoRetainer } from '../tasks/photos/photos';
+import { shareYearPhotos } from '../tasks/photos/share-year-photos';
+import { createQueryHook } from './runtime/query-hook';
+import { useRuntime } from './runtime/runtime';
+import { createTaskHook } from './runtime/task-hook';
+import { runWhenUndoExpires } from './runtime/undo-expiry';
 
 export const useYearPhotos = createQueryHook(listYearPhotos);
 

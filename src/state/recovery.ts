@@ -1,18 +1,18 @@
 import { useCallback, useState } from 'react';
 
-import type { SafetyCopy } from '../ledger/safety-copies';
+import type { SafetyCopy } from '../ledger/storage/safety-copies';
 import type { Services } from '../ports/services';
-import { pickBackup, type PickedBackup } from '../tasks/import-backup';
+import { pickBackup, type PickedBackup } from '../tasks/backup/import-backup';
 import {
   recoverFromBackup,
   recoverFromSafetyCopy,
   shareCopyFile,
   shareDatabaseFile,
   startEmptyLedger,
-} from '../tasks/recover-ledger';
+} from '../tasks/storage/recover-ledger';
+import type { Session } from './runtime/session';
+import { type TaskOutcome, useTaskRunner } from './runtime/task-hook';
 import { type CopyListing, useCopyListing } from './safety-copies';
-import type { Session } from './session';
-import { type TaskOutcome, useTaskRunner } from './task-hook';
 import { createToastControls } from './toast';
 
 type RecoveryTask = (services: Services) => Promise<void>;

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { subscribeKey } from 'valtio/utils';
 
-import { isReminderTarget, type ReminderTarget } from '../ledger/reminders';
+import { isReminderTarget, type ReminderTarget } from '../ledger/charges/reminders';
 import {
   areRemindersEnabled,
   disableReminders,
@@ -10,10 +10,10 @@ import {
   type ReminderStatus,
   syncReminders,
 } from '../tasks/reminders';
-import { SAVE_FAILED_MESSAGE } from './failure';
-import { type Runtime, useRuntime } from './runtime';
-import { createTaskHook } from './task-hook';
-import { useFocusedState } from './use-focused-state';
+import { SAVE_FAILED_MESSAGE } from './runtime/failure';
+import { useFocusedState } from './runtime/focused-state';
+import { type Runtime, useRuntime } from './runtime/runtime';
+import { createTaskHook } from './runtime/task-hook';
 
 /** Keeps the sync off the path of a tap and of start-up, and merges a run of changes into one. */
 export const SYNC_DELAY_MS = 1500;

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 
-import type { SafetyCopy } from '../ledger/safety-copies';
+import type { SafetyCopy } from '../ledger/storage/safety-copies';
 import type { FileStorage } from '../ports/files';
-import { shareCopyFile } from '../tasks/recover-ledger';
-import { restoreSafetyCopy } from '../tasks/safety-copies';
-import { listCopiesWithCounts, type ListedCopy } from '../tasks/safety-copy-files';
-import { publishLedgerReplacement } from './refresh-ledger';
-import { toFailure } from './failure';
-import { type Runtime, useRuntime } from './runtime';
-import { createTaskHook, type TaskOutcome } from './task-hook';
-import { useFocusedState } from './use-focused-state';
+import { shareCopyFile } from '../tasks/storage/recover-ledger';
+import { restoreSafetyCopy } from '../tasks/storage/safety-copies';
+import { listCopiesWithCounts, type ListedCopy } from '../tasks/storage/safety-copy-files';
+import { toFailure } from './runtime/failure';
+import { useFocusedState } from './runtime/focused-state';
+import { publishLedgerReplacement } from './runtime/refresh-ledger';
+import { type Runtime, useRuntime } from './runtime/runtime';
+import { createTaskHook, type TaskOutcome } from './runtime/task-hook';
 
 const RESTORE_FAILED_MESSAGE =
   "Couldn't restore your records. Check that the phone has free space, then try again.";

@@ -1,8 +1,8 @@
-import type { IsoDate } from '../ledger/dates';
+import type { IsoDate } from '../ledger/dates/dates';
 import type { Settings } from '../ledger/records';
 import { updateSettings } from '../store/commands/settings';
-import { createCommandHook } from './command-hook';
-import { useFocusedState } from './use-focused-state';
+import { createCommandHook } from './runtime/command-hook';
+import { useFocusedState } from './runtime/focused-state';
 
 export const useUpdateSettings = createCommandHook(updateSettings);
 

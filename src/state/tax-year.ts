@@ -1,10 +1,10 @@
 import { useCallback, useMemo } from 'react';
 
-import { getTaxStartYear, getTaxYear, type TaxYear } from '../ledger/tax-year';
+import { getTaxStartYear, getTaxYear, type TaxYear } from '../ledger/dates/tax-year';
 import { listTaxYearsWithData } from '../store/queries/tax-years';
-import { createQueryHook } from './query-hook';
-import { type Runtime, useRuntime } from './runtime';
-import { useFocusedState } from './use-focused-state';
+import { useFocusedState } from './runtime/focused-state';
+import { createQueryHook } from './runtime/query-hook';
+import { type Runtime, useRuntime } from './runtime/runtime';
 
 export const useTaxYearsWithData = createQueryHook(listTaxYearsWithData);
 export const useTaxYearsIfNeeded = createQueryHook((context, isNeeded: boolean) =>

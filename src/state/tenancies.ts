@@ -8,8 +8,8 @@ import { setLeaseEnd } from '../store/commands/lease-end';
 import { changeRent } from '../store/commands/rent-change';
 import { createTenancy, updateTenancy } from '../store/commands/tenancies';
 import { findDeposit, findLease, listUnitTenancies } from '../store/queries/tenancies';
-import { createCommandHook } from './command-hook';
-import { createLookupHook, createQueryHook } from './query-hook';
+import { createCommandHook } from './runtime/command-hook';
+import { createLookupHook, createQueryHook } from './runtime/query-hook';
 
 export const useLease = createLookupHook(findLease);
 export const useUnitTenancies = createQueryHook(listUnitTenancies);

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { ref, useSnapshot } from 'valtio';
 
-import type { CommandOutcome } from './command-hook';
-import { type RuntimeState, type Toast, type ToastAction, useRuntime } from './runtime';
-import type { TaskOutcome } from './task-hook';
+import type { CommandOutcome } from './runtime/command-hook';
+import { type RuntimeState, type Toast, type ToastAction, useRuntime } from './runtime/runtime';
+import type { TaskOutcome } from './runtime/task-hook';
 
 export interface ToastControls {
   showSuccess: (message: string, actions?: readonly ToastAction[]) => void;

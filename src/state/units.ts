@@ -2,8 +2,8 @@ import { archiveUnit, createUnit, unarchiveUnit, updateUnit } from '../store/com
 import { listOpenLeases } from '../store/queries/tenancies';
 import { findUnitDetail } from '../store/queries/unit-detail';
 import { countUnitRecords, findUnit, isCurrencyLocked, listUnits } from '../store/queries/units';
-import { createCommandHook } from './command-hook';
-import { createLookupHook, createQueryHook } from './query-hook';
+import { createCommandHook } from './runtime/command-hook';
+import { createLookupHook, createQueryHook } from './runtime/query-hook';
 
 export const useUnit = createLookupHook(findUnit);
 export const useIsCurrencyLocked = createQueryHook(

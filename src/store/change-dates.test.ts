@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../test/test-ledger';
+import { createTestLedger } from '../../test/support/test-ledger';
 import { findChangeDates, recordBackup } from './change-dates';
 import { catchUpLedger } from './commands/catch-up';
 import { findOverdueChangeDate } from './queries/backup-reminder';

@@ -1,4 +1,4 @@
-import { getLocalDate, type IsoDate } from '../ledger/dates';
+import { getLocalDate, type IsoDate } from '../ledger/dates/dates';
 import { CHANGE_DATES_ROW_ID, changeDates, settings, SETTINGS_ROW_ID } from './schema';
 import type { Store } from './store';
 import { findRow, getRow, insertRow, updateRow } from './table-statements';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { type Flags, resolveFlags } from '../ledger/flags';
+import { type Flags, resolveFlags } from '../ledger/settings/flags';
 import { verifyStructureOnce } from './integrity';
 import { cachedFlags } from './schema';
 import { prepareOnce, type Store } from './store';

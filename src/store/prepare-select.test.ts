@@ -1,6 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 
-import { createTestLedger } from '../../test/test-ledger';
+import { createTestLedger } from '../../test/support/test-ledger';
 import { setChargeWaived } from './commands/charges';
 import { prepareSelect } from './prepare-select';
 import { chargePaidSum } from './queries/sql-fragments';

@@ -1,5 +1,5 @@
 import { seedDemoLedger } from '../../dev/sample-data/demo-ledger';
-import { createTestLedger } from '../../test/test-ledger';
+import { createTestLedger } from '../../test/support/test-ledger';
 import { setLeaseEnd } from './commands/lease-end';
 
 test('a command that throws writes nothing', async () => {

@@ -1,4 +1,4 @@
-import { getLocalDate, type IsoDate } from '../ledger/dates';
+import { getLocalDate, type IsoDate } from '../ledger/dates/dates';
 import type { Settings } from '../ledger/records';
 import { getSettings } from './queries/settings';
 import type { Store } from './store';

@@ -1,6 +1,6 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { ListName, RecordTypes } from '../ledger/snapshot';
+import type { ListName, RecordTypes } from '../ledger/storage/snapshot';
 import * as schema from './schema';
 import type { TableWithId } from './table-statements';
 

@@ -6,7 +6,7 @@ import {
   LIST_NAMES,
   type ListName,
   type RecordTypes,
-} from '../ledger/snapshot';
+} from '../ledger/storage/snapshot';
 import { markBackedUp, recordChangeDate } from './change-dates';
 import { verifyStructureOnce } from './integrity';
 import { getSettings } from './queries/settings';

@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../test/test-ledger';
+import { createTestLedger } from '../../test/support/test-ledger';
 import { expenses } from './schema';
 import { readSnapshot } from './snapshot';
 import { insertRows } from './table-statements';

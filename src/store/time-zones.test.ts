@@ -1,5 +1,5 @@
-/** @jest-environment <rootDir>/test/time-zone-environment.js */
-import { createTestLedger } from '../../test/test-ledger';
+/** @jest-environment <rootDir>/test/jest/time-zone-environment.js */
+import { createTestLedger } from '../../test/support/test-ledger';
 import { markChargePaid } from './commands/payments';
 import { findReceipt } from './queries/payments';
 

@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../test/test-ledger';
+import { createTestLedger } from '../../test/support/test-ledger';
 import { refreshFlags } from './refresh-flags';
 
 const ADS_DISABLED = { features: { ads_enabled: { defaultValue: false } } };

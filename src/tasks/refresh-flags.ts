@@ -1,4 +1,4 @@
-import { type Flags, resolveFlags } from '../ledger/flags';
+import { type Flags, resolveFlags } from '../ledger/settings/flags';
 import { readCachedFlags, writeCachedFlags } from '../store/flag-cache';
 import type { TaskContext } from './task-context';
 

@@ -1,5 +1,5 @@
-import { readBackupJson } from '../../test/backup-files';
-import { createTestPhone } from '../../test/test-phone';
+import { readBackupJson } from '../../test/support/backup-files';
+import { createTestPhone } from '../../test/support/test-phone';
 import { areRemindersEnabled, disableReminders, enableReminders, syncReminders } from './reminders';
 
 async function createPhone() {

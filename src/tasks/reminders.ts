@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Services } from '../ports/services';
 import { listReminders } from '../store/queries/reminders';
 import { runQuery } from '../store/run-query';
-import { clearMarker, hasMarker, type Marker, setMarker } from './markers';
+import { clearMarker, hasMarker, type Marker, setMarker } from './storage/markers';
 import type { TaskContext } from './task-context';
 
 /** `blocked` means switched on, but without the system's permission. */

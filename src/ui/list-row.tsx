@@ -5,7 +5,7 @@ import {
   type ChargeAssessment,
   type ChargeFigures,
   formatChargeStatus,
-} from '../ledger/charge-status';
+} from '../ledger/charges/charge-status';
 import { Icon } from './icon';
 import type { IconComponent } from './icons';
 import { Inline, Stack } from './layout';

@@ -5,7 +5,7 @@ import {
   type ChargeAssessment,
   type ChargeFigures,
   formatChargeStatus,
-} from '../ledger/charge-status';
+} from '../ledger/charges/charge-status';
 import { Icon } from './icon';
 import { CheckIcon, CircleAlertIcon, ClockIcon, ContrastIcon, type IconComponent } from './icons';
 import { Text } from './text';

@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native';
 
-import type { ChargeStatus } from '../ledger/charge-status';
+import type { ChargeStatus } from '../ledger/charges/charge-status';
 
 const LIGHT_COLORS = {
   background: '#F6F5F1',

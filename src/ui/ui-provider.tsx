@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, use, useCallback, useMemo } from 'react';
 
-import type { IsoDate } from '../ledger/dates';
-import type { Currency, MinorUnits } from '../ledger/money';
-import { formatMoney } from '../ledger/money-format';
-import type { Region } from '../ledger/region';
+import type { IsoDate } from '../ledger/dates/dates';
+import type { Currency, MinorUnits } from '../ledger/money/money';
+import { formatMoney } from '../ledger/money/money-format';
+import type { Region } from '../ledger/settings/region';
 import type { DatePicker } from '../ports/date-picker';
 import { QuestionProvider } from './overlays/question';
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { getDataDirectory } from '../../src/device/data-directory';
 import { TAB_ROLE } from '../../src/ui/tabs';
-import { createTestLedger } from '../test-ledger';
+import { createTestLedger } from '../support/test-ledger';
 import { emitAppStateChange } from './app-state';
 import { openDatabaseAsync } from './expo-sqlite';
 import { emitBackButtonPress } from './modal';

@@ -13,8 +13,8 @@ import {
   MAX_JSON_VALUE_COUNT,
   MAX_RECORD_COUNT,
 } from '../../src/backup/format';
-import { patchZipEntry } from '../backup-files';
-import { createTestPhone } from '../test-phone';
+import { patchZipEntry } from '../support/backup-files';
+import { createTestPhone } from '../support/test-phone';
 import { bundleScript } from './bundle-script';
 import { selectTrialSize, TRIAL_SEED, TRIAL_TIMEOUT_MS } from './trial-size';
 

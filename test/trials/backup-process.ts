@@ -2,9 +2,9 @@ import { basename, dirname } from 'node:path';
 
 import { createNodeFileStorage } from '../../dev/node/file-storage';
 import { UserError } from '../../src/ledger/user-error';
-import { shareBackup } from '../../src/tasks/export-backup';
-import { restoreBackup } from '../../src/tasks/import-backup';
-import { createTestPhone } from '../test-phone';
+import { shareBackup } from '../../src/tasks/backup/export-backup';
+import { restoreBackup } from '../../src/tasks/backup/import-backup';
+import { createTestPhone } from '../support/test-phone';
 
 // A child process of the memory trial: it imports the given file, exports the ledger again, and
 // prints the outcome as JSON. It needs --expose-gc.

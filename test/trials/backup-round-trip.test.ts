@@ -4,12 +4,12 @@ import { generateLedger } from '../../dev/sample-data/generate-ledger';
 import { createRandom } from '../../dev/sample-data/random';
 import { RECORD_FORMATS, SETTINGS_FIELDS } from '../../src/backup/record-formats';
 import { RENT_FREQUENCIES } from '../../src/ledger/records';
-import { LIST_NAMES } from '../../src/ledger/snapshot';
+import { LIST_NAMES } from '../../src/ledger/storage/snapshot';
 import { updateSettings } from '../../src/store/commands/settings';
 import { settings, SETTINGS_ROW_ID } from '../../src/store/schema';
 import { LIST_TABLES, LOCAL_TABLES } from '../../src/store/snapshot-tables';
-import { UK_TAX_YEAR } from '../test-ledger';
-import { createFilledPhone, createTestPhone } from '../test-phone';
+import { UK_TAX_YEAR } from '../support/test-ledger';
+import { createFilledPhone, createTestPhone } from '../support/test-phone';
 import { selectTrialSize, TRIAL_SEED, TRIAL_TIMEOUT_MS } from './trial-size';
 
 jest.setTimeout(TRIAL_TIMEOUT_MS);

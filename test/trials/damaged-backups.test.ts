@@ -1,15 +1,15 @@
 import { unzipSync, zipSync } from 'fflate';
 
 import { createRandom } from '../../dev/sample-data/random';
-import { LIST_NAMES } from '../../src/ledger/snapshot';
+import { LIST_NAMES } from '../../src/ledger/storage/snapshot';
 import { UserError } from '../../src/ledger/user-error';
 import { catchUpLedger } from '../../src/store/commands/catch-up';
 import { getDashboard } from '../../src/store/queries/dashboard';
 import { getYearReport } from '../../src/store/queries/year-report';
 import { readSnapshot } from '../../src/store/snapshot';
-import { restoreBackup } from '../../src/tasks/import-backup';
-import { createMemoryFile, PHOTO_BYTES, PHOTO_NAME } from '../backup-files';
-import { createFilledPhone } from '../test-phone';
+import { restoreBackup } from '../../src/tasks/backup/import-backup';
+import { createMemoryFile, PHOTO_BYTES, PHOTO_NAME } from '../support/backup-files';
+import { createFilledPhone } from '../support/test-phone';
 import { selectTrialSize, TRIAL_SEED, TRIAL_TIMEOUT_MS } from './trial-size';
 
 jest.setTimeout(TRIAL_TIMEOUT_MS);

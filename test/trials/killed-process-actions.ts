@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { generateLedger } from '../../dev/sample-data/generate-ledger';
-import { createPhotoFileName, getPhotoPath } from '../../src/ledger/photo-files';
+import { createPhotoFileName, getPhotoPath } from '../../src/ledger/expenses/photo-files';
 import { createBill } from '../../src/store/commands/expenses';
 import { deleteUnit } from '../../src/store/commands/units';
 import { enableForeignKeys } from '../../src/store/migrate';
@@ -9,16 +9,16 @@ import { listUnits } from '../../src/store/queries/units';
 import { runCommand } from '../../src/store/run-command';
 import { runQuery } from '../../src/store/run-query';
 import { readSnapshot } from '../../src/store/snapshot';
-import { readDatabaseImage } from '../../src/tasks/database-image';
-import { pickBackup, restoreBackup } from '../../src/tasks/import-backup';
-import { maintainStorage } from '../../src/tasks/maintain-storage';
+import { pickBackup, restoreBackup } from '../../src/tasks/backup/import-backup';
+import { readDatabaseImage } from '../../src/tasks/storage/database-image';
+import { maintainStorage } from '../../src/tasks/storage/maintain-storage';
 import {
   readSafetyCopy,
   restoreSafetyCopy,
   runWithSafetyCopy,
-} from '../../src/tasks/safety-copies';
-import { listCopies } from '../../src/tasks/safety-copy-files';
-import { createBillFields } from '../test-ledger';
+} from '../../src/tasks/storage/safety-copies';
+import { listCopies } from '../../src/tasks/storage/safety-copy-files';
+import { createBillFields } from '../support/test-ledger';
 
 /** Each resolves to `run`, which performs the action, and to the snapshot expected after it. */
 export const ACTION_PLANNERS = {

@@ -3,8 +3,8 @@ import { readFileSync, writeSync } from 'node:fs';
 
 import { createTestServices } from '../../dev/node/test-services';
 import { createRandom } from '../../dev/sample-data/random';
-import { openLedger } from '../../src/tasks/open-ledger';
-import { createMemoryFile } from '../backup-files';
+import { openLedger } from '../../src/tasks/storage/open-ledger';
+import { createMemoryFile } from '../support/backup-files';
 import { ACTION_PLANNERS, digestSnapshot } from './killed-process-actions';
 
 // Synchronous, so that no line is lost in a buffer. It throws once the parent has exited.

@@ -5,10 +5,10 @@ import { generateSQLiteMigration } from 'drizzle-kit/api';
 
 import { generateLedger } from '../../dev/sample-data/generate-ledger';
 import { readSnapshot, replaceSnapshot } from '../../src/store/snapshot';
-import { openLedger } from '../../src/tasks/open-ledger';
-import { addMigration, createStoredLedger } from '../stored-ledger';
-import { dumpTables } from '../test-ledger';
-import { createFilledPhone } from '../test-phone';
+import { openLedger } from '../../src/tasks/storage/open-ledger';
+import { addMigration, createStoredLedger } from '../support/stored-ledger';
+import { dumpTables } from '../support/test-ledger';
+import { createFilledPhone } from '../support/test-phone';
 import { selectTrialSize, TRIAL_SEED } from './trial-size';
 
 /** Generated in addition to the three units of `createFilledPhone`. */

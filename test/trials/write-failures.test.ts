@@ -4,11 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { openNodeConnection } from '../../dev/node/sqlite-connection';
-import { executeCommand } from '../../src/state/command-hook';
-import { toFailure } from '../../src/state/failure';
+import { executeCommand } from '../../src/state/runtime/command-hook';
+import { toFailure } from '../../src/state/runtime/failure';
 import { recordBackup } from '../../src/store/change-dates';
 import { readSnapshot, replaceSnapshot } from '../../src/store/snapshot';
-import { createFilledPhone } from '../test-phone';
+import { createFilledPhone } from '../support/test-phone';
 import { openFailingConnection } from './commands/failing-connection';
 import { GENERATORS } from './commands/generate-command';
 import { COMMANDS_PER_LEDGER, createTrialLedger, isUndoable } from './commands/trial-ledger';

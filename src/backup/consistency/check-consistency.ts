@@ -3,7 +3,7 @@ import {
   type ListName,
   type RecordLists,
   type RecordTypes,
-} from '../../ledger/snapshot';
+} from '../../ledger/storage/snapshot';
 import { createRecordError } from '../record-error';
 import { listFields } from '../record-formats';
 import { findExpenseFaults } from './expense-faults';

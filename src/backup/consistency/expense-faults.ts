@@ -1,5 +1,5 @@
 import type { Expense, RepeatingExpense, Unit } from '../../ledger/records';
-import type { ListName, RecordLists } from '../../ledger/snapshot';
+import type { ListName, RecordLists } from '../../ledger/storage/snapshot';
 import { type Fault, findDuplicates, hasEqualFields, indexField } from './fault';
 
 /** How the records of a list form bills that several units share. */

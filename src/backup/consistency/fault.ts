@@ -1,4 +1,4 @@
-import type { ListName, RecordTypes } from '../../ledger/snapshot';
+import type { ListName, RecordTypes } from '../../ledger/storage/snapshot';
 
 /** A record that breaks a rule. `description` is a clause in the user's words. */
 export type Fault = [listName: ListName, record: RecordTypes[ListName], description: string];

@@ -1,8 +1,8 @@
 import { groupBy, listGroups } from '../../ledger/group-by';
-import { sumAmounts } from '../../ledger/money';
-import { getSignedAmount } from '../../ledger/receipt';
+import { sumAmounts } from '../../ledger/money/money';
+import { getSignedAmount } from '../../ledger/payments/receipt';
 import type { Payment } from '../../ledger/records';
-import type { RecordLists } from '../../ledger/snapshot';
+import type { RecordLists } from '../../ledger/storage/snapshot';
 import { type Fault, findDuplicates, hasEqualFields, indexField } from './fault';
 
 type GetTenancyId = (payment: Payment) => string | undefined;

@@ -1,6 +1,6 @@
-import { isScheduledRent } from '../../ledger/lease';
 import { MAX_ACTIVE_UNITS } from '../../ledger/limits';
-import type { RecordLists } from '../../ledger/snapshot';
+import type { RecordLists } from '../../ledger/storage/snapshot';
+import { isScheduledRent } from '../../ledger/tenancies/lease';
 import { type Fault, findDuplicates, indexField } from './fault';
 
 export function* findTenancyFaults(lists: RecordLists): Generator<Fault> {

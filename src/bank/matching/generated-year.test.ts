@@ -1,7 +1,7 @@
 import { generateStatements } from '../../../dev/sample-data/generate-statements';
-import { createTestLedger } from '../../../test/test-ledger';
-import { importTransactions, listStatuses } from '../../../test/test-statement';
-import { sumAmounts } from '../../ledger/money';
+import { createTestLedger } from '../../../test/support/test-ledger';
+import { importTransactions, listStatuses } from '../../../test/support/test-statement';
+import { sumAmounts } from '../../ledger/money/money';
 
 const SEEDS = [1, 2, 3, 4, 5];
 

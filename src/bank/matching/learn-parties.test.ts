@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import {
   createTransaction,
   getVerdict,
   importTransactions,
   listStatuses,
-} from '../../../test/test-statement';
+} from '../../../test/support/test-statement';
 import { deletePayer } from '../../store/commands/learned';
 import { listLearnedPayers } from '../../store/queries/learned';
 

@@ -5,8 +5,8 @@ import {
   getImportTenancy,
   type PayeeDraft,
   type PayerDraft,
-} from '../../ledger/bank-import';
-import type { LearnedParty } from '../../ledger/bank-records';
+} from '../../ledger/bank/bank-import';
+import type { LearnedParty } from '../../ledger/bank/learned-records';
 import { groupBy } from '../../ledger/group-by';
 import { extractParty, isSameParty, mergeParties } from './party';
 import type { Review, ReviewLine } from './review';

@@ -1,4 +1,4 @@
-import type { Assignment, LedgerRecord } from '../../ledger/bank-import';
+import type { Assignment, LedgerRecord } from '../../ledger/bank/bank-import';
 import type { StatementLine } from './statement-line';
 
 /** How a line's payer was recognised. */

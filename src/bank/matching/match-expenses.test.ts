@@ -1,10 +1,10 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import {
   createExpenseAssignment,
   createTransaction,
   getVerdict,
   importTransactions,
-} from '../../../test/test-statement';
+} from '../../../test/support/test-statement';
 import { archiveUnit } from '../../store/commands/units';
 
 let ledger;

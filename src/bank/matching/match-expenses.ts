@@ -1,6 +1,6 @@
-import type { PayeeGroup } from '../../ledger/bank-import';
-import { compareDates } from '../../ledger/dates';
-import { negateAmount } from '../../ledger/money';
+import type { PayeeGroup } from '../../ledger/bank/bank-import';
+import { compareDates } from '../../ledger/dates/dates';
+import { negateAmount } from '../../ledger/money/money';
 import type { MatchReason, Verdict } from './line-match';
 import { createPartyFinder, type PartyMatch, selectClosestMatches } from './party';
 import type { StatementLine } from './statement-line';

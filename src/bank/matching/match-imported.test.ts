@@ -1,11 +1,11 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import {
   createExpenseAssignment,
   createTransaction,
   getVerdict,
   importTransactions,
   listStatuses,
-} from '../../../test/test-statement';
+} from '../../../test/support/test-statement';
 import { deleteReceipt, updatePayment } from '../../store/commands/payments';
 import { listTenancyPayments } from '../../store/queries/payments';
 

@@ -1,4 +1,4 @@
-import type { LedgerRecord } from '../../ledger/bank-import';
+import type { LedgerRecord } from '../../ledger/bank/bank-import';
 import { groupBy } from '../../ledger/group-by';
 import type { Verdict } from './line-match';
 import { type Pair, selectPairs } from './pairing';

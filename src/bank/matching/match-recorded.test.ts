@@ -1,10 +1,10 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import {
   createTransaction,
   getVerdict,
   importTransactions,
   listStatuses,
-} from '../../../test/test-statement';
+} from '../../../test/support/test-statement';
 import { saveDeposit } from '../../store/commands/deposits';
 import { setPaymentBounced } from '../../store/commands/payments';
 import { recordRefund } from '../../store/commands/refunds';

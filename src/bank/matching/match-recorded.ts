@@ -3,8 +3,8 @@ import {
   type LedgerRecord,
   MAX_CHARGE_DISTANCE_DAYS,
   MAX_RECORD_DISTANCE_DAYS,
-} from '../../ledger/bank-import';
-import { getEpochDay, type IsoDate } from '../../ledger/dates';
+} from '../../ledger/bank/bank-import';
+import { getEpochDay, type IsoDate } from '../../ledger/dates/dates';
 import { groupBy } from '../../ledger/group-by';
 import type { Verdict } from './line-match';
 import { type Pair, selectPairs } from './pairing';

@@ -1,10 +1,10 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import {
   createTransaction,
   getVerdict,
   listStatuses,
   listVerdicts,
-} from '../../../test/test-statement';
+} from '../../../test/support/test-statement';
 
 let ledger;
 let tenancyId;

@@ -1,4 +1,4 @@
-import type { ImportTenancy } from '../../ledger/bank-import';
+import type { ImportTenancy } from '../../ledger/bank/bank-import';
 import { groupBy } from '../../ledger/group-by';
 import type { MatchReason, Verdict } from './line-match';
 import { OpenCharges } from './open-charges';

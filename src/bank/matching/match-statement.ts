@@ -1,4 +1,4 @@
-import { type ImportLedger, isRecordableAmount } from '../../ledger/bank-import';
+import { type ImportLedger, isRecordableAmount } from '../../ledger/bank/bank-import';
 import type { BankTransaction } from '../statement';
 import type { LineMatch, Verdict } from './line-match';
 import { matchExpenseLines } from './match-expenses';

@@ -1,4 +1,4 @@
-import type { ImportTenancy } from '../../ledger/bank-import';
+import type { ImportTenancy } from '../../ledger/bank/bank-import';
 import { groupBy } from '../../ledger/group-by';
 import { CONJUNCTIONS, PARTICLES, SHORT_NAMES, STOP_WORDS, STREET_TYPES } from './stop-words';
 import { listPersonNames, type PersonName } from './tenant-name';

@@ -1,8 +1,8 @@
-import { type Allocation, spreadPayment } from '../../ledger/allocation';
-import type { ImportTenancy } from '../../ledger/bank-import';
-import { getEpochDay } from '../../ledger/dates';
-import { getExcess, type MinorUnits, sumAmounts, ZERO_AMOUNT } from '../../ledger/money';
-import { MAX_EARLY_PAYMENT_DAYS } from '../../ledger/rent-day';
+import type { ImportTenancy } from '../../ledger/bank/bank-import';
+import { MAX_EARLY_PAYMENT_DAYS } from '../../ledger/charges/rent-day';
+import { getEpochDay } from '../../ledger/dates/dates';
+import { getExcess, type MinorUnits, sumAmounts, ZERO_AMOUNT } from '../../ledger/money/money';
+import { type Allocation, spreadPayment } from '../../ledger/payments/allocation';
 
 interface OpenCharge {
   id: string;

@@ -1,6 +1,6 @@
-import type { LearnedParty } from '../../ledger/bank-records';
+import type { LearnedParty } from '../../ledger/bank/learned-records';
 import { groupBy } from '../../ledger/group-by';
-import { getAbsoluteAmount } from '../../ledger/money';
+import { getAbsoluteAmount } from '../../ledger/money/money';
 import type { StatementLine } from './statement-line';
 import { MONTHS, STOP_WORDS } from './stop-words';
 import { isInitial, isNameWord, splitWords } from './words';

@@ -1,6 +1,6 @@
-import type { ImportLedger, ImportTenancy } from '../../ledger/bank-import';
-import type { LearnedPayer } from '../../ledger/bank-records';
-import { countDaysBetween, type IsoDate } from '../../ledger/dates';
+import type { ImportLedger, ImportTenancy } from '../../ledger/bank/bank-import';
+import type { LearnedPayer } from '../../ledger/bank/learned-records';
+import { countDaysBetween, type IsoDate } from '../../ledger/dates/dates';
 import type { PayerEvidence } from './line-match';
 import { createNameFinder, type NameMatch } from './name-finder';
 import { createPartyFinder, type PartyMatch, selectClosestMatches } from './party';

@@ -1,4 +1,4 @@
-import type { ImportTenancy, LedgerRecord } from '../../ledger/bank-import';
+import type { ImportTenancy, LedgerRecord } from '../../ledger/bank/bank-import';
 import type { PayerIdentity } from './payer-identity';
 
 /** How well a line's payer agrees with a record, best first. */

@@ -9,10 +9,10 @@ import {
   isInterestMissing,
   isRecordableAmount,
   type Occurrence,
-} from '../../ledger/bank-import';
-import { getEpochDay } from '../../ledger/dates';
+} from '../../ledger/bank/bank-import';
+import { getEpochDay } from '../../ledger/dates/dates';
 import { MAX_NOTE_LENGTH } from '../../ledger/limits';
-import { getAbsoluteAmount, type MinorUnits } from '../../ledger/money';
+import { getAbsoluteAmount, type MinorUnits } from '../../ledger/money/money';
 import { truncateText } from '../text';
 import type { LineMatch } from './line-match';
 import { OpenCharges } from './open-charges';

@@ -1,4 +1,4 @@
-import { getEpochDay } from '../../ledger/dates';
+import { getEpochDay } from '../../ledger/dates/dates';
 import type { BankTransaction } from '../statement';
 import { truncateText } from '../text';
 

@@ -1,4 +1,4 @@
-import { readAmounts, readText } from '../../../test/read-statement-text';
+import { readAmounts, readText } from '../../../test/support/read-statement-text';
 
 const CREDIT =
   '<Amt Ccy="EUR">900.00</Amt><CdtDbtInd>CRDT</CdtDbtInd><BookgDt><Dt>2025-03-01</Dt></BookgDt>';

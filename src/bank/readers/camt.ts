@@ -1,7 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 
-import { ISO_DATE_LENGTH, type IsoDate } from '../../ledger/dates';
-import { sumAmounts } from '../../ledger/money';
+import { ISO_DATE_LENGTH, type IsoDate } from '../../ledger/dates/dates';
+import { sumAmounts } from '../../ledger/money/money';
 import type { BankTransaction } from '../statement';
 import { collapseWhitespace, joinDescription } from '../text';
 import { type MarkupFragment, selectNodes, selectText, splitRecords } from './markup';

@@ -1,4 +1,4 @@
-import { readAmounts, readText } from '../../../test/read-statement-text';
+import { readAmounts, readText } from '../../../test/support/read-statement-text';
 
 const DEBIT = '<DTPOSTED>20250301<TRNAMT>-12.50';
 

@@ -1,6 +1,6 @@
 import { parseSync } from 'ofx-js';
 
-import type { IsoDate } from '../../ledger/dates';
+import type { IsoDate } from '../../ledger/dates/dates';
 import { collapseWhitespace, joinDescription } from '../text';
 import { selectNodes, selectText, splitRecords, type MarkupFragment } from './markup';
 import { createTruncatedFileError, describeInvalidField } from './refusals';

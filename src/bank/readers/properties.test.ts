@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { renderCamt, renderCsv, renderOfx } from '../../../dev/sample-data/statement-files';
-import { readText } from '../../../test/read-statement-text';
-import { addDays, isIsoDate } from '../../ledger/dates';
+import { readText } from '../../../test/support/read-statement-text';
+import { addDays, isIsoDate } from '../../ledger/dates/dates';
 import { UserError } from '../../ledger/user-error';
 import { QUESTION_TOPICS } from '../statement';
 import { readStatement } from './read-statement';

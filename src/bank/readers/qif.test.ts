@@ -1,4 +1,4 @@
-import { joinLines, readAmounts, readText } from '../../../test/read-statement-text';
+import { joinLines, readAmounts, readText } from '../../../test/support/read-statement-text';
 
 const RECORD = "D3/14'25\nT-1,000.00\nPRoofer\nMTiles";
 

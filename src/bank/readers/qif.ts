@@ -1,4 +1,4 @@
-import type { IsoDate } from '../../ledger/dates';
+import type { IsoDate } from '../../ledger/dates/dates';
 import { collapseWhitespace, joinDescription } from '../text';
 import { assertWithinLimit } from './limits';
 import { createTruncatedFileError, createWrongFormatError, describeInvalidField } from './refusals';

@@ -1,4 +1,4 @@
-import { joinLines, readQuestion, readText } from '../../../test/read-statement-text';
+import { joinLines, readQuestion, readText } from '../../../test/support/read-statement-text';
 import { readStatement } from './read-statement';
 
 const HEADER = 'Date,Description,Amount';

@@ -1,5 +1,5 @@
-import { formatAmount } from '../../ledger/money-format';
-import type { Region } from '../../ledger/region';
+import { formatAmount } from '../../ledger/money/money-format';
+import type { Region } from '../../ledger/settings/region';
 import type { LayoutContext } from './block';
 import type { Cell, Column, Row, Table } from './content';
 import { COLUMN_GAP, TEXT_STYLES, type TextStyle } from './stylesheet';

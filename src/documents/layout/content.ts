@@ -1,6 +1,6 @@
 import type { html } from 'hono/html';
 
-import type { MinorUnits } from '../../ledger/money';
+import type { MinorUnits } from '../../ledger/money/money';
 
 /** Markup from the `html` template tag, which escapes every interpolated string. */
 export type Html = ReturnType<typeof html>;

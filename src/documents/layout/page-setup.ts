@@ -1,4 +1,4 @@
-import type { Region } from '../../ledger/region';
+import type { Region } from '../../ledger/settings/region';
 import type { PageSetup } from '../../ports/printer';
 
 const MARGIN = 40;

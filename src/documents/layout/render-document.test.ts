@@ -1,5 +1,5 @@
-import { readTables } from '../../../test/documents';
-import { GERMAN_REGION, UK_REGION, US_REGION } from '../../../test/regions';
+import { readTables } from '../../../test/support/documents';
+import { GERMAN_REGION, UK_REGION, US_REGION } from '../../../test/support/regions';
 import { renderDocument } from './render-document';
 
 function createSection(title, notes) {

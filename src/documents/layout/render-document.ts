@@ -1,7 +1,7 @@
 import { html, raw } from 'hono/html';
 
 import { listGroups } from '../../ledger/group-by';
-import type { Region } from '../../ledger/region';
+import type { Region } from '../../ledger/settings/region';
 import type { PageSetup } from '../../ports/printer';
 import type { Block } from './block';
 import type { DocumentContent, Html } from './content';

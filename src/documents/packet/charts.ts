@@ -6,12 +6,12 @@ import {
   layOutMonthlyChart,
   type Rectangle,
 } from '../../charts/monthly-chart';
-import { formatShortMonth } from '../../ledger/date-format';
-import { getDateParts } from '../../ledger/dates';
-import { toMinorUnits } from '../../ledger/money';
-import { type AmountFormatter, formatAmount } from '../../ledger/money-format';
-import type { CurrencySummary } from '../../ledger/packet';
-import type { Region } from '../../ledger/region';
+import { formatShortMonth } from '../../ledger/dates/date-format';
+import { getDateParts } from '../../ledger/dates/dates';
+import { toMinorUnits } from '../../ledger/money/money';
+import { type AmountFormatter, formatAmount } from '../../ledger/money/money-format';
+import type { CurrencySummary } from '../../ledger/reports/packet';
+import type { Region } from '../../ledger/settings/region';
 import type { Figure, Html } from '../layout/content';
 import { COLORS, TEXT_STYLES } from '../layout/stylesheet';
 

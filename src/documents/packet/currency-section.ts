@@ -1,7 +1,7 @@
-import { formatDateRange } from '../../ledger/date-format';
-import type { CurrencySummary, PeriodTotals } from '../../ledger/packet';
-import type { Region } from '../../ledger/region';
-import { sumTotals } from '../../ledger/totals';
+import { formatDateRange } from '../../ledger/dates/date-format';
+import type { CurrencySummary, PeriodTotals } from '../../ledger/reports/packet';
+import { sumTotals } from '../../ledger/reports/totals';
+import type { Region } from '../../ledger/settings/region';
 import {
   type ContentElement,
   createAmountColumns,

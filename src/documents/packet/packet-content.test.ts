@@ -1,7 +1,7 @@
 import { generateLedger } from '../../../dev/sample-data/generate-ledger';
-import { readTables, renderPacket } from '../../../test/documents';
-import { US_REGION } from '../../../test/regions';
-import { createTestLedger, UK_TAX_YEAR } from '../../../test/test-ledger';
+import { readTables, renderPacket } from '../../../test/support/documents';
+import { US_REGION } from '../../../test/support/regions';
+import { createTestLedger, UK_TAX_YEAR } from '../../../test/support/test-ledger';
 import { DISCLAIMER } from '../../ledger/labels';
 import { createOneOffCharge, setChargeWaived } from '../../store/commands/charges';
 import { saveDeposit, settleDeposit } from '../../store/commands/deposits';

@@ -1,6 +1,6 @@
-import { formatDate, formatDateRange } from '../../ledger/date-format';
-import type { Packet } from '../../ledger/packet';
-import type { Region } from '../../ledger/region';
+import { formatDate, formatDateRange } from '../../ledger/dates/date-format';
+import type { Packet } from '../../ledger/reports/packet';
+import type { Region } from '../../ledger/settings/region';
 import type { DocumentContent } from '../layout/content';
 import { createCurrencySection } from './currency-section';
 import { createNotesSection, createSummarySection } from './summary-section';

@@ -1,6 +1,6 @@
-import { readCsv } from '../../../test/documents';
-import { GERMAN_REGION, UK_REGION } from '../../../test/regions';
-import { createTestLedger } from '../../../test/test-ledger';
+import { readCsv } from '../../../test/support/documents';
+import { GERMAN_REGION, UK_REGION } from '../../../test/support/regions';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import { setPaymentBounced } from '../../store/commands/payments';
 import { recordRefund } from '../../store/commands/refunds';
 import { getPacket } from '../../store/queries/packet';

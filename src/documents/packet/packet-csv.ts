@@ -1,13 +1,13 @@
 import Papa from 'papaparse';
 
-import { compareDates, type IsoDate } from '../../ledger/dates';
+import { compareDates, type IsoDate } from '../../ledger/dates/dates';
 import { listGroups } from '../../ledger/group-by';
 import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
-import { sumAmounts } from '../../ledger/money';
-import { formatPlainAmount } from '../../ledger/money-format';
-import type { Packet, PacketPayment, PacketUnit } from '../../ledger/packet';
-import { getSignedAmount } from '../../ledger/receipt';
-import type { Region } from '../../ledger/region';
+import { sumAmounts } from '../../ledger/money/money';
+import { formatPlainAmount } from '../../ledger/money/money-format';
+import { getSignedAmount } from '../../ledger/payments/receipt';
+import type { Packet, PacketPayment, PacketUnit } from '../../ledger/reports/packet';
+import type { Region } from '../../ledger/settings/region';
 import { describePaymentMethod } from '../wording';
 
 const FIELDS = [

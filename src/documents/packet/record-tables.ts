@@ -1,19 +1,19 @@
-import { formatChargeName } from '../../ledger/charge-name';
+import { formatChargeName } from '../../ledger/charges/charge-name';
 import {
   type AssessedCharge,
   formatChargeStatus,
   getCredit,
   getWaivedAmount,
-} from '../../ledger/charge-status';
-import { formatDate } from '../../ledger/date-format';
-import type { IsoDate } from '../../ledger/dates';
+} from '../../ledger/charges/charge-status';
+import { formatDate } from '../../ledger/dates/date-format';
+import type { IsoDate } from '../../ledger/dates/dates';
 import { groupBy, listGroups, type NonEmptyArray } from '../../ledger/group-by';
 import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
-import { isAfterLeaseEnd } from '../../ledger/lease';
-import { sumAmounts } from '../../ledger/money';
-import type { PacketPayment, PacketUnit } from '../../ledger/packet';
-import { getSignedAmount } from '../../ledger/receipt';
+import { sumAmounts } from '../../ledger/money/money';
+import { getSignedAmount } from '../../ledger/payments/receipt';
 import type { Tenancy } from '../../ledger/records';
+import type { PacketPayment, PacketUnit } from '../../ledger/reports/packet';
+import { isAfterLeaseEnd } from '../../ledger/tenancies/lease';
 import {
   type Cell,
   type Column,

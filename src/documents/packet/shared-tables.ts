@@ -1,9 +1,9 @@
-import { formatDate } from '../../ledger/date-format';
-import type { IsoDate } from '../../ledger/dates';
-import type { CategoryTotal } from '../../ledger/expense-rules';
+import { formatDate } from '../../ledger/dates/date-format';
+import type { IsoDate } from '../../ledger/dates/dates';
+import type { CategoryTotal } from '../../ledger/expenses/expense-rules';
 import { EXPENSE_CATEGORY_LABELS } from '../../ledger/labels';
-import type { MinorUnits } from '../../ledger/money';
-import type { Totals } from '../../ledger/totals';
+import type { MinorUnits } from '../../ledger/money/money';
+import type { Totals } from '../../ledger/reports/totals';
 import { type Column, createAmountColumns, type Table } from '../layout/content';
 
 export interface TotalsEntry {

@@ -1,7 +1,7 @@
-import { formatDate } from '../../ledger/date-format';
+import { formatDate } from '../../ledger/dates/date-format';
 import { DISCLAIMER, formatCount } from '../../ledger/labels';
-import { sumAmounts } from '../../ledger/money';
-import { type CurrencySummary, isYearUnfinished, type Packet } from '../../ledger/packet';
+import { sumAmounts } from '../../ledger/money/money';
+import { type CurrencySummary, isYearUnfinished, type Packet } from '../../ledger/reports/packet';
 import { createNote, type Section } from '../layout/content';
 import { createTotalsTable, type TotalsEntry } from './shared-tables';
 

@@ -1,8 +1,8 @@
-import { formatDate, formatDateRange } from '../../ledger/date-format';
-import type { DateRange } from '../../ledger/dates';
-import { sumByCategory } from '../../ledger/expense-rules';
-import { isYearUnfinished, type Packet, type PacketUnit } from '../../ledger/packet';
+import { formatDate, formatDateRange } from '../../ledger/dates/date-format';
+import type { DateRange } from '../../ledger/dates/dates';
+import { sumByCategory } from '../../ledger/expenses/expense-rules';
 import type { Tenancy } from '../../ledger/records';
+import { isYearUnfinished, type Packet, type PacketUnit } from '../../ledger/reports/packet';
 import {
   type ContentElement,
   createAmountColumns,

@@ -1,10 +1,15 @@
-import { formatChargeName } from '../../ledger/charge-name';
-import { type AssessedCharge, getCredit, isOverdue, sumArrears } from '../../ledger/charge-status';
-import { formatDate } from '../../ledger/date-format';
-import { isScheduledRent, type Lease } from '../../ledger/lease';
-import { sumAmounts } from '../../ledger/money';
-import { formatMoney } from '../../ledger/money-format';
-import type { Region } from '../../ledger/region';
+import { formatChargeName } from '../../ledger/charges/charge-name';
+import {
+  type AssessedCharge,
+  getCredit,
+  isOverdue,
+  sumArrears,
+} from '../../ledger/charges/charge-status';
+import { formatDate } from '../../ledger/dates/date-format';
+import { sumAmounts } from '../../ledger/money/money';
+import { formatMoney } from '../../ledger/money/money-format';
+import type { Region } from '../../ledger/settings/region';
+import { isScheduledRent, type Lease } from '../../ledger/tenancies/lease';
 
 /** Lists every overdue charge of the tenancy, so that the tenant is asked once for the whole sum. */
 export function createReminderText(lease: Lease, region: Region): string {

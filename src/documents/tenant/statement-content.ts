@@ -1,9 +1,9 @@
-import { sumNotYetDue } from '../../ledger/charge-status';
-import { formatDate, formatDateRange } from '../../ledger/date-format';
-import type { DateRange, IsoDate } from '../../ledger/dates';
-import type { Lease } from '../../ledger/lease';
-import { negateAmount, sumAmounts } from '../../ledger/money';
-import { type BalanceEntry, getRunningBalance } from '../../ledger/running-balance';
+import { sumNotYetDue } from '../../ledger/charges/charge-status';
+import { formatDate, formatDateRange } from '../../ledger/dates/date-format';
+import type { DateRange, IsoDate } from '../../ledger/dates/dates';
+import { negateAmount, sumAmounts } from '../../ledger/money/money';
+import { type BalanceEntry, getRunningBalance } from '../../ledger/reports/running-balance';
+import type { Lease } from '../../ledger/tenancies/lease';
 import {
   createAmountColumns,
   createNote,

@@ -1,4 +1,4 @@
-import type { Lease } from '../../ledger/lease';
+import type { Lease } from '../../ledger/tenancies/lease';
 import type { Table } from '../layout/content';
 
 /** Names the tenant and the unit, followed by `extraDetails`. */

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
-import type { IsoDate } from '../dates';
-import { createBoundedDateParser, createField, type FormSchema } from '../input-fields';
+import type { IsoDate } from '../dates/dates';
 import type { Tenancy } from '../records';
+import { createBoundedDateParser, createField, type FormSchema } from './input-fields';
 
 /** One end date for each tenancy, keyed by tenancy id. */
 export function createLeaseEndsSchema(

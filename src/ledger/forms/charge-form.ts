@@ -1,16 +1,16 @@
 import { type } from 'arktype';
 
+import { MAX_CHARGE_LABEL_LENGTH } from '../limits';
+import type { Currency } from '../money/money';
+import type { Charge } from '../records';
+import type { Region } from '../settings/region';
 import {
   createAmountParser,
   createField,
   createTextParser,
   type FormSchema,
   parseDate,
-} from '../input-fields';
-import { MAX_CHARGE_LABEL_LENGTH } from '../limits';
-import type { Currency } from '../money';
-import type { Charge } from '../records';
-import type { Region } from '../region';
+} from './input-fields';
 
 export type AmountDueInput = Pick<Charge, 'amountDueMinor'>;
 

@@ -1,4 +1,4 @@
-import { UK_REGION } from '../../../test/regions';
+import { UK_REGION } from '../../../test/support/regions';
 import { createSettlementSchema } from './deposit-form';
 
 const damage = { id: 'damage', balanceMinor: 300_00 };

@@ -1,8 +1,13 @@
 import { type } from 'arktype';
 
-import type { AssessedCharge } from '../charge-status';
-import { getEarlierDate, type IsoDate } from '../dates';
-import type { DepositFields, DepositSettlement } from '../deposit';
+import type { AssessedCharge } from '../charges/charge-status';
+import { getEarlierDate, type IsoDate } from '../dates/dates';
+import { type Currency, type MinorUnits, sumAmounts, ZERO_AMOUNT } from '../money/money';
+import { formatMoney, formatPlainAmount } from '../money/money-format';
+import { parseAmount } from '../money/parse-amount';
+import type { DepositFields, DepositSettlement } from '../payments/deposit';
+import type { Deposit, Tenancy } from '../records';
+import type { Region } from '../settings/region';
 import {
   createAmountParser,
   createBoundedDateParser,
@@ -12,12 +17,7 @@ import {
   type FormSchema,
   parseDate,
   parseNote,
-} from '../input-fields';
-import { type Currency, type MinorUnits, sumAmounts, ZERO_AMOUNT } from '../money';
-import { formatMoney, formatPlainAmount } from '../money-format';
-import { parseAmount } from '../parse-amount';
-import type { Deposit, Tenancy } from '../records';
-import type { Region } from '../region';
+} from './input-fields';
 
 export interface SettlementValues {
   settledOn: string;

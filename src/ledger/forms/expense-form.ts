@@ -1,17 +1,9 @@
 import { type } from 'arktype';
 
-import type { IsoDate } from '../dates';
-import { type Bill, countDueOccurrences, getOccurrenceDate } from '../expense-rules';
-import {
-  createAmountParser,
-  createField,
-  createOptionalField,
-  type FormSchema,
-  parseDate,
-  parseNote,
-} from '../input-fields';
-import type { Currency } from '../money';
-import { formatPlainAmount } from '../money-format';
+import type { IsoDate } from '../dates/dates';
+import { type Bill, countDueOccurrences, getOccurrenceDate } from '../expenses/expense-rules';
+import type { Currency } from '../money/money';
+import { formatPlainAmount } from '../money/money-format';
 import {
   type Expense,
   EXPENSE_CATEGORIES,
@@ -20,7 +12,15 @@ import {
   type RepeatInterval,
   type Unit,
 } from '../records';
-import type { Region } from '../region';
+import type { Region } from '../settings/region';
+import {
+  createAmountParser,
+  createField,
+  createOptionalField,
+  type FormSchema,
+  parseDate,
+  parseNote,
+} from './input-fields';
 
 export interface ExpenseFormValues {
   unitId: string;

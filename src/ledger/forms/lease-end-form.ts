@@ -1,6 +1,12 @@
 import { type } from 'arktype';
 
-import { getLaterDate, type IsoDate, isIsoDate } from '../dates';
+import { getLaterDate, type IsoDate, isIsoDate } from '../dates/dates';
+import { formatPlainAmount } from '../money/money-format';
+import type { Region } from '../settings/region';
+import type { Lease } from '../tenancies/lease';
+import type { LeaseEndFields } from '../tenancies/lease-end';
+import { type LeaseEndPreview, previewLeaseEnd } from '../tenancies/lease-end-preview';
+import { prorateRent } from '../tenancies/part-period';
 import {
   createAmountParser,
   createBoundedDateParser,
@@ -9,13 +15,7 @@ import {
   type FormSchema,
   IGNORED_FIELD,
   parseDate,
-} from '../input-fields';
-import type { Lease } from '../lease';
-import type { LeaseEndFields } from '../lease-end';
-import { type LeaseEndPreview, previewLeaseEnd } from '../lease-end-preview';
-import { formatPlainAmount } from '../money-format';
-import { prorateRent } from '../part-period';
-import type { Region } from '../region';
+} from './input-fields';
 
 export interface LeaseEndValues {
   leaseEnd: string;

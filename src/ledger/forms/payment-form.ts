@@ -1,5 +1,8 @@
 import { type } from 'arktype';
 
+import type { Currency, MinorUnits } from '../money/money';
+import { type Payment, PAYMENT_METHODS, type PaymentMethod } from '../records';
+import type { Region } from '../settings/region';
 import {
   createAmountParser,
   createField,
@@ -8,10 +11,7 @@ import {
   type FormSchema,
   parseDate,
   parseNote,
-} from '../input-fields';
-import type { Currency, MinorUnits } from '../money';
-import { type Payment, PAYMENT_METHODS, type PaymentMethod } from '../records';
-import type { Region } from '../region';
+} from './input-fields';
 
 export interface PaymentFormValues {
   amountMinor: string;

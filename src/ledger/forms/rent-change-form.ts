@@ -1,18 +1,18 @@
 import { type } from 'arktype';
 
-import { addDays, type IsoDate } from '../dates';
+import { addDays, type IsoDate } from '../dates/dates';
+import type { MinorUnits } from '../money/money';
+import { formatPlainAmount } from '../money/money-format';
+import type { Region } from '../settings/region';
+import type { Lease } from '../tenancies/lease';
+import { getChargedRent } from '../tenancies/regular-rent';
+import { findFirstIndexDueFrom, getPeriod } from '../tenancies/schedule';
 import {
   createAmountParser,
   createBoundedDateParser,
   createField,
   type FormSchema,
-} from '../input-fields';
-import type { Lease } from '../lease';
-import type { MinorUnits } from '../money';
-import { formatPlainAmount } from '../money-format';
-import type { Region } from '../region';
-import { getChargedRent } from '../regular-rent';
-import { findFirstIndexDueFrom, getPeriod } from '../schedule';
+} from './input-fields';
 
 export interface RentChangeInput {
   rentMinor: MinorUnits;

@@ -1,4 +1,4 @@
-import { UK_REGION } from '../../../test/regions';
+import { UK_REGION } from '../../../test/support/regions';
 import { createMoneyInSchema, createMoneyOutSchema } from './statement-line-form';
 
 function validateMoneyOut(fields) {

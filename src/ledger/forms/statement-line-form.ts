@@ -1,11 +1,11 @@
 import { type } from 'arktype';
 
-import type { Assignment, ImportTenancy } from '../bank-import';
-import { createField, createPaidAmountParser, type FormSchema } from '../input-fields';
-import type { MinorUnits, Money } from '../money';
-import { formatPlainAmount } from '../money-format';
+import type { Assignment, ImportTenancy } from '../bank/bank-import';
+import type { MinorUnits, Money } from '../money/money';
+import { formatPlainAmount } from '../money/money-format';
 import { EXPENSE_CATEGORIES, type ExpenseCategory, type Unit } from '../records';
-import type { Region } from '../region';
+import type { Region } from '../settings/region';
+import { createField, createPaidAmountParser, type FormSchema } from './input-fields';
 
 export interface MoneyInValues {
   type: 'rent' | 'deposit';

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
-import { MONTHS_PER_YEAR } from '../dates';
-import { createField, createIntegerParser, type FormSchema } from '../input-fields';
-import { getMaxStartDay, type TaxYearStart } from '../tax-year';
+import { MONTHS_PER_YEAR } from '../dates/dates';
+import { getMaxStartDay, type TaxYearStart } from '../dates/tax-year';
+import { createField, createIntegerParser, type FormSchema } from './input-fields';
 
 export function createTaxYearStartSchema(month: number): FormSchema<TaxYearStart> {
   const maxDay = getMaxStartDay(month);

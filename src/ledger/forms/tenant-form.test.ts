@@ -1,5 +1,5 @@
-import { UK_REGION } from '../../../test/regions';
-import { UK_TAX_YEAR } from '../../../test/test-ledger';
+import { UK_REGION } from '../../../test/support/regions';
+import { UK_TAX_YEAR } from '../../../test/support/test-ledger';
 import { getDefaultRecordsFrom, getTenantValues, parseSchedule } from './tenant-form';
 
 const unit = { currency: 'GBP', monthlyRentMinor: 1200_00, dueDay: 1 };

@@ -1,6 +1,20 @@
 import { type } from 'arktype';
 
-import { getLaterDate, type IsoDate, isIsoDate } from '../dates';
+import { getLaterDate, type IsoDate, isIsoDate } from '../dates/dates';
+import { getTaxYearContaining, type TaxYearStart } from '../dates/tax-year';
+import { MAX_DUE_DAY, MAX_TENANT_NAME_LENGTH } from '../limits';
+import type { MinorUnits } from '../money/money';
+import { formatPlainAmount } from '../money/money-format';
+import { DEFAULT_PAYMENT_METHOD } from '../payments/receipt';
+import {
+  PAYMENT_METHODS,
+  RENT_FREQUENCIES,
+  type RentFrequency,
+  type Tenancy,
+  type Unit,
+} from '../records';
+import type { Region } from '../settings/region';
+import type { NewSchedule, NewTenancy, PaymentHistory } from '../tenancies/schedule-plan';
 import {
   createAmountParser,
   createBoundedDateParser,
@@ -13,21 +27,7 @@ import {
   IGNORED_FIELD,
   parseDate,
   parseNote,
-} from '../input-fields';
-import { MAX_DUE_DAY, MAX_TENANT_NAME_LENGTH } from '../limits';
-import type { MinorUnits } from '../money';
-import { formatPlainAmount } from '../money-format';
-import { DEFAULT_PAYMENT_METHOD } from '../receipt';
-import {
-  PAYMENT_METHODS,
-  RENT_FREQUENCIES,
-  type RentFrequency,
-  type Tenancy,
-  type Unit,
-} from '../records';
-import type { Region } from '../region';
-import type { NewSchedule, NewTenancy, PaymentHistory } from '../schedule-plan';
-import { getTaxYearContaining, type TaxYearStart } from '../tax-year';
+} from './input-fields';
 
 export interface ScheduleValues {
   leaseStart: string;

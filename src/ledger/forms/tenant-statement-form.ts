@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
-import { type DateRange, getEarlierDate, type IsoDate } from '../dates';
-import { createField, type FieldParser, type FormSchema, parseDate } from '../input-fields';
-import type { Lease } from '../lease';
+import { type DateRange, getEarlierDate, type IsoDate } from '../dates/dates';
+import type { Lease } from '../tenancies/lease';
+import { createField, type FieldParser, type FormSchema, parseDate } from './input-fields';
 
 export interface StatementValues {
   start: string;

@@ -1,5 +1,9 @@
 import { type } from 'arktype';
 
+import { MAX_DUE_DAY, MAX_UNIT_NAME_LENGTH } from '../limits';
+import { CURRENCIES, type Currency } from '../money/money';
+import type { Unit } from '../records';
+import type { Region } from '../settings/region';
 import {
   createAmountParser,
   createField,
@@ -8,11 +12,7 @@ import {
   createTextParser,
   type FormSchema,
   parseNote,
-} from '../input-fields';
-import { MAX_DUE_DAY, MAX_UNIT_NAME_LENGTH } from '../limits';
-import { CURRENCIES, type Currency } from '../money';
-import type { Unit } from '../records';
-import type { Region } from '../region';
+} from './input-fields';
 
 export type UnitFields = Pick<
   Unit,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
+import { formatDate } from '../../ledger/dates/date-format';
 import { useOverdueChangeDate } from '../../state/backup-reminder';
 import { Notice } from '../../ui/notice';
 import { useAppNavigation } from '../routes';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatTimestampDate } from '../../ledger/date-format';
+import { formatTimestampDate } from '../../ledger/dates/date-format';
 import {
   type ImportPreview,
   useConfirmBackup,
@@ -8,8 +8,8 @@ import {
   useSaveBackup,
   useShareBackup,
 } from '../../state/backup';
+import type { TaskRunner } from '../../state/runtime/task-hook';
 import { useSettings } from '../../state/settings';
-import type { TaskRunner } from '../../state/task-hook';
 import { useToast } from '../../state/toast';
 import type { ProgressListener } from '../../tasks/task-context';
 import { CardList } from '../../ui/card';

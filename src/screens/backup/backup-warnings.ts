@@ -1,5 +1,5 @@
 import { formatCount } from '../../ledger/labels';
-import type { PickedBackup } from '../../tasks/import-backup';
+import type { PickedBackup } from '../../tasks/backup/import-backup';
 
 const MAX_KEY_LIST_LENGTH = 80;
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatTimestampDate } from '../../ledger/date-format';
-import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
+import { formatTimestampDate } from '../../ledger/dates/date-format';
+import { SAFETY_COPY_NOTE } from '../../ledger/storage/safety-copies';
 import { type ImportPreview, useReplaceLedger } from '../../state/backup';
 import { useToast } from '../../state/toast';
 import { Button } from '../../ui/button';

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDate } from '../../ledger/date-format';
-import type { LedgerSummary } from '../../ledger/ledger-summary';
+import { formatDate } from '../../ledger/dates/date-format';
+import type { LedgerSummary } from '../../ledger/storage/ledger-summary';
 import { Text } from '../../ui/text';
 import { SPACE, useTheme } from '../../ui/theme';
 

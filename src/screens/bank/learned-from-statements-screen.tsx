@@ -9,7 +9,7 @@ import {
   useLearnedPayers,
   usePayeeGroups,
 } from '../../state/bank';
-import type { CommandOutcome } from '../../state/command-hook';
+import type { CommandOutcome } from '../../state/runtime/command-hook';
 import { useToast } from '../../state/toast';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

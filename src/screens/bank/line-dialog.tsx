@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Decision, ReviewLine } from '../../bank/matching/review';
-import type { ImportLedger } from '../../ledger/bank-import';
-import { formatDate } from '../../ledger/date-format';
-import { getAbsoluteAmount } from '../../ledger/money';
+import type { ImportLedger } from '../../ledger/bank/bank-import';
+import { formatDate } from '../../ledger/dates/date-format';
+import { getAbsoluteAmount } from '../../ledger/money/money';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/overlays/dialog';
 import { useFormatMoney } from '../../ui/ui-provider';

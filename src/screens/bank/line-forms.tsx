@@ -2,15 +2,19 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { ReviewLine } from '../../bank/matching/review';
-import { type Assignment, canReplaceOccurrence, type ImportLedger } from '../../ledger/bank-import';
-import { formatDate } from '../../ledger/date-format';
+import {
+  type Assignment,
+  canReplaceOccurrence,
+  type ImportLedger,
+} from '../../ledger/bank/bank-import';
+import { formatDate } from '../../ledger/dates/date-format';
 import {
   createMoneyInSchema,
   createMoneyOutSchema,
   getMoneyOutValues,
   type MoneyInValues,
 } from '../../ledger/forms/statement-line-form';
-import { getAbsoluteAmount } from '../../ledger/money';
+import { getAbsoluteAmount } from '../../ledger/money/money';
 import type { Unit } from '../../ledger/records';
 import { Button } from '../../ui/button';
 import { AmountField } from '../../ui/forms/amount-field';

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { Decision, ReviewLine } from '../../bank/matching/review';
-import { getImportTenancy, type ImportLedger, isInterestMissing } from '../../ledger/bank-import';
-import { formatDate } from '../../ledger/date-format';
+import {
+  getImportTenancy,
+  type ImportLedger,
+  isInterestMissing,
+} from '../../ledger/bank/bank-import';
+import { formatDate } from '../../ledger/dates/date-format';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/forms/checkbox';
 import { Stack } from '../../ui/layout';

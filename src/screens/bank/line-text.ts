@@ -1,6 +1,5 @@
 import type { MatchReason } from '../../bank/matching/line-match';
 import type { ReviewLine } from '../../bank/matching/review';
-import type { Allocation } from '../../ledger/allocation';
 import {
   type ExpenseEntry,
   getImportTenancy,
@@ -8,11 +7,12 @@ import {
   type ImportLedger,
   type ImportTenancy,
   isInterestMissing,
-} from '../../ledger/bank-import';
-import { formatChargeName } from '../../ledger/charge-name';
-import { formatDate, formatDayAndMonth } from '../../ledger/date-format';
+} from '../../ledger/bank/bank-import';
+import { formatChargeName } from '../../ledger/charges/charge-name';
+import { formatDate, formatDayAndMonth } from '../../ledger/dates/date-format';
 import { EXPENSE_CATEGORY_LABELS, formatCount } from '../../ledger/labels';
-import type { MinorUnits } from '../../ledger/money';
+import type { MinorUnits } from '../../ledger/money/money';
+import type { Allocation } from '../../ledger/payments/allocation';
 
 export type FormatAmount = (amountMinor: MinorUnits) => string;
 

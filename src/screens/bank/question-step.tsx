@@ -2,11 +2,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { BankTransaction } from '../../bank/statement';
-import type { AnswerDraft } from '../../ledger/bank-import';
-import { formatDate } from '../../ledger/date-format';
-import { getAbsoluteAmount } from '../../ledger/money';
-import { formatAmount } from '../../ledger/money-format';
-import type { StatementQuestion } from '../../tasks/open-statement';
+import type { AnswerDraft } from '../../ledger/bank/bank-import';
+import { formatDate } from '../../ledger/dates/date-format';
+import { getAbsoluteAmount } from '../../ledger/money/money';
+import { formatAmount } from '../../ledger/money/money-format';
+import type { StatementQuestion } from '../../tasks/bank/open-statement';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Inline, Stack } from '../../ui/layout';

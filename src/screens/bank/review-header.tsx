@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import type { Review } from '../../bank/matching/review';
 import type { UnreadableRow } from '../../bank/statement';
-import type { ImportEntry } from '../../ledger/bank-import';
-import { formatDateRange } from '../../ledger/date-format';
+import type { ImportEntry } from '../../ledger/bank/bank-import';
+import { formatDateRange } from '../../ledger/dates/date-format';
 import { formatCount } from '../../ledger/labels';
-import { sumAmounts } from '../../ledger/money';
-import type { OpenedStatement } from '../../tasks/open-statement';
+import { sumAmounts } from '../../ledger/money/money';
+import type { OpenedStatement } from '../../tasks/bank/open-statement';
 import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { ScreenTitle } from '../../ui/section';

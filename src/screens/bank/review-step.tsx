@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import type { Decision, ReviewLine } from '../../bank/matching/review';
 import { useReviewer } from '../../state/bank';
-import type { OpenedStatement } from '../../tasks/open-statement';
+import type { OpenedStatement } from '../../tasks/bank/open-statement';
 import { Disclosure } from '../../ui/disclosure';
 import { DISCARD_CONFIRMATION } from '../../ui/forms/use-discard-guard';
 import { ListScreen } from '../../ui/list-screen';
@@ -10,8 +10,8 @@ import { useConfirm } from '../../ui/overlays/question';
 import { Section } from '../../ui/section';
 import { LineDialog } from './line-dialog';
 import { LineRow } from './line-row';
-import { listReviewItems, type ReviewItem } from './review-items';
 import { ReviewHeader } from './review-header';
+import { listReviewItems, type ReviewItem } from './review-items';
 import { SaveReviewButton } from './save-review-button';
 import { UnpaidTenancies } from './unpaid-tenancies';
 

@@ -4,7 +4,7 @@ import type { Review } from '../../bank/matching/review';
 import { useSaveReview } from '../../state/bank';
 import { usePlayHaptic } from '../../state/haptics';
 import { useToast } from '../../state/toast';
-import type { OpenedStatement } from '../../tasks/open-statement';
+import type { OpenedStatement } from '../../tasks/bank/open-statement';
 import { Button } from '../../ui/button';
 import { useDiscardGuard } from '../../ui/forms/use-discard-guard';
 import { useAppNavigation } from '../routes';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { useOpenStatement, usePickStatementFile } from '../../state/bank';
-import type { OpenResult, StatementRequest } from '../../tasks/open-statement';
+import type { OpenResult, StatementRequest } from '../../tasks/bank/open-statement';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { LandmarkIcon } from '../../ui/icons';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { createAmountDueSchema } from '../../ledger/forms/charge-form';
-import { formatPlainAmount } from '../../ledger/money-format';
-import { suggestPartPeriod } from '../../ledger/part-period';
-import { getFullRent } from '../../ledger/regular-rent';
+import { formatPlainAmount } from '../../ledger/money/money-format';
+import { suggestPartPeriod } from '../../ledger/tenancies/part-period';
+import { getFullRent } from '../../ledger/tenancies/regular-rent';
 import { useChargeDetail, useSetAmountDue } from '../../state/charges';
 import type { ChargeDetail } from '../../store/queries/charge-detail';
 import { LargeAmountField } from '../../ui/forms/amount-field';

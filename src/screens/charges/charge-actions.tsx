@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { isOverdue, isUnpaid } from '../../ledger/charge-status';
-import { isScheduledRent } from '../../ledger/lease';
+import { isOverdue, isUnpaid } from '../../ledger/charges/charge-status';
+import { isScheduledRent } from '../../ledger/tenancies/lease';
 import { useDeleteCharge, useSetChargeWaived } from '../../state/charges';
 import { useToast } from '../../state/toast';
 import type { ChargeDetail } from '../../store/queries/charge-detail';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { formatChargeName } from '../../ledger/charge-name';
-import { isUnpaid } from '../../ledger/charge-status';
+import { formatChargeName } from '../../ledger/charges/charge-name';
+import { isUnpaid } from '../../ledger/charges/charge-status';
 import { useChargeDetail } from '../../state/charges';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';

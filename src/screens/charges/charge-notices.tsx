@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { formatChargeName } from '../../ledger/charge-name';
-import { getCredit, isUnpaid } from '../../ledger/charge-status';
-import { formatDate } from '../../ledger/date-format';
-import { isAfterLeaseEnd } from '../../ledger/lease';
-import { planCreditMove } from '../../ledger/payment-plan';
+import { formatChargeName } from '../../ledger/charges/charge-name';
+import { getCredit, isUnpaid } from '../../ledger/charges/charge-status';
+import { formatDate } from '../../ledger/dates/date-format';
+import { planCreditMove } from '../../ledger/payments/payment-plan';
+import { isAfterLeaseEnd } from '../../ledger/tenancies/lease';
 import { useMoveCredit } from '../../state/payments';
 import { useToast } from '../../state/toast';
 import type { ChargeDetail } from '../../store/queries/charge-detail';

@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatChargeName } from '../../ledger/charge-name';
-import { getCredit, getWaivedAmount, isOverdue, isUnpaid } from '../../ledger/charge-status';
-import { formatDate, formatShortDateRange } from '../../ledger/date-format';
-import { getChargeRange } from '../../ledger/lease';
+import { formatChargeName } from '../../ledger/charges/charge-name';
+import {
+  getCredit,
+  getWaivedAmount,
+  isOverdue,
+  isUnpaid,
+} from '../../ledger/charges/charge-status';
+import { formatDate, formatShortDateRange } from '../../ledger/dates/date-format';
+import { getChargeRange } from '../../ledger/tenancies/lease';
 import type { ChargeDetail } from '../../store/queries/charge-detail';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { createOneOffChargeSchema } from '../../ledger/forms/charge-form';
-import type { Lease } from '../../ledger/lease';
-import { formatPlainAmount } from '../../ledger/money-format';
+import { formatPlainAmount } from '../../ledger/money/money-format';
 import type { Charge } from '../../ledger/records';
+import type { Lease } from '../../ledger/tenancies/lease';
 import { useCreateOneOffCharge, useUpdateOneOffCharge } from '../../state/charges';
 import { useToday } from '../../state/settings';
 import { useLease } from '../../state/tenancies';

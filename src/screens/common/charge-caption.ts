@@ -1,4 +1,4 @@
-import { formatChargeName } from '../../ledger/charge-name';
+import { formatChargeName } from '../../ledger/charges/charge-name';
 import type { Charge, Tenancy } from '../../ledger/records';
 
 /** "Priya Shah · March 2025" */

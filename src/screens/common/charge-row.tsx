@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
 
-import { isOverdue, isUnpaid } from '../../ledger/charge-status';
-import { listChargeFacts, type SummarizedCharge } from '../../ledger/charge-summary';
-import type { Currency, MinorUnits } from '../../ledger/money';
+import { isOverdue, isUnpaid } from '../../ledger/charges/charge-status';
+import { listChargeFacts, type SummarizedCharge } from '../../ledger/charges/charge-summary';
+import type { Currency, MinorUnits } from '../../ledger/money/money';
 import { ListRow } from '../../ui/list-row';
 import { SwipeRow } from '../../ui/swipe-row';
 import { useFormatMoney, useUiEnvironment } from '../../ui/ui-provider';

@@ -1,5 +1,5 @@
 import { EXPENSE_CATEGORY_LABELS, PAYMENT_METHOD_LABELS } from '../../ledger/labels';
-import { CURRENCIES } from '../../ledger/money';
+import { CURRENCIES } from '../../ledger/money/money';
 import { listOptions } from '../../ui/options';
 
 export const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({

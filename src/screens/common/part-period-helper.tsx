@@ -1,11 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
-import type { DateRange } from '../../ledger/dates';
+import type { DateRange } from '../../ledger/dates/dates';
 import { formatCount } from '../../ledger/labels';
-import type { Currency, MinorUnits } from '../../ledger/money';
-import { formatMoney, formatPlainAmount } from '../../ledger/money-format';
-import { countPartPeriodDays, parsePartPeriod, prorateRent } from '../../ledger/part-period';
+import type { Currency, MinorUnits } from '../../ledger/money/money';
+import { formatMoney, formatPlainAmount } from '../../ledger/money/money-format';
 import type { RentFrequency } from '../../ledger/records';
+import {
+  countPartPeriodDays,
+  parsePartPeriod,
+  prorateRent,
+} from '../../ledger/tenancies/part-period';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Disclosure } from '../../ui/disclosure';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
-import type { IsoDate } from '../../ledger/dates';
+import { formatDate } from '../../ledger/dates/date-format';
+import type { IsoDate } from '../../ledger/dates/dates';
 import { formatCount } from '../../ledger/labels';
 import { useExtendTenancy, useRenewals, useSetTenancyRolling } from '../../state/renewals';
 import { useToday } from '../../state/settings';

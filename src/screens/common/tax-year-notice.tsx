@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { formatTaxYearStart, suggestTaxYearStart, type TaxYearStart } from '../../ledger/tax-year';
+import {
+  formatTaxYearStart,
+  suggestTaxYearStart,
+  type TaxYearStart,
+} from '../../ledger/dates/tax-year';
 import { useSettings, useUpdateSettings } from '../../state/settings';
 import { useToast } from '../../state/toast';
 import { Notice } from '../../ui/notice';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { getTaxYearContaining } from '../../ledger/tax-year';
+import { getTaxYearContaining } from '../../ledger/dates/tax-year';
 import { useSettings, useToday } from '../../state/settings';
 import { useSelectedTaxYear, useSelectTaxYear, useTaxYearsIfNeeded } from '../../state/tax-year';
 import { Select } from '../../ui/select';

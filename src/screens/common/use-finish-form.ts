@@ -1,4 +1,4 @@
-import type { CommandOutcome } from '../../state/command-hook';
+import type { CommandOutcome } from '../../state/runtime/command-hook';
 import { useToast } from '../../state/toast';
 import type { SubmitOutcome } from '../../ui/forms/form-screen';
 import { useAppNavigation } from '../routes';

@@ -1,4 +1,4 @@
-import type { Currency, MinorUnits } from '../../ledger/money';
+import type { Currency, MinorUnits } from '../../ledger/money/money';
 import { usePlayHaptic } from '../../state/haptics';
 import { useMarkChargePaid } from '../../state/payments';
 import { useToast } from '../../state/toast';

@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { formatChargeName } from '../../ledger/charge-name';
-import type { AssessedCharge } from '../../ledger/charge-status';
-import { formatDate } from '../../ledger/date-format';
+import { formatChargeName } from '../../ledger/charges/charge-name';
+import type { AssessedCharge } from '../../ledger/charges/charge-status';
+import { formatDate } from '../../ledger/dates/date-format';
 import { useArrears } from '../../state/dashboard';
 import { useToday } from '../../state/settings';
 import type { TenancyArrears } from '../../store/queries/arrears';

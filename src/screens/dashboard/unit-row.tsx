@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { describeMonthStrip } from '../../charts/month-strip';
-import { formatChargeStatus } from '../../ledger/charge-status';
+import { formatChargeStatus } from '../../ledger/charges/charge-status';
 import type { Unit } from '../../ledger/records';
 import type { DashboardRow, PayableCharge } from '../../store/queries/dashboard';
 import { Button } from '../../ui/button';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatTimestampDate } from '../../ledger/date-format';
+import { formatTimestampDate } from '../../ledger/dates/date-format';
 import { usePacketExports } from '../../state/documents';
 import { CardList } from '../../ui/card';
 import { ShareIcon } from '../../ui/icons';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useCreatePacketPdf, useSharePacketCsv } from '../../state/documents';
 import { useToast } from '../../state/toast';
-import type { PacketProgress } from '../../tasks/export-packet';
+import type { PacketProgress } from '../../tasks/documents/export-packet';
 import { Button } from '../../ui/button';
 import { Inline, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatDateRange } from '../../ledger/date-format';
+import { formatDateRange } from '../../ledger/dates/date-format';
 import { DISCLAIMER } from '../../ledger/labels';
 import { useSelectedTaxYear, useTaxYearsWithData } from '../../state/tax-year';
 import { EmptyState } from '../../ui/empty-state';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { DateRange } from '../../ledger/dates';
+import type { DateRange } from '../../ledger/dates/dates';
 import {
   createStatementSchema,
   getDefaultStatementValues,
 } from '../../ledger/forms/tenant-statement-form';
-import type { Lease } from '../../ledger/lease';
+import type { Lease } from '../../ledger/tenancies/lease';
 import { useShareStatement } from '../../state/documents';
 import { useToday } from '../../state/settings';
 import { useLease } from '../../state/tenancies';

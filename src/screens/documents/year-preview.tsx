@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { MinorUnits } from '../../ledger/money';
-import type { CurrencySummary, UnitTotals } from '../../ledger/packet';
+import type { MinorUnits } from '../../ledger/money/money';
+import type { CurrencySummary, UnitTotals } from '../../ledger/reports/packet';
 import { useYearSummary } from '../../state/documents';
 import { Card, CardList } from '../../ui/card';
 import { CategoryChart } from '../../ui/charts/category-chart';

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatDate } from '../../ledger/date-format';
-import { type IsoDate, isIsoDate } from '../../ledger/dates';
-import { countDueOccurrences, getEqualShare, getOccurrenceDate } from '../../ledger/expense-rules';
+import { formatDate } from '../../ledger/dates/date-format';
+import { type IsoDate, isIsoDate } from '../../ledger/dates/dates';
+import {
+  countDueOccurrences,
+  getEqualShare,
+  getOccurrenceDate,
+} from '../../ledger/expenses/expense-rules';
 import {
   type ExpenseFormValues,
   type ExpenseInput,
@@ -11,8 +15,8 @@ import {
   listSharingUnitIds,
 } from '../../ledger/forms/expense-form';
 import { formatCount, REPEAT_INTERVAL_LABELS } from '../../ledger/labels';
-import { formatMoney } from '../../ledger/money-format';
-import { parseAmount } from '../../ledger/parse-amount';
+import { formatMoney } from '../../ledger/money/money-format';
+import { parseAmount } from '../../ledger/money/parse-amount';
 import type { RepeatInterval, Unit } from '../../ledger/records';
 import { useToday } from '../../state/settings';
 import { CheckboxGroupField } from '../../ui/forms/checkbox-group-field';

@@ -1,5 +1,5 @@
-import { formatDate } from '../../ledger/date-format';
-import { sumByCategory } from '../../ledger/expense-rules';
+import { formatDate } from '../../ledger/dates/date-format';
+import { sumByCategory } from '../../ledger/expenses/expense-rules';
 import { EXPENSE_CATEGORY_LABELS, formatCount } from '../../ledger/labels';
 import { useUnitExpenses } from '../../state/expenses';
 import { useSelectedTaxYear } from '../../state/tax-year';

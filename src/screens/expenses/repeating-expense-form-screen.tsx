@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { createRepeatingExpenseSchema } from '../../ledger/forms/expense-form';
-import { type Currency, sumAmounts } from '../../ledger/money';
-import { formatPlainAmount } from '../../ledger/money-format';
+import { type Currency, sumAmounts } from '../../ledger/money/money';
+import { formatPlainAmount } from '../../ledger/money/money-format';
 import {
   useRepeatingSeries,
   useStopRepeatingBill,

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
-import { getOccurrenceDate } from '../../ledger/expense-rules';
+import { formatDate } from '../../ledger/dates/date-format';
+import { getOccurrenceDate } from '../../ledger/expenses/expense-rules';
 import { EXPENSE_CATEGORY_LABELS, formatCount, REPEAT_INTERVAL_LABELS } from '../../ledger/labels';
 import type { RepeatingExpense, Unit } from '../../ledger/records';
 import { useUnitRepeats } from '../../state/expenses';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import type { TaxYear } from '../../ledger/dates/tax-year';
 import { formatCount } from '../../ledger/labels';
-import type { TaxYear } from '../../ledger/tax-year';
 import { useShareYearPhotos, useYearPhotos } from '../../state/photos';
 import { useToast } from '../../state/toast';
 import { Button } from '../../ui/button';

@@ -1,12 +1,12 @@
+import { getTaxYearContaining } from '../../ledger/dates/tax-year';
 import {
   type ExpenseInput,
   getChosenUnit,
   getLatestRecordedDate,
 } from '../../ledger/forms/expense-form';
 import type { Unit } from '../../ledger/records';
-import { getTaxYearContaining } from '../../ledger/tax-year';
-import type { CommandOutcome } from '../../state/command-hook';
 import { useCreateBill, useCreateRepeatingBill, useSaveBill } from '../../state/expenses';
+import type { CommandOutcome } from '../../state/runtime/command-hook';
 import { useSettings, useToday } from '../../state/settings';
 import { useSelectedTaxYear, useSelectTaxYear } from '../../state/tax-year';
 import type { SubmitOutcome } from '../../ui/forms/form-screen';

@@ -6,11 +6,11 @@ import {
   type PaymentFormValues,
   type PaymentInput,
 } from '../../ledger/forms/payment-form';
-import type { MinorUnits } from '../../ledger/money';
-import { formatMoney, formatPlainAmount } from '../../ledger/money-format';
-import { parseAmount } from '../../ledger/parse-amount';
-import { getFirstChargeForEdit, planPayment } from '../../ledger/payment-plan';
-import type { Receipt } from '../../ledger/receipt';
+import type { MinorUnits } from '../../ledger/money/money';
+import { formatMoney, formatPlainAmount } from '../../ledger/money/money-format';
+import { parseAmount } from '../../ledger/money/parse-amount';
+import { getFirstChargeForEdit, planPayment } from '../../ledger/payments/payment-plan';
+import type { Receipt } from '../../ledger/payments/receipt';
 import { useChargeDetail } from '../../state/charges';
 import { usePlayHaptic } from '../../state/haptics';
 import { useRecordPayment, useUpdatePayment } from '../../state/payments';

@@ -1,4 +1,4 @@
-import { UK_REGION } from '../../../test/regions';
+import { UK_REGION } from '../../../test/support/regions';
 import { describePaymentDate, describeSpread } from './payment-text';
 
 function describeEqualParts(chargeCount, creditMinor = 0) {

@@ -1,13 +1,13 @@
-import type { Allocation } from '../../ledger/allocation';
-import { formatChargeName } from '../../ledger/charge-name';
-import { type IsoDate, isIsoDate } from '../../ledger/dates';
+import { formatChargeName } from '../../ledger/charges/charge-name';
+import { type IsoDate, isIsoDate } from '../../ledger/dates/dates';
+import { getTaxYearContaining, type TaxYearStart } from '../../ledger/dates/tax-year';
 import { formatCount } from '../../ledger/labels';
-import type { Lease } from '../../ledger/lease';
-import { type MinorUnits, sumAmounts } from '../../ledger/money';
-import { formatMoney } from '../../ledger/money-format';
-import type { PaymentPlan, Spread } from '../../ledger/payment-plan';
-import type { Region } from '../../ledger/region';
-import { getTaxYearContaining, type TaxYearStart } from '../../ledger/tax-year';
+import { type MinorUnits, sumAmounts } from '../../ledger/money/money';
+import { formatMoney } from '../../ledger/money/money-format';
+import type { Allocation } from '../../ledger/payments/allocation';
+import type { PaymentPlan, Spread } from '../../ledger/payments/payment-plan';
+import type { Region } from '../../ledger/settings/region';
+import type { Lease } from '../../ledger/tenancies/lease';
 
 const MAX_SPREAD_LINES = 6;
 

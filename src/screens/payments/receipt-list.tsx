@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
+import { formatDate } from '../../ledger/dates/date-format';
 import { PAYMENT_METHOD_LABELS } from '../../ledger/labels';
-import type { Lease } from '../../ledger/lease';
-import { negateAmount } from '../../ledger/money';
-import type { Receipt } from '../../ledger/receipt';
+import { negateAmount } from '../../ledger/money/money';
+import type { Receipt } from '../../ledger/payments/receipt';
+import type { Lease } from '../../ledger/tenancies/lease';
 import type { ChargeDetail } from '../../store/queries/charge-detail';
 import { CardList } from '../../ui/card';
 import { EllipsisIcon } from '../../ui/icons';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { getCredit } from '../../ledger/charge-status';
+import { getCredit } from '../../ledger/charges/charge-status';
 import { createRefundSchema } from '../../ledger/forms/payment-form';
-import { type MinorUnits, subtractAmounts, ZERO_AMOUNT } from '../../ledger/money';
-import { formatMoney, formatPlainAmount } from '../../ledger/money-format';
-import { parseAmount } from '../../ledger/parse-amount';
-import { getReopenedAmount } from '../../ledger/receipt';
+import { type MinorUnits, subtractAmounts, ZERO_AMOUNT } from '../../ledger/money/money';
+import { formatMoney, formatPlainAmount } from '../../ledger/money/money-format';
+import { parseAmount } from '../../ledger/money/parse-amount';
+import { getReopenedAmount } from '../../ledger/payments/receipt';
 import { useChargeDetail } from '../../state/charges';
 import { useRecordRefund } from '../../state/payments';
 import { useToday } from '../../state/settings';

@@ -1,7 +1,7 @@
-import type { ExcessHandling } from '../../ledger/allocation';
-import type { Lease } from '../../ledger/lease';
-import { formatMoney } from '../../ledger/money-format';
-import type { PaymentPlan } from '../../ledger/payment-plan';
+import { formatMoney } from '../../ledger/money/money-format';
+import type { ExcessHandling } from '../../ledger/payments/allocation';
+import type { PaymentPlan } from '../../ledger/payments/payment-plan';
+import type { Lease } from '../../ledger/tenancies/lease';
 import type { Option } from '../../ui/options';
 import { useAskQuestion } from '../../ui/overlays/question';
 import { useRegion } from '../../ui/ui-provider';

@@ -1,4 +1,4 @@
-import type { Receipt } from '../../ledger/receipt';
+import type { Receipt } from '../../ledger/payments/receipt';
 import type { Charge } from '../../ledger/records';
 import { useShareReceipt } from '../../state/documents';
 import { useDeleteReceipt, useSetPaymentBounced } from '../../state/payments';

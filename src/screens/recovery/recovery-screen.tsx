@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { summarizeLedger } from '../../ledger/ledger-summary';
+import { summarizeLedger } from '../../ledger/storage/ledger-summary';
 import { type Recovery, type RecoveryOutcome, useRecovery } from '../../state/recovery';
-import type { Session } from '../../state/session';
+import type { Session } from '../../state/runtime/session';
 import type { DatabaseProblem } from '../../store/database-error';
-import type { PickedBackup } from '../../tasks/import-backup';
+import type { PickedBackup } from '../../tasks/backup/import-backup';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
 import { Disclosure } from '../../ui/disclosure';

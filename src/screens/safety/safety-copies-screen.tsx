@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { COPY_RETENTION_DAYS, DAILY_COPY_COUNT, type SafetyCopy } from '../../ledger/safety-copies';
+import {
+  COPY_RETENTION_DAYS,
+  DAILY_COPY_COUNT,
+  type SafetyCopy,
+} from '../../ledger/storage/safety-copies';
 import { useRestoreSafetyCopy, useSafetyCopies, useShareCopyFile } from '../../state/safety-copies';
 import { useToast } from '../../state/toast';
 import { Notice } from '../../ui/notice';

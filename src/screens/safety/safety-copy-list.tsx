@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { formatDateAndTime } from '../../ledger/date-format';
+import { formatDateAndTime } from '../../ledger/dates/date-format';
 import { formatCount } from '../../ledger/labels';
-import { COPY_REASON_LABELS, type RecordCounts, type SafetyCopy } from '../../ledger/safety-copies';
+import {
+  COPY_REASON_LABELS,
+  type RecordCounts,
+  type SafetyCopy,
+} from '../../ledger/storage/safety-copies';
 import type { CopyListing } from '../../state/safety-copies';
 import { CardList } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
+import { formatTaxYearStart } from '../../ledger/dates/tax-year';
 import { formatCount } from '../../ledger/labels';
 import { MAX_GRACE_DAYS } from '../../ledger/limits';
-import { formatTaxYearStart } from '../../ledger/tax-year';
 import { useSettings, useUpdateSettings } from '../../state/settings';
 import { useToast } from '../../state/toast';
 import { CardList } from '../../ui/card';

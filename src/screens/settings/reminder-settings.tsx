@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { REMINDER_HOUR } from '../../ledger/reminders';
+import { REMINDER_HOUR } from '../../ledger/charges/reminders';
 import {
   useOpenSystemSettings,
   useReminderStatus,

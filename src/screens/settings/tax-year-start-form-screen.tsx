@@ -2,14 +2,14 @@ import { dequal } from 'dequal/lite';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { MONTH_NAMES } from '../../ledger/date-format';
-import { createTaxYearStartSchema } from '../../ledger/forms/tax-year-start-form';
+import { MONTH_NAMES } from '../../ledger/dates/date-format';
 import {
   CALENDAR_YEAR_START,
   formatTaxYearStart,
   NATIONAL_TAX_YEARS,
   type TaxYearStart,
-} from '../../ledger/tax-year';
+} from '../../ledger/dates/tax-year';
+import { createTaxYearStartSchema } from '../../ledger/forms/tax-year-start-form';
 import { useSettings, useUpdateSettings } from '../../state/settings';
 import { ChoiceInput } from '../../ui/forms/choice-field';
 import { FormScreen, type SubmitOutcome } from '../../ui/forms/form-screen';

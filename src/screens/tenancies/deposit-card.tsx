@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
-import { getDepositSplit } from '../../ledger/deposit';
-import type { Lease } from '../../ledger/lease';
+import { formatDate } from '../../ledger/dates/date-format';
+import { getDepositSplit } from '../../ledger/payments/deposit';
 import type { Deposit } from '../../ledger/records';
+import type { Lease } from '../../ledger/tenancies/lease';
 import { useDeposit, useReopenDeposit } from '../../state/tenancies';
 import { useToast } from '../../state/toast';
 import { Button } from '../../ui/button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { createDepositSchema, getDepositValues } from '../../ledger/forms/deposit-form';
-import type { Lease } from '../../ledger/lease';
+import type { Lease } from '../../ledger/tenancies/lease';
 import { useToday } from '../../state/settings';
 import { useDeleteDeposit, useDeposit, useLease, useSaveDeposit } from '../../state/tenancies';
 import { LargeAmountField } from '../../ui/forms/amount-field';

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { allocateToBalances } from '../../ledger/allocation';
-import { formatChargeName } from '../../ledger/charge-name';
-import { type AssessedCharge, isUnpaid } from '../../ledger/charge-status';
-import { formatDate } from '../../ledger/date-format';
-import { getLaterDate } from '../../ledger/dates';
-import type { DepositSettlement } from '../../ledger/deposit';
+import { formatChargeName } from '../../ledger/charges/charge-name';
+import { type AssessedCharge, isUnpaid } from '../../ledger/charges/charge-status';
+import { formatDate } from '../../ledger/dates/date-format';
+import { getLaterDate } from '../../ledger/dates/dates';
 import {
   createSettlementSchema,
   type SettlementContext,
@@ -14,10 +12,12 @@ import {
   sumAppliedAmounts,
 } from '../../ledger/forms/deposit-form';
 import { formatCount } from '../../ledger/labels';
-import { isScheduledRent, type Lease } from '../../ledger/lease';
-import { getExcess } from '../../ledger/money';
-import { formatMoney, formatPlainAmount } from '../../ledger/money-format';
+import { getExcess } from '../../ledger/money/money';
+import { formatMoney, formatPlainAmount } from '../../ledger/money/money-format';
+import { allocateToBalances } from '../../ledger/payments/allocation';
+import type { DepositSettlement } from '../../ledger/payments/deposit';
 import type { Deposit } from '../../ledger/records';
+import { isScheduledRent, type Lease } from '../../ledger/tenancies/lease';
 import { useToday } from '../../state/settings';
 import { useDeposit, useLease, useSettleDeposit } from '../../state/tenancies';
 import { Button } from '../../ui/button';

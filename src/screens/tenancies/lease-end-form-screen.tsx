@@ -7,9 +7,9 @@ import {
   getLeaseEndValues,
   suggestClosingCharge,
 } from '../../ledger/forms/lease-end-form';
-import type { Lease } from '../../ledger/lease';
-import type { LeaseEndFields } from '../../ledger/lease-end';
-import { listOutdatedCharges } from '../../ledger/lease-end-preview';
+import type { Lease } from '../../ledger/tenancies/lease';
+import type { LeaseEndFields } from '../../ledger/tenancies/lease-end';
+import { listOutdatedCharges } from '../../ledger/tenancies/lease-end-preview';
 import { useToday } from '../../state/settings';
 import { useLease, useSetLeaseEnd } from '../../state/tenancies';
 import { DateField } from '../../ui/forms/date-field';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatPeriodName } from '../../ledger/charge-name';
-import { formatDateRange } from '../../ledger/date-format';
+import { formatPeriodName } from '../../ledger/charges/charge-name';
+import { formatDateRange } from '../../ledger/dates/date-format';
 import type { LeaseEndValues } from '../../ledger/forms/lease-end-form';
-import type { Lease } from '../../ledger/lease';
-import type { LeaseEndFields } from '../../ledger/lease-end';
-import type { LeaseEndPreview, PartPeriod } from '../../ledger/lease-end-preview';
-import { sumAmounts } from '../../ledger/money';
+import { sumAmounts } from '../../ledger/money/money';
+import type { Lease } from '../../ledger/tenancies/lease';
+import type { LeaseEndFields } from '../../ledger/tenancies/lease-end';
+import type { LeaseEndPreview, PartPeriod } from '../../ledger/tenancies/lease-end-preview';
 import { AmountField } from '../../ui/forms/amount-field';
 import { SwitchField } from '../../ui/forms/switch-field';
 import type { FieldText } from '../../ui/forms/use-field';

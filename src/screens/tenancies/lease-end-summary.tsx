@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { formatChargeName, formatPeriodName } from '../../ledger/charge-name';
+import { formatChargeName, formatPeriodName } from '../../ledger/charges/charge-name';
 import { formatCount } from '../../ledger/labels';
-import type { Lease } from '../../ledger/lease';
-import type { LeaseEndPreview } from '../../ledger/lease-end-preview';
 import type { Charge, RentFrequency } from '../../ledger/records';
+import type { Lease } from '../../ledger/tenancies/lease';
+import type { LeaseEndPreview } from '../../ledger/tenancies/lease-end-preview';
 import { CardList } from '../../ui/card';
 import { PlusIcon, TrashIcon, TriangleAlertIcon } from '../../ui/icons';
 import { Stack } from '../../ui/layout';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import type { TaxYearStart } from '../../ledger/dates/tax-year';
 import { getDefaultRecordsFrom, isPastLeaseStart } from '../../ledger/forms/tenant-form';
-import type { TaxYearStart } from '../../ledger/tax-year';
 import { useSettings } from '../../state/settings';
 import { AmountField } from '../../ui/forms/amount-field';
 import { DateField } from '../../ui/forms/date-field';

@@ -1,18 +1,18 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatPeriodName } from '../../ledger/charge-name';
-import { formatDate, formatDayAndMonth } from '../../ledger/date-format';
-import { isIsoDate } from '../../ledger/dates';
+import { formatPeriodName } from '../../ledger/charges/charge-name';
+import { formatDate, formatDayAndMonth } from '../../ledger/dates/date-format';
+import { isIsoDate } from '../../ledger/dates/dates';
 import {
   createRentChangeSchema,
   getRentChangeValues,
   type RentChangeInput,
 } from '../../ledger/forms/rent-change-form';
 import { formatCount, RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
-import type { Lease } from '../../ledger/lease';
-import { getChargedRent } from '../../ledger/regular-rent';
-import { planRentChange, type RentChangeCandidate } from '../../ledger/rent-change';
+import type { Lease } from '../../ledger/tenancies/lease';
+import { getChargedRent } from '../../ledger/tenancies/regular-rent';
+import { planRentChange, type RentChangeCandidate } from '../../ledger/tenancies/rent-change';
 import { useToday } from '../../state/settings';
 import { useChangeRent, useLease } from '../../state/tenancies';
 import { Card } from '../../ui/card';

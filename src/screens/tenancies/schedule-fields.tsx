@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatDate } from '../../ledger/date-format';
+import { formatDate } from '../../ledger/dates/date-format';
 import { RENT_FREQUENCY_LABELS } from '../../ledger/labels';
-import { getFirstPartPeriod } from '../../ledger/part-period';
-import { planNewSchedule } from '../../ledger/schedule-plan';
+import { getFirstPartPeriod } from '../../ledger/tenancies/part-period';
+import { planNewSchedule } from '../../ledger/tenancies/schedule-plan';
 import { AmountField } from '../../ui/forms/amount-field';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { DateField } from '../../ui/forms/date-field';

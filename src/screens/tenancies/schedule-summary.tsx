@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { formatPeriodName } from '../../ledger/charge-name';
-import { formatDate } from '../../ledger/date-format';
+import { formatPeriodName } from '../../ledger/charges/charge-name';
+import { formatDate } from '../../ledger/dates/date-format';
 import { formatCount, RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
-import type { Lease } from '../../ledger/lease';
-import type { Currency } from '../../ledger/money';
-import type { RentTerms } from '../../ledger/schedule-plan';
+import type { Currency } from '../../ledger/money/money';
+import type { Lease } from '../../ledger/tenancies/lease';
+import type { RentTerms } from '../../ledger/tenancies/schedule-plan';
 import {
   previewNewSchedule,
   previewScheduleEdit,
   type SchedulePreview,
-} from '../../ledger/schedule-preview';
+} from '../../ledger/tenancies/schedule-preview';
 import { useSettings } from '../../state/settings';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/layout';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { formatCount } from '../../ledger/labels';
-import type { Lease } from '../../ledger/lease';
-import { groupIntoReceipts } from '../../ledger/receipt';
-import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
+import { groupIntoReceipts } from '../../ledger/payments/receipt';
+import { SAFETY_COPY_NOTE } from '../../ledger/storage/safety-copies';
+import type { Lease } from '../../ledger/tenancies/lease';
 import { useDeleteTenancy } from '../../state/deletion';
 import { useExtendTenancy } from '../../state/renewals';
 import { useDeposit } from '../../state/tenancies';

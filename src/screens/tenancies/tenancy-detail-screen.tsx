@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { formatDate } from '../../ledger/date-format';
-import { ALL_DATES } from '../../ledger/dates';
-import type { Lease } from '../../ledger/lease';
-import { type Currency, negateAmount } from '../../ledger/money';
-import { type BalanceEntry, getRunningBalance } from '../../ledger/running-balance';
+import { formatDate } from '../../ledger/dates/date-format';
+import { ALL_DATES } from '../../ledger/dates/dates';
+import { type Currency, negateAmount } from '../../ledger/money/money';
+import { type BalanceEntry, getRunningBalance } from '../../ledger/reports/running-balance';
+import type { Lease } from '../../ledger/tenancies/lease';
 import { useToday } from '../../state/settings';
 import { useLease } from '../../state/tenancies';
 import { Button } from '../../ui/button';

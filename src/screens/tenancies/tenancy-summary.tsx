@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { getCredit, isOverdue, isUnpaid, sumArrears } from '../../ledger/charge-status';
-import { formatDate, formatDayAndMonth } from '../../ledger/date-format';
+import { getCredit, isOverdue, isUnpaid, sumArrears } from '../../ledger/charges/charge-status';
+import { formatDate, formatDayAndMonth } from '../../ledger/dates/date-format';
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
-import { isScheduledRent, type Lease } from '../../ledger/lease';
-import { sumAmounts } from '../../ledger/money';
-import { getCurrentRent } from '../../ledger/regular-rent';
-import { findUpcomingRentChangeDate } from '../../ledger/rent-change';
+import { sumAmounts } from '../../ledger/money/money';
+import { isScheduledRent, type Lease } from '../../ledger/tenancies/lease';
+import { getCurrentRent } from '../../ledger/tenancies/regular-rent';
+import { findUpcomingRentChangeDate } from '../../ledger/tenancies/rent-change';
 import { useToday } from '../../state/settings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

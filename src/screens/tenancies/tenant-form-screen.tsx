@@ -5,8 +5,8 @@ import {
   getTenantValues,
   type TenantFormContext,
 } from '../../ledger/forms/tenant-form';
-import { hasRentPayments, type Lease } from '../../ledger/lease';
 import type { Unit } from '../../ledger/records';
+import { hasRentPayments, type Lease } from '../../ledger/tenancies/lease';
 import { useSettings, useToday } from '../../state/settings';
 import { useLease } from '../../state/tenancies';
 import { useUnit } from '../../state/units';

@@ -1,7 +1,7 @@
-import { formatDateRange } from '../../ledger/date-format';
+import { formatDateRange } from '../../ledger/dates/date-format';
 import { formatCount } from '../../ledger/labels';
-import type { PlannedCharge } from '../../ledger/lease';
-import { getDueDateRange, isUnusuallyLong } from '../../ledger/schedule-preview';
+import type { PlannedCharge } from '../../ledger/tenancies/lease';
+import { getDueDateRange, isUnusuallyLong } from '../../ledger/tenancies/schedule-preview';
 import { useConfirm } from '../../ui/overlays/question';
 
 /** Guards against a mistyped year. The promise resolves to whether `added` may be saved. */

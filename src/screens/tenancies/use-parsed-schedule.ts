@@ -6,7 +6,7 @@ import {
   type TenantInput,
   type TenantValues,
 } from '../../ledger/forms/tenant-form';
-import type { NewSchedule } from '../../ledger/schedule-plan';
+import type { NewSchedule } from '../../ledger/tenancies/schedule-plan';
 import type { LedgerForm } from '../../ui/forms/use-ledger-form';
 
 export interface TenantFormProps {

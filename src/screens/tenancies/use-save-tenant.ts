@@ -1,8 +1,8 @@
 import type { TenantInput } from '../../ledger/forms/tenant-form';
-import type { Lease } from '../../ledger/lease';
-import { describeLeaseDates, doLeasesOverlap } from '../../ledger/occupancy';
 import type { Tenancy, Unit } from '../../ledger/records';
-import { previewNewSchedule, previewScheduleEdit } from '../../ledger/schedule-preview';
+import type { Lease } from '../../ledger/tenancies/lease';
+import { describeLeaseDates, doLeasesOverlap } from '../../ledger/tenancies/occupancy';
+import { previewNewSchedule, previewScheduleEdit } from '../../ledger/tenancies/schedule-preview';
 import { useSettings, useToday } from '../../state/settings';
 import { useCreateTenancy, useUnitTenancies, useUpdateTenancy } from '../../state/tenancies';
 import type { SubmitOutcome } from '../../ui/forms/form-screen';

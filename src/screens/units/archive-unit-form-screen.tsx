@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { getLaterDate, isIsoDate } from '../../ledger/dates';
+import { getLaterDate, isIsoDate } from '../../ledger/dates/dates';
 import { createLeaseEndsSchema } from '../../ledger/forms/archive-form';
 import { formatCount } from '../../ledger/labels';
-import type { Lease } from '../../ledger/lease';
-import { planLeaseEnd } from '../../ledger/lease-end';
+import type { Lease } from '../../ledger/tenancies/lease';
+import { planLeaseEnd } from '../../ledger/tenancies/lease-end';
 import { useToday } from '../../state/settings';
 import { useArchiveUnit, useOpenLeases } from '../../state/units';
 import { DateField } from '../../ui/forms/date-field';

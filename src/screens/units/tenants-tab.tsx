@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
-import type { Currency } from '../../ledger/money';
-import { describeLeaseDates, isCurrentTenancy } from '../../ledger/occupancy';
+import type { Currency } from '../../ledger/money/money';
+import { describeLeaseDates, isCurrentTenancy } from '../../ledger/tenancies/occupancy';
 import { useToday } from '../../state/settings';
 import type { UnitDetail, UnitTenancy } from '../../store/queries/unit-detail';
 import { ChevronRightIcon } from '../../ui/icons';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { formatCount } from '../../ledger/labels';
 import type { Tenancy } from '../../ledger/records';
-import { SAFETY_COPY_NOTE } from '../../ledger/safety-copies';
+import { SAFETY_COPY_NOTE } from '../../ledger/storage/safety-copies';
 import { useDeleteUnit } from '../../state/deletion';
 import { useToast } from '../../state/toast';
 import { useArchiveUnit, useUnarchiveUnit, useUnitRecordCounts } from '../../state/units';

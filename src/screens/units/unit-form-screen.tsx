@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 
 import { createUnitSchema, type UnitFields } from '../../ledger/forms/unit-form';
 import { MAX_DUE_DAY } from '../../ledger/limits';
-import type { Currency } from '../../ledger/money';
-import { formatPlainAmount } from '../../ledger/money-format';
+import type { Currency } from '../../ledger/money/money';
+import { formatPlainAmount } from '../../ledger/money/money-format';
 import { useSettings } from '../../state/settings';
 import { useToast } from '../../state/toast';
 import { useCreateUnit, useIsCurrencyLocked, useUnit, useUpdateUnit } from '../../state/units';

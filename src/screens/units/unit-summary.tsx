@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RENT_PERIOD_SUFFIXES } from '../../ledger/labels';
-import type { MinorUnits } from '../../ledger/money';
+import type { MinorUnits } from '../../ledger/money/money';
 import type { UnitDetail } from '../../store/queries/unit-detail';
 import { Card } from '../../ui/card';
 import { Inline } from '../../ui/layout';

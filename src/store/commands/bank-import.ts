@@ -3,7 +3,7 @@ import type {
   ExpenseEntry,
   ImportEntry,
   LedgerRecord,
-} from '../../ledger/bank-import';
+} from '../../ledger/bank/bank-import';
 import { UserError } from '../../ledger/user-error';
 import { findBill, listBillParts } from '../queries/expenses';
 import { getReceipt } from '../queries/payments';

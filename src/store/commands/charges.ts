@@ -1,7 +1,7 @@
 import type { OneOffChargeInput } from '../../ledger/forms/charge-form';
-import { isAfterLeaseEnd, isScheduledRent, type PlannedCharge } from '../../ledger/lease';
-import type { MinorUnits } from '../../ledger/money';
+import type { MinorUnits } from '../../ledger/money/money';
 import type { Charge, Tenancy } from '../../ledger/records';
+import { isAfterLeaseEnd, isScheduledRent, type PlannedCharge } from '../../ledger/tenancies/lease';
 import { UserError } from '../../ledger/user-error';
 import { listChargePayments } from '../queries/payments';
 import type { CommandContext } from '../run-command';

@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../../test/test-ledger';
-import { getDepositSplit } from '../../ledger/deposit';
+import { createTestLedger } from '../../../test/support/test-ledger';
+import { getDepositSplit } from '../../ledger/payments/deposit';
 import { listTenancyPayments } from '../queries/payments';
 import { findDeposit } from '../queries/tenancies';
 import { createOneOffCharge } from './charges';

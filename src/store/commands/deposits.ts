@@ -1,10 +1,10 @@
-import type { Allocation } from '../../ledger/allocation';
+import { sumAmounts } from '../../ledger/money/money';
+import type { Allocation } from '../../ledger/payments/allocation';
 import {
   type DepositFields,
   type DepositSettlement,
   findDepositReceipt,
-} from '../../ledger/deposit';
-import { sumAmounts } from '../../ledger/money';
+} from '../../ledger/payments/deposit';
 import type { Deposit } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { getCharge } from '../queries/charges';

@@ -1,4 +1,4 @@
-import { createBillFields, createTestLedger } from '../../../test/test-ledger';
+import { createBillFields, createTestLedger } from '../../../test/support/test-ledger';
 import { findBill, listUnitExpenses } from '../queries/expenses';
 import { deleteBill, saveBill } from './expenses';
 

@@ -1,5 +1,5 @@
-import { getEqualShare } from '../../ledger/expense-rules';
-import type { MinorUnits } from '../../ledger/money';
+import { getEqualShare } from '../../ledger/expenses/expense-rules';
+import type { MinorUnits } from '../../ledger/money/money';
 import type { Expense } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { listBillParts, listExpensePhotos } from '../queries/expenses';

@@ -1,4 +1,4 @@
-import type { AnswerDraft, PayeeDraft, PayerDraft } from '../../ledger/bank-import';
+import type { AnswerDraft, PayeeDraft, PayerDraft } from '../../ledger/bank/bank-import';
 import { listLayoutAnswers, listPayeeGroupParts } from '../queries/learned';
 import type { CommandContext } from '../run-command';
 import { layoutAnswers, learnedPayees, learnedPayers } from '../schema';

@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../../test/test-ledger';
-import { findUncoveredDays, planLeaseEnd } from '../../ledger/lease-end';
+import { createTestLedger } from '../../../test/support/test-ledger';
+import { findUncoveredDays, planLeaseEnd } from '../../ledger/tenancies/lease-end';
 import { findLease } from '../queries/tenancies';
 import { createOneOffCharge, setAmountDue } from './charges';
 import { setLeaseEnd } from './lease-end';

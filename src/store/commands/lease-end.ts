@@ -1,7 +1,7 @@
-import { isUnpaid } from '../../ledger/charge-status';
-import type { IsoDate } from '../../ledger/dates';
-import { isAfterLeaseEnd, isScheduledRent, type Lease } from '../../ledger/lease';
-import { type LeaseEndFields, planLeaseEnd } from '../../ledger/lease-end';
+import { isUnpaid } from '../../ledger/charges/charge-status';
+import type { IsoDate } from '../../ledger/dates/dates';
+import { isAfterLeaseEnd, isScheduledRent, type Lease } from '../../ledger/tenancies/lease';
+import { type LeaseEndFields, planLeaseEnd } from '../../ledger/tenancies/lease-end';
 import { UserError } from '../../ledger/user-error';
 import { listTenancyCharges } from '../queries/charges';
 import { getLease } from '../queries/tenancies';

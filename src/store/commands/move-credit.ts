@@ -1,8 +1,8 @@
-import type { Allocation } from '../../ledger/allocation';
-import { getCredit } from '../../ledger/charge-status';
-import { addAmounts, getSmallerAmount, subtractAmounts } from '../../ledger/money';
-import { planCreditMove } from '../../ledger/payment-plan';
-import { getSignedAmount } from '../../ledger/receipt';
+import { getCredit } from '../../ledger/charges/charge-status';
+import { addAmounts, getSmallerAmount, subtractAmounts } from '../../ledger/money/money';
+import type { Allocation } from '../../ledger/payments/allocation';
+import { planCreditMove } from '../../ledger/payments/payment-plan';
+import { getSignedAmount } from '../../ledger/payments/receipt';
 import type { Payment } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { getCharge, listTenancyCharges } from '../queries/charges';

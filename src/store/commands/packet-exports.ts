@@ -1,5 +1,5 @@
+import type { TaxYear } from '../../ledger/dates/tax-year';
 import type { PacketExport } from '../../ledger/records';
-import type { TaxYear } from '../../ledger/tax-year';
 import { listPacketExports } from '../queries/packet-exports';
 import type { CommandContext } from '../run-command';
 import { packetExports } from '../schema';

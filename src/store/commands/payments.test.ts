@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import { findReceipt } from '../queries/payments';
 import { setLeaseEnd } from './lease-end';
 import { moveCredit } from './move-credit';

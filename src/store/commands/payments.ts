@@ -1,7 +1,7 @@
-import type { Allocation, ExcessHandling } from '../../ledger/allocation';
 import type { PaymentInput } from '../../ledger/forms/payment-form';
-import { planPayment } from '../../ledger/payment-plan';
-import type { Receipt } from '../../ledger/receipt';
+import type { Allocation, ExcessHandling } from '../../ledger/payments/allocation';
+import { planPayment } from '../../ledger/payments/payment-plan';
+import type { Receipt } from '../../ledger/payments/receipt';
 import type { Payment } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';
 import { getCharge, listTenancyCharges } from '../queries/charges';

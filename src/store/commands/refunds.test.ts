@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import { findCharge } from '../queries/charges';
 import { deleteReceipt } from './payments';
 import { recordRefund } from './refunds';

@@ -1,6 +1,6 @@
 import type { PaymentInput, RefundOptions } from '../../ledger/forms/payment-form';
-import { subtractAmounts } from '../../ledger/money';
-import { getReopenedAmount } from '../../ledger/receipt';
+import { subtractAmounts } from '../../ledger/money/money';
+import { getReopenedAmount } from '../../ledger/payments/receipt';
 import { UserError } from '../../ledger/user-error';
 import { getCharge } from '../queries/charges';
 import type { CommandContext } from '../run-command';

@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import { listRenewals } from '../queries/renewals';
 import { catchUpLedger } from './catch-up';
 import { createOneOffCharge } from './charges';

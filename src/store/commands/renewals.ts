@@ -1,6 +1,6 @@
-import { getNextPeriodIndex, planLeaseCharges } from '../../ledger/lease';
-import { listRollingExtensions } from '../../ledger/renewal';
-import { listTwelveMonths } from '../../ledger/schedule';
+import { getNextPeriodIndex, planLeaseCharges } from '../../ledger/tenancies/lease';
+import { listRollingExtensions } from '../../ledger/tenancies/renewal';
+import { listTwelveMonths } from '../../ledger/tenancies/schedule';
 import { listExpiringSchedules } from '../queries/renewals';
 import { getLease } from '../queries/tenancies';
 import type { CommandContext } from '../run-command';

@@ -1,6 +1,6 @@
-import { createTestLedger } from '../../../test/test-ledger';
-import { getCurrentRent } from '../../ledger/regular-rent';
-import { findUpcomingRentChangeDate, planRentChange } from '../../ledger/rent-change';
+import { createTestLedger } from '../../../test/support/test-ledger';
+import { getCurrentRent } from '../../ledger/tenancies/regular-rent';
+import { findUpcomingRentChangeDate, planRentChange } from '../../ledger/tenancies/rent-change';
 import { findLease } from '../queries/tenancies';
 import { setAmountDue, setChargeWaived } from './charges';
 import { setLeaseEnd } from './lease-end';

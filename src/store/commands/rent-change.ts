@@ -1,7 +1,7 @@
-import type { IsoDate } from '../../ledger/dates';
+import type { IsoDate } from '../../ledger/dates/dates';
 import type { RentChangeInput } from '../../ledger/forms/rent-change-form';
-import { isScheduledRent, type Lease } from '../../ledger/lease';
-import { getReplacedRent, planRentChange } from '../../ledger/rent-change';
+import { isScheduledRent, type Lease } from '../../ledger/tenancies/lease';
+import { getReplacedRent, planRentChange } from '../../ledger/tenancies/rent-change';
 import { getLease } from '../queries/tenancies';
 import type { CommandContext } from '../run-command';
 import { pastRents, tenancies } from '../schema';

@@ -1,4 +1,4 @@
-import { createBillFields, createTestLedger } from '../../../test/test-ledger';
+import { createBillFields, createTestLedger } from '../../../test/support/test-ledger';
 import { listUnitExpenses, listUnitRepeats } from '../queries/expenses';
 import { catchUpLedger } from './catch-up';
 import { deleteBill } from './expenses';

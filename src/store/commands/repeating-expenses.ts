@@ -1,4 +1,4 @@
-import { countDueOccurrences, getOccurrenceDate } from '../../ledger/expense-rules';
+import { countDueOccurrences, getOccurrenceDate } from '../../ledger/expenses/expense-rules';
 import type { RepeatingExpenseInput } from '../../ledger/forms/expense-form';
 import type { RepeatInterval } from '../../ledger/records';
 import { UserError } from '../../ledger/user-error';

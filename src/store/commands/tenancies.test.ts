@@ -1,5 +1,5 @@
-import { createTestLedger, UK_TAX_YEAR } from '../../../test/test-ledger';
-import { isOverdue } from '../../ledger/charge-status';
+import { createTestLedger, UK_TAX_YEAR } from '../../../test/support/test-ledger';
+import { isOverdue } from '../../ledger/charges/charge-status';
 import { listTenancyPayments } from '../queries/payments';
 import { listRenewals } from '../queries/renewals';
 import { findLease } from '../queries/tenancies';

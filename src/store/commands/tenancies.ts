@@ -1,6 +1,6 @@
-import { hasRentPayments, type Lease } from '../../ledger/lease';
 import type { Charge, Tenancy } from '../../ledger/records';
-import { getScheduleTerms } from '../../ledger/schedule';
+import { hasRentPayments, type Lease } from '../../ledger/tenancies/lease';
+import { getScheduleTerms } from '../../ledger/tenancies/schedule';
 import {
   isPaidByHistory,
   listReplacedCharges,
@@ -12,7 +12,7 @@ import {
   planRebuiltSchedule,
   type RentTerms,
   type TenancyFields,
-} from '../../ledger/schedule-plan';
+} from '../../ledger/tenancies/schedule-plan';
 import { UserError } from '../../ledger/user-error';
 import { getLease } from '../queries/tenancies';
 import type { CommandContext } from '../run-command';

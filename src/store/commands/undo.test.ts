@@ -1,4 +1,4 @@
-import { createBillFields, createTestLedger } from '../../../test/test-ledger';
+import { createBillFields, createTestLedger } from '../../../test/support/test-ledger';
 import { createRepeatingBill, stopRepeatingBill } from './repeating-expenses';
 
 test('an Undo after midnight records the occurrence that has fallen due since', async () => {

@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import { findLease } from '../queries/tenancies';
 import { countUnitRecords, findUnit } from '../queries/units';
 import { extendTenancy } from './renewals';

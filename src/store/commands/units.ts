@@ -1,4 +1,4 @@
-import type { IsoDate } from '../../ledger/dates';
+import type { IsoDate } from '../../ledger/dates/dates';
 import type { UnitFields } from '../../ledger/forms/unit-form';
 import { MAX_ACTIVE_UNITS, UNIT_LIMIT_MESSAGE } from '../../ledger/limits';
 import { UserError } from '../../ledger/user-error';

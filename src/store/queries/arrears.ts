@@ -1,7 +1,7 @@
-import { type AssessedCharge, isOverdue, sumArrears } from '../../ledger/charge-status';
-import { ALL_DATES } from '../../ledger/dates';
+import { type AssessedCharge, isOverdue, sumArrears } from '../../ledger/charges/charge-status';
+import { ALL_DATES } from '../../ledger/dates/dates';
 import { groupBy, type NonEmptyArray } from '../../ledger/group-by';
-import type { MinorUnits } from '../../ledger/money';
+import type { MinorUnits } from '../../ledger/money/money';
 import type { Tenancy, Unit } from '../../ledger/records';
 import type { QueryContext } from '../run-query';
 import { tenancies, units } from '../schema';

@@ -1,4 +1,4 @@
-import { countDaysBetween, type IsoDate } from '../../ledger/dates';
+import { countDaysBetween, type IsoDate } from '../../ledger/dates/dates';
 import { BACKUP_REMINDER_DAYS } from '../../ledger/limits';
 import { findChangeDates } from '../change-dates';
 import type { QueryContext } from '../run-query';

@@ -14,10 +14,10 @@ import {
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { LedgerRecord } from '../../ledger/bank-import';
-import type { DateRange, IsoDate } from '../../ledger/dates';
+import type { LedgerRecord } from '../../ledger/bank/bank-import';
+import type { DateRange, IsoDate } from '../../ledger/dates/dates';
 import { listGroups } from '../../ledger/group-by';
-import { type Currency, negateAmount, sumAmounts } from '../../ledger/money';
+import { type Currency, negateAmount, sumAmounts } from '../../ledger/money/money';
 import type { QueryContext } from '../run-query';
 import {
   charges,

@@ -1,6 +1,6 @@
-import { createTestLedger } from '../../../test/test-ledger';
-import { getChargeRange } from '../../ledger/lease';
-import { suggestPartPeriod } from '../../ledger/part-period';
+import { createTestLedger } from '../../../test/support/test-ledger';
+import { getChargeRange } from '../../ledger/tenancies/lease';
+import { suggestPartPeriod } from '../../ledger/tenancies/part-period';
 import { setLeaseEnd } from '../commands/lease-end';
 import { updatePayment } from '../commands/payments';
 import { findChargeDetail } from './charge-detail';

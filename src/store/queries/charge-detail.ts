@@ -1,7 +1,7 @@
-import type { AssessedCharge } from '../../ledger/charge-status';
-import type { Lease } from '../../ledger/lease';
-import { groupIntoReceipts, type Receipt } from '../../ledger/receipt';
+import type { AssessedCharge } from '../../ledger/charges/charge-status';
+import { groupIntoReceipts, type Receipt } from '../../ledger/payments/receipt';
 import type { PaymentMethod } from '../../ledger/records';
+import type { Lease } from '../../ledger/tenancies/lease';
 import type { QueryContext } from '../run-query';
 import { findCharge } from './charges';
 import { getLastPaymentMethod } from './payments';

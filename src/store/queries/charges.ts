@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
-import { assessCharge, type AssessedCharge } from '../../ledger/charge-status';
-import type { DateRange, IsoDate } from '../../ledger/dates';
+import { assessCharge, type AssessedCharge } from '../../ledger/charges/charge-status';
+import type { DateRange, IsoDate } from '../../ledger/dates/dates';
 import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { charges } from '../schema';

@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import { setLeaseEnd } from '../commands/lease-end';
 import { archiveUnit } from '../commands/units';
 import { listArrears } from './arrears';

@@ -1,23 +1,29 @@
-import { formatChargeName, formatShortChargeName } from '../../ledger/charge-name';
+import { formatChargeName, formatShortChargeName } from '../../ledger/charges/charge-name';
 import {
   type AssessedCharge,
   type ChargeStatus,
   isOverdue,
   sumArrears,
-} from '../../ledger/charge-status';
-import { addDays, getLaterDate, getMonthRange, isInRange, type IsoDate } from '../../ledger/dates';
-import { groupBy } from '../../ledger/group-by';
-import { isScheduledRent } from '../../ledger/lease';
-import { type MinorUnits, type Money, sumByCurrency } from '../../ledger/money';
-import { describeOccupancy, isCurrentTenancy } from '../../ledger/occupancy';
-import type { Unit } from '../../ledger/records';
+} from '../../ledger/charges/charge-status';
 import {
   isPayableNow,
   listMonthStatuses,
   MAX_EARLY_PAYMENT_DAYS,
   selectMonthCharge,
-} from '../../ledger/rent-day';
-import { getTaxYear, listTaxMonths } from '../../ledger/tax-year';
+} from '../../ledger/charges/rent-day';
+import {
+  addDays,
+  getLaterDate,
+  getMonthRange,
+  isInRange,
+  type IsoDate,
+} from '../../ledger/dates/dates';
+import { getTaxYear, listTaxMonths } from '../../ledger/dates/tax-year';
+import { groupBy } from '../../ledger/group-by';
+import { type MinorUnits, type Money, sumByCurrency } from '../../ledger/money/money';
+import type { Unit } from '../../ledger/records';
+import { isScheduledRent } from '../../ledger/tenancies/lease';
+import { describeOccupancy, isCurrentTenancy } from '../../ledger/tenancies/occupancy';
 import type { QueryContext } from '../run-query';
 import { listUnderpaidOrDueIn } from './charges';
 import { listUnexpiredTenancies, type TenancySummary } from './tenancies';

@@ -1,11 +1,11 @@
 import { and, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { Bill } from '../../ledger/expense-rules';
+import { getTaxYear } from '../../ledger/dates/tax-year';
+import type { Bill } from '../../ledger/expenses/expense-rules';
 import { listGroups, type NonEmptyArray } from '../../ledger/group-by';
-import { sumAmounts } from '../../ledger/money';
+import { sumAmounts } from '../../ledger/money/money';
 import type { Expense, ExpensePhoto, RepeatingExpense } from '../../ledger/records';
-import { getTaxYear } from '../../ledger/tax-year';
 import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { expensePhotos, expenses, repeatingExpenses, units } from '../schema';

@@ -8,12 +8,12 @@ import {
   MAX_CHARGE_DISTANCE_DAYS,
   MAX_OCCURRENCE_DISTANCE_DAYS,
   type Occurrence,
-} from '../../ledger/bank-import';
-import { isUnpaid } from '../../ledger/charge-status';
-import { addDays, ALL_DATES, type IsoDate } from '../../ledger/dates';
-import { getOccurrenceDate } from '../../ledger/expense-rules';
+} from '../../ledger/bank/bank-import';
+import { isUnpaid } from '../../ledger/charges/charge-status';
+import { addDays, ALL_DATES, type IsoDate } from '../../ledger/dates/dates';
+import { getOccurrenceDate } from '../../ledger/expenses/expense-rules';
 import { groupBy } from '../../ledger/group-by';
-import { type Currency, negateAmount, sumAmounts } from '../../ledger/money';
+import { type Currency, negateAmount, sumAmounts } from '../../ledger/money/money';
 import type { QueryContext } from '../run-query';
 import { charges, deposits, tenancies, units } from '../schema';
 import { prepareOnce } from '../store';

@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { PayeeGroup } from '../../ledger/bank-import';
-import type { LayoutAnswer, LearnedPayee, LearnedPayer } from '../../ledger/bank-records';
+import type { PayeeGroup } from '../../ledger/bank/bank-import';
+import type { LayoutAnswer, LearnedPayee, LearnedPayer } from '../../ledger/bank/learned-records';
 import { listGroups } from '../../ledger/group-by';
 import type { QueryContext } from '../run-query';
 import { layoutAnswers, learnedPayees, learnedPayers, tenancies, units } from '../schema';

@@ -1,14 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { sumNotYetDue } from '../../ledger/charge-status';
-import { addDays, ALL_DATES, type DateRange } from '../../ledger/dates';
-import { isDepositHeld } from '../../ledger/deposit';
-import { addAmounts } from '../../ledger/money';
-import { doLeasesOverlap } from '../../ledger/occupancy';
-import type { Packet, PacketUnit } from '../../ledger/packet';
+import { sumNotYetDue } from '../../ledger/charges/charge-status';
+import { addDays, ALL_DATES, type DateRange } from '../../ledger/dates/dates';
+import type { TaxYear } from '../../ledger/dates/tax-year';
+import { addAmounts } from '../../ledger/money/money';
+import { isDepositHeld } from '../../ledger/payments/deposit';
 import type { Tenancy } from '../../ledger/records';
-import type { TaxYear } from '../../ledger/tax-year';
-import { getBalanceChange, ZERO_TOTALS } from '../../ledger/totals';
+import type { Packet, PacketUnit } from '../../ledger/reports/packet';
+import { getBalanceChange, ZERO_TOTALS } from '../../ledger/reports/totals';
+import { doLeasesOverlap } from '../../ledger/tenancies/occupancy';
 import type { QueryContext } from '../run-query';
 import { charges, payments, tenancies } from '../schema';
 import { prepareOnce } from '../store';

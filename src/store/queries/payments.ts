@@ -1,6 +1,10 @@
 import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
-import { DEFAULT_PAYMENT_METHOD, groupIntoReceipts, type Receipt } from '../../ledger/receipt';
+import {
+  DEFAULT_PAYMENT_METHOD,
+  groupIntoReceipts,
+  type Receipt,
+} from '../../ledger/payments/receipt';
 import type { Payment, PaymentMethod } from '../../ledger/records';
 import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';

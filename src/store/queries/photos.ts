@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import type { ReceiptPhoto } from '../../ledger/photo-files';
-import { getTaxYear } from '../../ledger/tax-year';
+import { getTaxYear } from '../../ledger/dates/tax-year';
+import type { ReceiptPhoto } from '../../ledger/expenses/photo-files';
 import type { QueryContext } from '../run-query';
 import { expensePhotos, expenses, units } from '../schema';
 import { prepareOnce } from '../store';

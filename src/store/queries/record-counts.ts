@@ -1,6 +1,6 @@
 import { count, countDistinct } from 'drizzle-orm';
 
-import type { RecordCounts } from '../../ledger/safety-copies';
+import type { RecordCounts } from '../../ledger/storage/safety-copies';
 import { expenses, payments, units } from '../schema';
 import { prepareOnce, type Store } from '../store';
 

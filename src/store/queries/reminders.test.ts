@@ -1,5 +1,5 @@
-import { createTestLedger } from '../../../test/test-ledger';
-import { addDays, getLocalDate } from '../../ledger/dates';
+import { createTestLedger } from '../../../test/support/test-ledger';
+import { addDays, getLocalDate } from '../../ledger/dates/dates';
 import { createOneOffCharge, setChargeWaived } from '../commands/charges';
 import { updateSettings } from '../commands/settings';
 import { archiveUnit } from '../commands/units';

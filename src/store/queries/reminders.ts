@@ -1,6 +1,6 @@
-import { countDaysUntilOverdue } from '../../ledger/charge-status';
-import { addDays, ALL_DATES } from '../../ledger/dates';
-import { planReminders, type Reminder } from '../../ledger/reminders';
+import { countDaysUntilOverdue } from '../../ledger/charges/charge-status';
+import { planReminders, type Reminder } from '../../ledger/charges/reminders';
+import { addDays, ALL_DATES } from '../../ledger/dates/dates';
 import type { QueryContext } from '../run-query';
 import { listUnderpaidCharges } from './charges';
 import { listOpenSchedules } from './renewals';

@@ -1,15 +1,15 @@
 import { and, desc, eq, isNull, lte, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { addDays, ALL_DATES } from '../../ledger/dates';
+import { addDays, ALL_DATES } from '../../ledger/dates/dates';
 import type { Tenancy } from '../../ledger/records';
 import {
   countUnchargedPeriods,
   isRenewalDue,
   type LastRentCharge,
   RENEWAL_NOTICE_DAYS,
-} from '../../ledger/renewal';
-import { getScheduleTerms } from '../../ledger/schedule';
+} from '../../ledger/tenancies/renewal';
+import { getScheduleTerms } from '../../ledger/tenancies/schedule';
 import type { QueryContext } from '../run-query';
 import { charges, tenancies, units } from '../schema';
 import { prepareOnce } from '../store';

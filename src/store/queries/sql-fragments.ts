@@ -1,6 +1,6 @@
 import { between, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { MinorUnits } from '../../ledger/money';
+import type { MinorUnits } from '../../ledger/money/money';
 import { charges, payments, units } from '../schema';
 
 /** Units are listed in the order they were added. */

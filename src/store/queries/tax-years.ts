@@ -1,8 +1,8 @@
 import { lt, max, type SQL, sql } from 'drizzle-orm';
 import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { IsoDate } from '../../ledger/dates';
-import { getTaxYearContaining, type TaxYear } from '../../ledger/tax-year';
+import type { IsoDate } from '../../ledger/dates/dates';
+import { getTaxYearContaining, type TaxYear } from '../../ledger/dates/tax-year';
 import type { QueryContext } from '../run-query';
 import { charges, expenses, payments } from '../schema';
 import { prepareOnce } from '../store';

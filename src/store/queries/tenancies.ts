@@ -1,8 +1,8 @@
 import { eq, gte, isNull, or, sql } from 'drizzle-orm';
 
-import type { Lease } from '../../ledger/lease';
 import type { Deposit, Tenancy } from '../../ledger/records';
-import { getScheduleTerms } from '../../ledger/schedule';
+import type { Lease } from '../../ledger/tenancies/lease';
+import { getScheduleTerms } from '../../ledger/tenancies/schedule';
 import { prepareSelect } from '../prepare-select';
 import type { QueryContext } from '../run-query';
 import { deposits, pastRents, tenancies, units } from '../schema';

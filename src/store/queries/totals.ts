@@ -1,10 +1,15 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { getWaivedAmount, sumArrears } from '../../ledger/charge-status';
-import type { DateRange, IsoDate } from '../../ledger/dates';
+import { getWaivedAmount, sumArrears } from '../../ledger/charges/charge-status';
+import type { DateRange, IsoDate } from '../../ledger/dates/dates';
 import { groupBy } from '../../ledger/group-by';
-import { type MinorUnits, subtractAmounts, sumAmounts, ZERO_AMOUNT } from '../../ledger/money';
-import { type Totals, ZERO_TOTALS } from '../../ledger/totals';
+import {
+  type MinorUnits,
+  subtractAmounts,
+  sumAmounts,
+  ZERO_AMOUNT,
+} from '../../ledger/money/money';
+import { type Totals, ZERO_TOTALS } from '../../ledger/reports/totals';
 import type { QueryContext } from '../run-query';
 import { charges, expenses, payments } from '../schema';
 import { prepareOnce } from '../store';

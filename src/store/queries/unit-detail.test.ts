@@ -1,4 +1,4 @@
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 import { changeRent } from '../commands/rent-change';
 import { findUnitDetail } from './unit-detail';
 

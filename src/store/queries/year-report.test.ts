@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { generateLedger } from '../../../dev/sample-data/generate-ledger';
-import { createTestLedger, UK_TAX_YEAR } from '../../../test/test-ledger';
-import { ALL_DATES } from '../../ledger/dates';
+import { createTestLedger, UK_TAX_YEAR } from '../../../test/support/test-ledger';
+import { ALL_DATES } from '../../ledger/dates/dates';
 import { RENT_FREQUENCIES } from '../../ledger/records';
-import { sumTotals } from '../../ledger/totals';
+import { sumTotals } from '../../ledger/reports/totals';
 import { createOneOffCharge, setChargeWaived } from '../commands/charges';
 import { archiveUnit } from '../commands/units';
 import { listTaxYearsWithData } from './tax-years';

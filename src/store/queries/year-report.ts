@@ -1,7 +1,7 @@
-import { type Currency, groupByCurrency } from '../../ledger/money';
-import type { UnitTotals } from '../../ledger/packet';
-import { getTaxYear, type TaxYear } from '../../ledger/tax-year';
-import { sumTotals, type Totals, ZERO_TOTALS } from '../../ledger/totals';
+import { getTaxYear, type TaxYear } from '../../ledger/dates/tax-year';
+import { type Currency, groupByCurrency } from '../../ledger/money/money';
+import type { UnitTotals } from '../../ledger/reports/packet';
+import { sumTotals, type Totals, ZERO_TOTALS } from '../../ledger/reports/totals';
 import type { QueryContext } from '../run-query';
 import { getTotalsByUnit } from './totals';
 import { listUnits } from './units';

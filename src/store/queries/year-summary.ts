@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { isInRange } from '../../ledger/dates';
-import { sumByCategory } from '../../ledger/expense-rules';
-import { groupByCurrency } from '../../ledger/money';
-import type { YearSummary } from '../../ledger/packet';
-import { listQuarters, listTaxMonths } from '../../ledger/tax-year';
-import { sumTotals, ZERO_TOTALS } from '../../ledger/totals';
+import { isInRange } from '../../ledger/dates/dates';
+import { listQuarters, listTaxMonths } from '../../ledger/dates/tax-year';
+import { sumByCategory } from '../../ledger/expenses/expense-rules';
+import { groupByCurrency } from '../../ledger/money/money';
+import type { YearSummary } from '../../ledger/reports/packet';
+import { sumTotals, ZERO_TOTALS } from '../../ledger/reports/totals';
 import type { QueryContext } from '../run-query';
 import { expenses, units } from '../schema';
 import { prepareOnce } from '../store';

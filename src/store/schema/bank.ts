@@ -6,7 +6,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import type { LearnedParty } from '../../ledger/bank-records';
+import type { LearnedParty } from '../../ledger/bank/learned-records';
 import { EXPENSE_CATEGORIES } from '../../ledger/records';
 import { checkBoolean, checkDate, checkEnum, checkLength, checkPositiveAmount } from './checks';
 import {

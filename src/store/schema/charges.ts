@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, foreignKey, index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { MAX_CHARGE_LABEL_LENGTH } from '../../ledger/limits';
-import { MAX_AMOUNT } from '../../ledger/money';
+import { MAX_AMOUNT } from '../../ledger/money/money';
 import { CHARGE_KINDS } from '../../ledger/records';
 import { checkBoolean, checkDate, checkEnum, checkInteger, checkLength } from './checks';
 import {

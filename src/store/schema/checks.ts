@@ -1,9 +1,9 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { type AnySQLiteColumn, check, type CheckBuilder } from 'drizzle-orm/sqlite-core';
 
-import { ALL_DATES } from '../../ledger/dates';
+import { ALL_DATES } from '../../ledger/dates/dates';
 import { MAX_NOTE_LENGTH } from '../../ledger/limits';
-import { MAX_AMOUNT } from '../../ledger/money';
+import { MAX_AMOUNT } from '../../ledger/money/money';
 
 // Every check passes for NULL; `notNull()` decides whether a column may be empty.
 

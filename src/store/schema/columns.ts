@@ -1,7 +1,7 @@
 import { integer, text } from 'drizzle-orm/sqlite-core';
 
-import type { IsoDate } from '../../ledger/dates';
-import type { MinorUnits } from '../../ledger/money';
+import type { IsoDate } from '../../ledger/dates/dates';
+import type { MinorUnits } from '../../ledger/money/money';
 
 export const createIdColumn = () => text('id').primaryKey();
 export const createDateColumn = (name: string) => text(name).$type<IsoDate>();

@@ -1,5 +1,5 @@
 import { seedDemoLedger } from '../../../dev/sample-data/demo-ledger';
-import { createTestLedger } from '../../../test/test-ledger';
+import { createTestLedger } from '../../../test/support/test-ledger';
 
 let ledger;
 beforeAll(async () => {

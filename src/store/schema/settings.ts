@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { MAX_GRACE_DAYS } from '../../ledger/limits';
-import { CURRENCIES } from '../../ledger/money';
+import { CURRENCIES } from '../../ledger/money/money';
 import { checkEnum, checkInteger } from './checks';
 import { createIdColumn } from './columns';
 

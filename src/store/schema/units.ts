@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { MAX_DUE_DAY, MAX_UNIT_NAME_LENGTH } from '../../ledger/limits';
-import { CURRENCIES } from '../../ledger/money';
+import { CURRENCIES } from '../../ledger/money/money';
 import { checkBoolean, checkEnum, checkInteger, checkLength, checkPositiveAmount } from './checks';
 import { createAmountColumn, createBooleanColumn, createIdColumn } from './columns';
 

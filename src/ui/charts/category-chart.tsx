@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layOutCategoryChart } from '../../charts/category-chart';
-import type { CategoryTotal } from '../../ledger/expense-rules';
-import type { Currency } from '../../ledger/money';
+import type { CategoryTotal } from '../../ledger/expenses/expense-rules';
+import type { Currency } from '../../ledger/money/money';
 import { Inline, Stack } from '../layout';
 import { Text } from '../text';
 import { RADIUS, SPACE, useTheme } from '../theme';

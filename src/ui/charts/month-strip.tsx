@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeMonthStrip } from '../../charts/month-strip';
-import type { ChargeStatus } from '../../ledger/charge-status';
+import type { ChargeStatus } from '../../ledger/charges/charge-status';
 import { RADIUS, useTheme } from '../theme';
 
 const SEGMENT_HEIGHT = 5;

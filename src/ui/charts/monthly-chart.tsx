@@ -7,8 +7,8 @@ import {
   layOutMonthlyChart,
   type MonthTotals,
 } from '../../charts/monthly-chart';
-import { formatShortMonth } from '../../ledger/date-format';
-import type { Currency } from '../../ledger/money';
+import { formatShortMonth } from '../../ledger/dates/date-format';
+import type { Currency } from '../../ledger/money/money';
 import { Inline } from '../layout';
 import { Text } from '../text';
 import { SPACE, useTheme } from '../theme';

@@ -2,8 +2,8 @@ import { type ReactNode, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
-import type { Currency } from '../../ledger/money';
-import { getCurrencySymbol } from '../../ledger/money-format';
+import type { Currency } from '../../ledger/money/money';
+import { getCurrencySymbol } from '../../ledger/money/money-format';
 import { Inline } from '../layout';
 import { Text } from '../text';
 import { MIN_TARGET_SIZE, SPACE, TYPOGRAPHY, useTheme } from '../theme';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { formatDate } from '../../ledger/date-format';
-import { isIsoDate, type IsoDate } from '../../ledger/dates';
+import { formatDate } from '../../ledger/dates/date-format';
+import { isIsoDate, type IsoDate } from '../../ledger/dates/dates';
 import { CalendarIcon } from '../icons';
 import { useTheme } from '../theme';
 import { useUiEnvironment } from '../ui-provider';

@@ -4,8 +4,8 @@ import {
   deletePayer,
 } from '../../../src/store/commands/learned';
 import { getImportLedger } from '../../../src/store/queries/import-ledger';
-import { createReviewer, saveReview } from '../../../src/tasks/import-statement';
-import { createExpenseAssignment } from '../../test-statement';
+import { createReviewer, saveReview } from '../../../src/tasks/bank/import-statement';
+import { createExpenseAssignment } from '../../support/test-statement';
 import { addDays } from '../model/calendar';
 
 const LAYOUT_ANSWER = {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { getRunningBalance } from '../../../src/ledger/running-balance';
+import { getRunningBalance } from '../../../src/ledger/reports/running-balance';
 import { getDashboard } from '../../../src/store/queries/dashboard';
 import { getPacket } from '../../../src/store/queries/packet';
 import { listRenewals } from '../../../src/store/queries/renewals';

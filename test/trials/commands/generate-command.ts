@@ -1,5 +1,5 @@
-import { CURRENCIES } from '../../../src/ledger/money';
-import { getMaxStartDay, getTaxYearContaining } from '../../../src/ledger/tax-year';
+import { getMaxStartDay, getTaxYearContaining } from '../../../src/ledger/dates/tax-year';
+import { CURRENCIES } from '../../../src/ledger/money/money';
 import { catchUpLedger } from '../../../src/store/commands/catch-up';
 import { deletePacketExport, recordPacketExport } from '../../../src/store/commands/packet-exports';
 import { updateSettings } from '../../../src/store/commands/settings';

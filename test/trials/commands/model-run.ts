@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 
 import { parseDocument } from '../../../src/backup/parse-document';
-import { executeCommand } from '../../../src/state/command-hook';
-import { SAVE_FAILED_MESSAGE } from '../../../src/state/failure';
+import { executeCommand } from '../../../src/state/runtime/command-hook';
+import { SAVE_FAILED_MESSAGE } from '../../../src/state/runtime/failure';
 import { catchUpLedger } from '../../../src/store/commands/catch-up';
 import { createQueryContext } from '../../../src/store/run-query';
 import { readSnapshot } from '../../../src/store/snapshot';
-import { toBackupJson } from '../../backup-files';
+import { toBackupJson } from '../../support/backup-files';
 import { MODEL_COMMANDS } from '../model/commands';
 import { createModel, RefusalError } from '../model/state';
 import {

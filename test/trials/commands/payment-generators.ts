@@ -1,5 +1,5 @@
-import { getCredit, isUnpaid } from '../../../src/ledger/charge-status';
-import { groupIntoReceipts } from '../../../src/ledger/receipt';
+import { getCredit, isUnpaid } from '../../../src/ledger/charges/charge-status';
+import { groupIntoReceipts } from '../../../src/ledger/payments/receipt';
 import { PAYMENT_METHODS } from '../../../src/ledger/records';
 import {
   createOneOffCharge,

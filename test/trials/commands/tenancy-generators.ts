@@ -1,7 +1,7 @@
-import { CURRENCIES } from '../../../src/ledger/money';
-import { findUncoveredDays } from '../../../src/ledger/lease-end';
+import { CURRENCIES } from '../../../src/ledger/money/money';
 import { RENT_FREQUENCIES } from '../../../src/ledger/records';
-import { planRentChange } from '../../../src/ledger/rent-change';
+import { findUncoveredDays } from '../../../src/ledger/tenancies/lease-end';
+import { planRentChange } from '../../../src/ledger/tenancies/rent-change';
 import { setLeaseEnd } from '../../../src/store/commands/lease-end';
 import { extendTenancy, setTenancyRolling } from '../../../src/store/commands/renewals';
 import { changeRent } from '../../../src/store/commands/rent-change';

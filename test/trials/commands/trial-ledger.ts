@@ -1,10 +1,10 @@
 import { createRandom } from '../../../dev/sample-data/random';
-import { createRuntime } from '../../../src/state/runtime';
+import { createRuntime } from '../../../src/state/runtime/runtime';
 import { catchUpLedger } from '../../../src/store/commands/catch-up';
 import { deleteTenancy } from '../../../src/store/commands/tenancies';
 import { deleteUnit } from '../../../src/store/commands/units';
 import { readSnapshot } from '../../../src/store/snapshot';
-import { createTestLedger } from '../../test-ledger';
+import { createTestLedger } from '../../support/test-ledger';
 import { addDays } from '../model/calendar';
 import { TRIAL_SEED } from '../trial-size';
 import { generateCommand } from './generate-command';

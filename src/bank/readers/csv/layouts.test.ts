@@ -3,7 +3,7 @@ import {
   readAmounts,
   readQuestion,
   readText,
-} from '../../../../test/read-statement-text';
+} from '../../../../test/support/read-statement-text';
 
 /** Each holds 1,850.00 in on 1 March 2025, then 12.50 out on 14 March. */
 const LAYOUTS = {

@@ -1,4 +1,4 @@
-import { joinLines, readAmounts, readText } from '../../../../test/read-statement-text';
+import { joinLines, readAmounts, readText } from '../../../../test/support/read-statement-text';
 
 const VALID_LINES = [
   'Date,Memo,Amount',

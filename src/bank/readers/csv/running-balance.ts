@@ -1,4 +1,4 @@
-import type { IsoDate } from '../../../ledger/dates';
+import type { IsoDate } from '../../../ledger/dates/dates';
 import type { AmountReading, RowAmount } from './amount-readings';
 import type { CellValue, NumberColumn } from './number-columns';
 import type { RowSigns } from './row-signs';

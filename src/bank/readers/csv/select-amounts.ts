@@ -1,4 +1,4 @@
-import { MINOR_UNITS_PER_MAJOR } from '../../../ledger/money';
+import { MINOR_UNITS_PER_MAJOR } from '../../../ledger/money/money';
 import type { Choose } from '../statement-source';
 import { mapAmounts, negateReading, subtractFees, type AmountReading } from './amount-readings';
 import { listCandidateReadings } from './candidate-readings';

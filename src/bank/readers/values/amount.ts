@@ -1,4 +1,4 @@
-import { MINOR_UNITS_PER_MAJOR, toMinorUnits, type MinorUnits } from '../../../ledger/money';
+import { MINOR_UNITS_PER_MAJOR, toMinorUnits, type MinorUnits } from '../../../ledger/money/money';
 import type { Choice } from '../statement-source';
 import { parseCurrency } from './currency';
 

@@ -1,4 +1,4 @@
-import { compareDates, countDaysBetween, type IsoDate } from '../../../ledger/dates';
+import { compareDates, countDaysBetween, type IsoDate } from '../../../ledger/dates/dates';
 import type { Choice } from '../statement-source';
 import { parseBankDate, type DateOrder } from './date';
 

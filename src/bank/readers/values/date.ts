@@ -1,4 +1,4 @@
-import { addDays, createDate, isIsoDate, type IsoDate } from '../../../ledger/dates';
+import { addDays, createDate, isIsoDate, type IsoDate } from '../../../ledger/dates/dates';
 import { foldText } from '../../text';
 
 export type DateOrder = 'day-first' | 'month-first' | 'year-first';
