@@ -110,6 +110,14 @@ describe('deleting a unit', () => {
     });
   });
 
+  test('counts a spread payment once', () => {
+    const [charge] = ledger.listCharges(ledger.addTenancy({ unitId }));
+
+    ledger.addPayment(charge, { amountMinor: 3000_00, excess: 'spread' });
+
+    expect(ledger.query(countUnitRecords, unitId).paymentCount).toBe(1);
+  });
+
   test("removes its records and no other unit's", () => {
     addUnitWithRecords();
     const tablesBefore = ledger.dumpTables();

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { countDistinct, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Unit } from '../../ledger/records';
@@ -43,7 +43,7 @@ const selectRecordCounts = prepareOnce(({ db }) => {
     .select({
       tenancyCount: countRows(tenancies, eq(tenancies.unitId, unitId)),
       chargeCount: countRows(charges, eq(charges.unitId, unitId)),
-      paymentCount: countRows(payments, inArray(payments.chargeId, chargeIds)),
+      paymentCount: sql<number>`(select ${countDistinct(payments.receiptId)} from ${payments} where ${inArray(payments.chargeId, chargeIds)})`,
       depositCount: countRows(deposits, inArray(deposits.tenancyId, tenancyIds)),
       expenseCount: countRows(expenses, eq(expenses.unitId, unitId)),
       repeatingExpenseCount: countRows(
