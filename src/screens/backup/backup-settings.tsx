@@ -70,6 +70,8 @@ export function BackupSettings(): ReactNode {
   }
 
   async function importBackup(): Promise<void> {
+    // A dialog that is still fading out would otherwise close the new preview.
+    setPreview(null);
     const newPreview = await runTask(previewTask);
     if (newPreview === null) return;
     if (navigation.isFocused()) setPreview(newPreview);

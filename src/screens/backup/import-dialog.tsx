@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { formatTimestampDate } from '../../ledger/dates/date-format';
 import { SAFETY_COPY_NOTE } from '../../ledger/storage/safety-copies';
@@ -23,6 +23,7 @@ export function ImportDialog({ preview, onDismissed }: ImportDialogProps): React
   const [isVisible, setIsVisible] = useState(true);
   const [progress, setProgress] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  useEffect(() => () => void backup.release(), [backup]);
 
   async function replaceLedger(): Promise<void> {
     setErrorMessage(null);
@@ -45,10 +46,7 @@ export function ImportDialog({ preview, onDismissed }: ImportDialogProps): React
       onClose={() => {
         if (!replaceTask.isRunning) setIsVisible(false);
       }}
-      onDismissed={() => {
-        void backup.release();
-        onDismissed();
-      }}
+      onDismissed={onDismissed}
     >
       <SummaryTable fileSummary={fileSummary} phoneSummary={phoneSummary} />
       {listBackupWarnings(backup).map((warning) => (
