@@ -74,7 +74,7 @@ const selectExpensesByUnit = prepareOnce(({ db }) =>
 );
 
 /**
- * The source of every total on screens and in documents, keyed by unit id. A unit is present
+ * The totals that screens and documents show for a range, keyed by unit id. A unit is present
  * exactly when it has a due date, a payment or an expense in the range.
  */
 export function getTotalsByUnit(
